@@ -1,0 +1,5 @@
+export type DisplayFormat = {
+  distanceUnit: 'mile' | 'kilometer';
+  temperatureUnit: 'fahrenheit' | 'celsius';
+  hourCycle: '12' | '24';
+};

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { localTimestampSchema } from '../time/localTimestamp';
+import type { TimeRange } from '../time/timeRange';
+import { findSegmentAt, type EventTimeline } from './eventTimeline';
+
+// Event time shifts when a segment is added, repaired or merged, so stored times count from a segment.
+const segmentReferenceSchema = z.object({
+  sourceEventId: z.string(),
+  segmentTimestamp: localTimestampSchema,
+});
+
+export const storedTimeSchema = segmentReferenceSchema.extend({ atMs: z.number() });
+
+/** `endMs` counts from the same segment as `startMs` and can pass that segment's end. */
+export const storedRangeSchema = segmentReferenceSchema.extend({ startMs: z.number(), endMs: z.number() });
+
+type SegmentReference = z.infer<typeof segmentReferenceSchema>;
+export type StoredTime = z.infer<typeof storedTimeSchema>;
+export type StoredRange = z.infer<typeof storedRangeSchema>;
+
+export function toStoredTime(timeline: EventTimeline, eventTimeMs: number): StoredTime {
+  const { sourceEventId, timestamp, startMs } = findSegmentAt(timeline, eventTimeMs);
+  return { sourceEventId, segmentTimestamp: timestamp, atMs: Math.round(eventTimeMs - startMs) };
+}
+
+export function toStoredRange(timeline: EventTimeline, range: TimeRange): StoredRange {
+  const { atMs, ...segmentReference } = toStoredTime(timeline, range.startMs);
+  return { ...segmentReference, startMs: atMs, endMs: atMs + Math.round(range.endMs - range.startMs) };
+}
+
+/** Returns null if the referenced segment is not part of `timeline`. */
+export function toEventTimeMs(timeline: EventTimeline, storedTime: StoredTime): number | null {
+  const segmentStartMs = findSegmentStartMs(timeline, storedTime);
+  return segmentStartMs === null ? null : Math.min(segmentStartMs + storedTime.atMs, timeline.durationMs);
+}
+
+/** Returns null if the referenced segment is not part of `timeline`. */
+export function toEventRange(timeline: EventTimeline, storedRange: StoredRange): TimeRange | null {
+  const segmentStartMs = findSegmentStartMs(timeline, storedRange);
+  if (segmentStartMs === null) return null;
+  return {
+    startMs: Math.min(segmentStartMs + storedRange.startMs, timeline.durationMs),
+    endMs: Math.min(segmentStartMs + storedRange.endMs, timeline.durationMs),
+  };
+}
+
+function findSegmentStartMs(timeline: EventTimeline, reference: SegmentReference): number | null {
+  const segment = timeline.segments.find(
+    ({ sourceEventId, timestamp }) =>
+      sourceEventId === reference.sourceEventId && timestamp === reference.segmentTimestamp,
+  );
+  return segment?.startMs ?? null;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PENDING: the owner of this file builds the screen.
+export function ExportJobScreen(): ReactNode {
+  return null;
+}

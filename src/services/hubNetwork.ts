@@ -1,0 +1,2 @@
+// PENDING: the owner of this file defines the interface.
+export type HubNetwork = object;

@@ -1,0 +1,6 @@
+/** Tokens and passwords. A key consists of letters, digits, `.`, `-` and `_`. */
+export interface SecureStorage {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../../services/device';
+import type { AppStore } from '../appStore';
+
+// PENDING: the owner of this file implements it.
+export const startDownloadQueue: (store: AppStore) => Unsubscribe = () => () => undefined;
