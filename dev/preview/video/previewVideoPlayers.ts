@@ -1,4 +1,6 @@
+import { createExpoVideoPlayers } from '../../../src/adapters/video/expoVideoPlayers';
 import type { VideoPlayers } from '../../../src/services/videoPlayers';
 
-// PENDING: the owner of this file implements it.
-export const createPreviewVideoPlayers: () => VideoPlayers = () => ({}) as VideoPlayers;
+export function createPreviewVideoPlayers(): VideoPlayers {
+  return createExpoVideoPlayers();
+}
