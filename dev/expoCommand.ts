@@ -1,0 +1,23 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { PREVIEW_BUILD_DIRECTORY, PREVIEW_PROJECT_DIRECTORY } from './paths';
+
+// Without these, the Expo CLI contacts Expo's servers.
+const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export function spawnExpo(
+  commandArguments: string[],
+  environment: Record<string, string> = {},
+): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
+    stdio: 'inherit',
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+  });
+}
+
+/** Writes the preview as a production bundle to `PREVIEW_BUILD_DIRECTORY`. */
+export async function buildPreview(): Promise<void> {
+  const outputOptions = ['--platform', 'web', '--no-minify', '--output-dir', PREVIEW_BUILD_DIRECTORY];
+  const [exitCode] = await once(spawnExpo(['export', ...outputOptions, PREVIEW_PROJECT_DIRECTORY]), 'exit');
+  if (exitCode !== 0) throw new Error(`expo export ended with exitCode ${exitCode}`);
+}
