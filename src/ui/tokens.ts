@@ -33,3 +33,15 @@ export const motion = {
   reducedMotionMs: 120,
   panelSpring: { damping: 28, stiffness: 300, mass: 1 },
 } as const;
+
+export const layout = {
+  /** The widest column of text and controls on a tablet. */
+  readableWidth: 640,
+  sheetWidth: 520,
+  sidebarWidth: 316,
+} as const;
+
+export const DISABLED_OPACITY = 0.4;
+
+/** Limits of the system text size: content scales up to 200 %, text inside a fixed control less. */
+export const maxFontScales = { content: 2, control: 1.3 } as const;

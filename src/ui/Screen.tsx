@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../domain/overlay/colors';
+import { layout, spacing } from './tokens';
+
+type ScreenProps = {
+  /** Usually a `NavigationBar`. It does not scroll. */
+  header?: ReactNode;
+  /** Buttons that stay above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  /** Scrolls `children` and gives them the screen margin and gaps. Otherwise they fill the space. */
+  isScrollable?: boolean;
+  /** Lifts the readable maximum width, for video and multi-column layouts. */
+  isFullWidth?: boolean;
+  /** Lets `children` reach the bottom edge; they then apply the bottom inset themselves. */
+  isBottomInsetIgnored?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = false,
+  isFullWidth = false,
+  isBottomInsetIgnored = false,
+  contentStyle,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const columnStyle = !isFullWidth && styles.readableColumn;
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isBottomInsetIgnored ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.screen, insetStyle]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header && <View style={columnStyle}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            indicatorStyle="white"
+            contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, columnStyle, contentStyle]}>{children}</View>
+        )}
+        {footer && <View style={[styles.footer, columnStyle]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  readableColumn: { width: '100%', maxWidth: layout.readableWidth, alignSelf: 'center' },
+  scrollContent: { flexGrow: 1, padding: spacing.screen, paddingTop: spacing.card, gap: spacing.screen },
+  footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.card, gap: 4 },
+});
