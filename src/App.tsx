@@ -13,6 +13,7 @@ import { startDownloadQueue } from './storage/hub/startDownloadQueue';
 import { startLibraryMaintenance } from './storage/library/startLibraryMaintenance';
 import { startEntitlementRefresh } from './storage/pro/startEntitlementRefresh';
 import { startSync } from './storage/sync/startSync';
+import { ToastHost } from './ui/ToastHost';
 
 /** Work that outlives every screen. Each function returns the function that stops it. */
 const BACKGROUND_WORKERS = [
@@ -37,6 +38,7 @@ export function App({ services }: { services: Services }): ReactNode {
         <SafeAreaProvider>
           <StatusBar style="light" />
           <AppNavigator />
+          <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>

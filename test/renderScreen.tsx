@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppStore } from '../src/storage/appStore';
+import { ToastHost } from '../src/ui/ToastHost';
 
 const Stack = createNativeStackNavigator();
 
@@ -26,6 +27,7 @@ export async function renderScreen(screenComponent: ComponentType<never>, store:
               <Stack.Screen name="Tested" component={screenComponent} initialParams={params} />
             </Stack.Navigator>
           </NavigationContainer>
+          <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>,

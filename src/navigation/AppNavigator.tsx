@@ -22,6 +22,7 @@ import { StorageSettingsScreen } from '../features/settings/StorageSettingsScree
 import { SyncSettingsScreen } from '../features/settings/SyncSettingsScreen';
 import { VehicleDataSettingsScreen } from '../features/settings/VehicleDataSettingsScreen';
 import type { RouteParams } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -38,7 +39,10 @@ const navigationTheme: Theme = {
 export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
         <Stack.Screen name="Library" component={LibraryScreen} />
         {/* The source tabs replace one import screen with another, which a cross-fade presents as one screen. */}
         <Stack.Group screenOptions={{ animation: 'fade', animationDuration: 160 }}>
