@@ -1,9 +1,12 @@
 import { ALL_FORMATS, Input, UrlSource, VideoSampleSink, type VideoSample } from 'mediabunny';
-import { getClipOriginSeconds, getVideoTrack } from '../../../src/domain/export/mediaInput';
+import { getVideoTrack } from '../../../src/domain/export/mediaInput';
 import type { PlanLayer, PlanSource, SegmentPlan } from '../../../src/domain/export/segmentPlan';
 import { drawCommands } from './drawCommands';
 
 type Context = OffscreenCanvasRenderingContext2D;
+
+/** A plan's times are rounded to microseconds, and a file's are not. */
+const ROUNDING_MARGIN_US = 1;
 
 export function createContext(width: number, height: number): Context {
   return new OffscreenCanvas(Math.ceil(width), Math.ceil(height)).getContext('2d') as Context;
@@ -40,12 +43,13 @@ export async function* paintSource(
     formats: ALL_FORMATS,
   });
   try {
-    const originSeconds = await getClipOriginSeconds(input);
+    const track = await getVideoTrack(input);
+    const firstSeconds = Math.max(0, await track.getFirstTimestamp());
     const timestamps = Array.from({ length: frameCount }, (_value, frameIndex) => {
-      const clipTimeUs = source.startTimeUs + (frameIndex * playbackRate * 1e6) / frameRate;
-      return originSeconds + Math.min(clipTimeUs, source.endTimeUs) / 1e6;
+      const timeUs = source.startTimeUs + (frameIndex * playbackRate * 1e6) / frameRate;
+      return Math.max(firstSeconds, (Math.min(timeUs, source.endTimeUs) + ROUNDING_MARGIN_US) / 1e6);
     });
-    const sampleSink = new VideoSampleSink(await getVideoTrack(input));
+    const sampleSink = new VideoSampleSink(track);
     for await (const sample of sampleSink.samplesAtTimestamps(timestamps)) {
       if (!sample) throw new Error(`uri ${source.uri} has no frame after startTimeUs ${source.startTimeUs}`);
       drawSample(context, sample, source);

@@ -7,7 +7,6 @@ import {
   type InputAudioTrack,
   type Output,
 } from 'mediabunny';
-import { getClipOriginSeconds } from './mediaInput';
 
 type CopyableAudioTrack = { track: InputAudioTrack; codec: AudioCodec; decoderConfig: AudioDecoderConfig };
 
@@ -26,7 +25,7 @@ export async function findCopyableAudioTrack(input: Input): Promise<CopyableAudi
 }
 
 /**
- * Adds the audio of `input` from clip time `startTimeMs` to `output`, which is not started yet. The packets
+ * Adds the audio of `input` from the position `startTimeMs` to `output`, which is not started yet. The packets
  * that the decoder needs before that time get negative timestamps, which the file's edit list hides.
  * Returns null if there is no packet to copy.
  */
@@ -38,7 +37,7 @@ export async function addAudioCopy(
   const audio = await findCopyableAudioTrack(input);
   if (!audio) return null;
   const { track, codec, decoderConfig } = audio;
-  const startSeconds = (await getClipOriginSeconds(input)) + startTimeMs / 1000;
+  const startSeconds = startTimeMs / 1000;
   const endSeconds = startSeconds + durationMs / 1000;
   const packetSink = new EncodedPacketSink(track);
   const preRollSeconds = (await track.getPreRollDuration()) ?? 0;

@@ -15,7 +15,7 @@ export type Concatenation = {
   segments: readonly OpenByteSource[];
   frameRate: number;
   frameCount: number;
-  /** `startTimeMs` is the clip time of the first output frame. */
+  /** `startTimeMs` is the clip's position at the first output frame. */
   audio: { openClip: OpenByteSource; startTimeMs: number } | null;
   openOutput: () => Promise<ByteSink>;
   signal: AbortSignal;

@@ -41,8 +41,3 @@ export async function getVideoTrack(input: Input): Promise<InputVideoTrack> {
   if (!track) throw new Error('input has no video track');
   return track;
 }
-
-/** Returns the file's timestamp, in seconds, at clip time 0: that of its first visible frame. */
-export async function getClipOriginSeconds(input: Input): Promise<number> {
-  return Math.max(0, await (await getVideoTrack(input)).getFirstTimestamp());
-}

@@ -10,7 +10,7 @@ export type EncoderConfig = { width: number; height: number; frameRate: 30 | 60;
  */
 export type PlanSource = {
   uri: string;
-  /** Clip time. */
+  /** A player's position in the file. It is negative while a late clip has not started. */
   startTimeUs: number;
   endTimeUs: number;
   /** Fractions (0 to 1) of the displayed picture: after its rotation and before mirroring. */
