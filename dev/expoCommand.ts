@@ -2,8 +2,15 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { PREVIEW_BUILD_DIRECTORY, PREVIEW_PROJECT_DIRECTORY } from './paths';
 
-// Without these, the Expo CLI contacts Expo's servers.
-const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_ENVIRONMENT = {
+  // Without these three, the Expo CLI contacts Expo's servers, downloads a debugger and advertises
+  // itself on the local network.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // The repository's tsconfig.json covers the preview.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
 
 export function spawnExpo(
   commandArguments: string[],
@@ -11,7 +18,7 @@ export function spawnExpo(
 ): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
     stdio: 'inherit',
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
   });
 }
 
