@@ -29,6 +29,8 @@ export type TelemetrySample = {
   ax: number;
   ay: number;
   az: number;
+  /** Set where recorded time is absent before this sample although event time continues. */
+  followsRecordingGap?: true;
 };
 
 /** The samples of an event, ordered by `eventTimeMs`. */
@@ -36,6 +38,26 @@ export type TelemetryTrack = readonly TelemetrySample[];
 
 /** Samples further apart than this are separated by a gap in telemetry. */
 export const MAX_SAMPLE_AGE_MS = 500;
+
+export function isGapBetween(earlierSample: TelemetrySample, laterSample: TelemetrySample): boolean {
+  return (
+    laterSample.eventTimeMs - earlierSample.eventTimeMs > MAX_SAMPLE_AGE_MS ||
+    laterSample.followsRecordingGap === true
+  );
+}
+
+/** Returns the runs of samples that hold no gap. */
+export function splitAtGaps(track: TelemetryTrack): TelemetryTrack[] {
+  const runs: TelemetryTrack[] = [];
+  let startIndex = 0;
+  track.forEach((sample, index) => {
+    const nextSample = track[index + 1];
+    if (nextSample && !isGapBetween(sample, nextSample)) return;
+    runs.push(track.slice(startIndex, index + 1));
+    startIndex = index + 1;
+  });
+  return runs;
+}
 
 /** Returns the index of the latest sample at or before `eventTimeMs`, or -1. */
 export function findSampleIndex(track: TelemetryTrack, eventTimeMs: number): number {
@@ -47,7 +69,8 @@ export function findSampleAt(track: TelemetryTrack, eventTimeMs: number): Teleme
   return sample && eventTimeMs - sample.eventTimeMs <= MAX_SAMPLE_AGE_MS ? sample : null;
 }
 
-const STANDARD_GRAVITY = 9.81;
+/** In m/s². */
+export const STANDARD_GRAVITY = 9.81;
 
 export function getGForce({ ax, ay }: Pick<TelemetrySample, 'ax' | 'ay'>): number {
   return Math.hypot(ax, ay) / STANDARD_GRAVITY;

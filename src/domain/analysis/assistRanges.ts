@@ -1,0 +1,27 @@
+import type { AssistState, TelemetryTrack } from '../telemetry/telemetrySample';
+import type { TimeRange } from '../time/timeRange';
+
+export type AssistRange = TimeRange & { assistState: AssistState };
+
+/** Fractions of the time that has telemetry. */
+export type AssistShares = Record<AssistState, number>;
+
+/** `run` holds no gap. */
+export function findAssistRanges(run: TelemetryTrack): AssistRange[] {
+  const ranges: AssistRange[] = [];
+  run.forEach(({ eventTimeMs, assistState }) => {
+    const currentRange = ranges[ranges.length - 1];
+    if (currentRange) currentRange.endMs = eventTimeMs;
+    if (currentRange?.assistState !== assistState) {
+      ranges.push({ assistState, startMs: eventTimeMs, endMs: eventTimeMs });
+    }
+  });
+  return ranges.filter((range) => range.endMs > range.startMs);
+}
+
+export function computeAssistShares(ranges: readonly AssistRange[]): AssistShares {
+  const totalMs = ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0);
+  const shares: AssistShares = { off: 0, autosteer: 0, selfDriving: 0, cruiseControl: 0 };
+  for (const range of ranges) shares[range.assistState] += (range.endMs - range.startMs) / totalMs;
+  return shares;
+}
