@@ -1,0 +1,84 @@
+import { findLastIndexAtOrBefore } from '../math/findLastIndexAtOrBefore';
+import type { Rect } from '../math/geometry';
+import { expandRect, getBoundingRect, intersectRects, mapRect, roundRect } from '../math/rect';
+import { colors } from '../overlay/colors';
+import type { DrawCommand } from '../overlay/drawCommand';
+import type { AnimatedLayer } from '../overlay/layer';
+import { memoizeLast } from '../overlay/memoizeLast';
+import { createMatrix, createRectPath, fillPath } from '../overlay/shapes';
+import type { FrameSource } from './frameSources';
+import type { MaskKeyframe, TimelineMask } from './projectTimes';
+
+export const MASK_COLOR = colors.surface;
+
+/** Output pixels. Scaling and chroma subsampling spread a subject's edge by about this much. */
+const MASK_BLEED = 2;
+
+const NO_COMMANDS: DrawCommand[] = [];
+
+type SourceGeometry = Pick<FrameSource, 'cropRect' | 'destinationRect' | 'isMirrored'>;
+
+/** The end is inclusive, so that a mask to the end of the event also covers the frame shown there. */
+export function isMaskActive(mask: TimelineMask, eventTimeMs: number): boolean {
+  return eventTimeMs >= mask.startMs && eventTimeMs <= mask.endMs;
+}
+
+/** Interpolates linearly between keyframes, and holds the first and the last one. */
+export function getMaskRectAt(keyframes: readonly MaskKeyframe[], eventTimeMs: number): Rect {
+  const index = findLastIndexAtOrBefore(keyframes, eventTimeMs, (keyframe) => keyframe.eventTimeMs);
+  const previous = keyframes[Math.max(index, 0)] as MaskKeyframe;
+  const next = keyframes[index + 1];
+  if (index < 0 || !next) return previous.rect;
+  const fraction = (eventTimeMs - previous.eventTimeMs) / (next.eventTimeMs - previous.eventTimeMs);
+  const interpolate = (key: keyof Rect): number =>
+    previous.rect[key] + (next.rect[key] - previous.rect[key]) * fraction;
+  return {
+    x: interpolate('x'),
+    y: interpolate('y'),
+    width: interpolate('width'),
+    height: interpolate('height'),
+  };
+}
+
+function mirrorRect(rect: Rect, { destinationRect, isMirrored }: SourceGeometry): Rect {
+  return isMirrored
+    ? { ...rect, x: 2 * destinationRect.x + destinationRect.width - rect.x - rect.width }
+    : rect;
+}
+
+/** Converts fractions of the camera's picture to output pixels. The result can leave the slot. */
+export function convertPictureToFrameRect(rect: Rect, source: SourceGeometry): Rect {
+  return mirrorRect(mapRect(rect, source.cropRect, source.destinationRect), source);
+}
+
+export function convertFrameToPictureRect(rect: Rect, source: SourceGeometry): Rect {
+  return mapRect(mirrorRect(rect, source), source.destinationRect, source.cropRect);
+}
+
+/** Returns no layer if the mask's camera is not visible. Insets above that camera stay uncovered. */
+export function createMaskLayers(mask: TimelineMask, sources: readonly FrameSource[]): AnimatedLayer[] {
+  const sourceIndex = sources.findIndex(({ camera }) => camera === mask.camera);
+  const source = sources[sourceIndex];
+  if (!source) return [];
+  const insetRects = sources.slice(sourceIndex + 1).map(({ destinationRect }) => destinationRect);
+  const getPixelRect = (pictureRect: Rect): Rect | null =>
+    intersectRects(
+      roundRect(expandRect(convertPictureToFrameRect(pictureRect, source), MASK_BLEED)),
+      source.destinationRect,
+    );
+  const bounds = getPixelRect(getBoundingRect(mask.keyframes.map(({ rect }) => rect)));
+  if (!bounds) return [];
+
+  const draw = memoizeLast((x: number, y: number, width: number, height: number): DrawCommand[] => {
+    const rect = { x, y, width, height };
+    const holes = insetRects.flatMap((insetRect) => intersectRects(rect, insetRect) ?? []);
+    return [
+      fillPath([rect, ...holes].flatMap(createRectPath), MASK_COLOR, createMatrix(-bounds.x, -bounds.y)),
+    ];
+  });
+  const getCommands = (eventTimeMs: number): DrawCommand[] => {
+    const rect = isMaskActive(mask, eventTimeMs) && getPixelRect(getMaskRectAt(mask.keyframes, eventTimeMs));
+    return rect ? draw(rect.x, rect.y, rect.width, rect.height) : NO_COMMANDS;
+  };
+  return [{ id: `mask-${mask.id}`, overlayId: null, bounds, opacity: 1, getCommands }];
+}

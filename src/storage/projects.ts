@@ -1,0 +1,31 @@
+import { atom, type Getter } from 'jotai';
+import { createDefaultProject } from '../domain/edit/createProject';
+import type { Project } from '../domain/edit/project';
+import { combineSavedProjects, createSavedProject, savedProjectSchema } from '../domain/edit/savedProject';
+import type { EventTimeline } from '../domain/recording/eventTimeline';
+import { getServices } from '../services/services';
+import { createRecordCollection } from './records/recordCollection';
+import { settingsAtom } from './settings';
+
+const projectCollection = createRecordCollection({ name: 'project', schema: savedProjectSchema });
+
+function getSourceEventIds(timeline: EventTimeline): string[] {
+  return [...new Set(timeline.segments.map((segment) => segment.sourceEventId))];
+}
+
+/** Returns the event's saved project, or the default one if it was never edited. */
+export function getProject(get: Getter, timeline: EventTimeline): Project {
+  return (
+    combineSavedProjects(get(projectCollection.allRecordsAtom), getSourceEventIds(timeline)) ??
+    createDefaultProject(timeline, get(settingsAtom).defaultHandles)
+  );
+}
+
+/** Throws if the write fails. */
+export const saveProjectAtom = atom(null, (get, set, timeline: EventTimeline, project: Project) => {
+  const records = get(projectCollection.allRecordsAtom);
+  const epochMs = getServices(get).clock.getEpochMs();
+  set(projectCollection.saveRecordsAtom, [
+    createSavedProject(records, getSourceEventIds(timeline), project, epochMs),
+  ]);
+});
