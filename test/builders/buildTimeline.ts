@@ -16,6 +16,7 @@ export function buildPlayableClip(overrides: Partial<PlayableClip> = {}): Playab
     sizeBytes: 1000,
     startMs: 0,
     durationMs: 60_000,
+    firstFrameTimeMs: 0,
     width: 1448,
     height: 938,
     frameRate: 36,

@@ -10,6 +10,8 @@ export type PlayableClip = ClipFile & {
   /** Event time of the clip's first frame: up to 700 ms after the start of its segment. */
   startMs: number;
   durationMs: number;
+  /** A video player's position at the first frame. It is above 0 only in some remuxed files. */
+  firstFrameTimeMs: number;
   /** Displayed size in pixels, after the track's rotation. */
   width: number;
   height: number;

@@ -1,5 +1,26 @@
 import type { Unsubscribe } from '../../services/device';
+import { getServices } from '../../services/services';
 import type { AppStore } from '../appStore';
+import type { StoreAccess } from '../storeAccess';
+import { IMPORT_STAGING_DIRECTORY, SHARED_FILES_DIRECTORY, STREAM_CACHE_DIRECTORY } from './containerPaths';
+import { runWithLibraryLock } from './libraryLock';
+import { completePendingChanges } from './pendingChanges';
+import { deleteSupersededSummaries } from './updateSummaries';
 
-// PENDING: the owner of this file implements it.
-export const startLibraryMaintenance: (store: AppStore) => Unsubscribe = () => () => undefined;
+/** Completes or reverts what a kill interrupted. It reads no clip, and a manifest only if it was being written. */
+export function recoverLibrary(store: StoreAccess): Promise<void> {
+  const { files } = getServices(store.get);
+  return runWithLibraryLock(store, async () => {
+    for (const directory of [IMPORT_STAGING_DIRECTORY, STREAM_CACHE_DIRECTORY, SHARED_FILES_DIRECTORY]) {
+      await files.deletePath(directory);
+    }
+    deleteSupersededSummaries(store);
+    await completePendingChanges(store);
+  });
+}
+
+export function startLibraryMaintenance(store: AppStore): Unsubscribe {
+  // The journal keeps what fails here, and the next import or launch tries again.
+  recoverLibrary(store).catch((error: unknown) => console.warn('recoverLibrary failed', error));
+  return () => undefined;
+}

@@ -1,0 +1,56 @@
+import { toLocalMs } from '../time/localTimestamp';
+import type { EventSummary } from './eventSummary';
+
+export const MAX_MERGE_GAP_MS = 2_000;
+const MAX_MERGE_OVERLAP_MS = 3_000;
+const RECENT_NAME_STEPS_MS = [60_000, 61_000];
+
+function getNameStepMs(earlierEvent: EventSummary, laterEvent: EventSummary): number {
+  return toLocalMs(laterEvent.startLocalTime) - toLocalMs(earlierEvent.lastSegmentLocalTime);
+}
+
+function isAdjacent(earlierEvent: EventSummary, laterEvent: EventSummary): boolean {
+  const nameStepMs = getNameStepMs(earlierEvent, laterEvent);
+  const gapMs = nameStepMs - earlierEvent.lastSegmentDurationMs;
+  return nameStepMs > 0 && gapMs >= -MAX_MERGE_OVERLAP_MS && gapMs <= MAX_MERGE_GAP_MS;
+}
+
+export function sortByStartTime(summaries: readonly EventSummary[]): EventSummary[] {
+  return [...summaries].sort(
+    (first, second) => toLocalMs(first.startLocalTime) - toLocalMs(second.startLocalTime),
+  );
+}
+
+/** Whether the user can merge `summaries`, which can be in any order. */
+export function canMergeEvents(summaries: readonly EventSummary[]): boolean {
+  if (summaries.length < 2 || summaries.some((summary) => summary.kind === 'imported')) return false;
+  const sortedSummaries = sortByStartTime(summaries);
+  return sortedSummaries
+    .slice(1)
+    .every((laterEvent, index) => isAdjacent(sortedSummaries[index] as EventSummary, laterEvent));
+}
+
+export function canSplitEvent(summary: EventSummary): boolean {
+  return summary.mergedFrom.length > 1;
+}
+
+/** Whether an import merges the two events. */
+export function isRecentContinuation(earlierEvent: EventSummary, laterEvent: EventSummary): boolean {
+  if (earlierEvent.kind !== 'recent' || laterEvent.kind !== 'recent') return false;
+  return (
+    isAdjacent(earlierEvent, laterEvent) ||
+    RECENT_NAME_STEPS_MS.includes(getNameStepMs(earlierEvent, laterEvent))
+  );
+}
+
+/** Returns the events that a split gives. A source event without a readable clip stays with its neighbor. */
+export function groupSplitParts(sourceSummaries: readonly EventSummary[]): EventSummary[][] {
+  const parts: EventSummary[][] = [];
+  for (const summary of sourceSummaries) {
+    const lastPart = parts.at(-1);
+    const isAttached = summary.durationMs === 0 || lastPart?.every(({ durationMs }) => durationMs === 0);
+    if (lastPart && isAttached) lastPart.push(summary);
+    else parts.push([summary]);
+  }
+  return parts;
+}

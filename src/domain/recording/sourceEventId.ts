@@ -1,0 +1,28 @@
+import type { LocalTimestamp } from '../time/localTimestamp';
+import { formatFileTimestamp } from './fileNames';
+
+// An id is also a directory name, and the key under which devices exchange annotations.
+const VARIANT_SEPARATOR = '.';
+const CONTENT_HASH_LENGTH = 32;
+
+export function createDirectoryEventId(directoryTimestamp: LocalTimestamp): string {
+  return `event-${formatFileTimestamp(directoryTimestamp)}`;
+}
+
+export function createRecentEventId(segmentTimestamp: LocalTimestamp): string {
+  return `recent-${formatFileTimestamp(segmentTimestamp)}`;
+}
+
+export function createVideoEventId(sha256: string): string {
+  return `video-${sha256.slice(0, CONTENT_HASH_LENGTH)}`;
+}
+
+/** Returns the id of a different recording whose names collide with those of `id`. */
+export function createVariantId(id: string, distinguishingSizeBytes: number): string {
+  return `${id}${VARIANT_SEPARATOR}${distinguishingSizeBytes}`;
+}
+
+/** Returns the id that the names alone give. */
+export function getBaseId(id: string): string {
+  return id.split(VARIANT_SEPARATOR)[0] as string;
+}

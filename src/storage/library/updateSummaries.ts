@@ -1,0 +1,60 @@
+import type { EventSummary } from '../../domain/recording/eventSummary';
+import type { Manifest } from '../../domain/recording/manifest';
+import { isRecentContinuation } from '../../domain/recording/mergeRules';
+import {
+  combineSummaries,
+  summarizeEvent,
+  summarizeSourceEvent,
+} from '../../domain/recording/summarizeEvent';
+import type { StoreAccess } from '../storeAccess';
+import { allSummariesAtom, summariesBySourceIdAtom, summaryRecords } from './eventSummaries';
+import { readEventManifests } from './manifests';
+
+/** Deletes the records that an interrupted merge or split left behind. */
+export function deleteSupersededSummaries({ get, set }: StoreAccess): void {
+  const summariesBySourceId = get(summariesBySourceIdAtom);
+  const supersededIds = get(summaryRecords.allRecordsAtom)
+    .filter((summary) => summariesBySourceId.get(summary.id) !== summary)
+    .map((summary) => summary.id);
+  if (supersededIds.length > 0) set(summaryRecords.deleteRecordsAtom, supersededIds);
+}
+
+/** Replaces `summaries` with the one event that plays them in the given order. */
+export function saveCombinedSummary(store: StoreAccess, summaries: readonly EventSummary[]): EventSummary {
+  const combinedSummary = combineSummaries(summaries);
+  store.set(summaryRecords.saveRecordsAtom, [combinedSummary]);
+  if (summaries.length > 1) deleteSupersededSummaries(store);
+  return combinedSummary;
+}
+
+/** Derives the summary again after a manifest changed. A source event with a corrupt record stays a member. */
+export function refreshSummary({ get, set }: StoreAccess, summary: EventSummary): void {
+  const { id, mergedFrom } = summary;
+  const manifests = readEventManifests(get, summary);
+  if (manifests.length > 0)
+    set(summaryRecords.saveRecordsAtom, [{ ...summarizeEvent(manifests), id, mergedFrom }]);
+}
+
+/**
+ * Brings the library up to date with `manifest`. Only a new Recent segment is merged with its neighbors, so
+ * importing again never undoes a split. `precedingSourceId` decides between the footage of two cars.
+ */
+export function updateSummaryFor(
+  store: StoreAccess,
+  manifest: Manifest,
+  precedingSourceId: string | null,
+): void {
+  const storedSummary = store.get(summariesBySourceIdAtom).get(manifest.id);
+  if (storedSummary) return refreshSummary(store, storedSummary);
+
+  const newSummary = summarizeSourceEvent(manifest);
+  const neighbors = manifest.kind === 'recent' ? store.get(allSummariesAtom) : [];
+  const earlierEvents = neighbors.filter((summary) => isRecentContinuation(summary, newSummary));
+  const earlierEvent =
+    earlierEvents.find((summary) => summary.mergedFrom.at(-1) === precedingSourceId) ?? earlierEvents[0];
+  const laterEvent = neighbors.find((summary) => isRecentContinuation(newSummary, summary));
+  saveCombinedSummary(
+    store,
+    [earlierEvent, newSummary, laterEvent].filter((summary) => summary !== undefined),
+  );
+}
