@@ -1,6 +1,5 @@
 export const STREAM_CACHE_DIRECTORY = 'temporary/stream';
 export const IMPORT_STAGING_DIRECTORY = 'temporary/import';
-export const STILL_STAGING_PATH = `${STREAM_CACHE_DIRECTORY}/still.jpg`;
 export const SHARED_FILES_DIRECTORY = 'temporary/shared';
 
 export function getEventDirectory(sourceEventId: string): string {

@@ -3,7 +3,7 @@ import type { FileLocation } from '../../domain/files/fileLocation';
 import { getFileName } from '../../domain/files/filePath';
 import { getServices } from '../../services/services';
 import type { StoreAccess } from '../storeAccess';
-import { getThumbnailDirectory, STILL_STAGING_PATH } from './containerPaths';
+import { getThumbnailDirectory, STREAM_CACHE_DIRECTORY } from './containerPaths';
 import { summariesBySourceIdAtom } from './eventSummaries';
 import { keyedLockAtom, runWithLibraryLock } from './libraryLock';
 import { requiresDownload, resolveUri } from './mediaAccess';
@@ -20,28 +20,42 @@ export async function findExistingUri({ get }: StoreAccess, path: string): Promi
   return (await files.getFileSize(path)) ? files.getUri(path) : null;
 }
 
-/** Writes the frame to `outputPath` and returns its uri, or null if that is impossible now. */
-export function extractStill(
+/** Resolves to the path of a temporary JPEG file, or to null if the clip is unreachable, remote or undecodable. */
+export function extractTemporaryFrame(
   store: StoreAccess,
-  { sourceEventId, clip, clipTimeMs, maxWidth }: StillRequest,
+  { clip, clipTimeMs, maxWidth }: Omit<StillRequest, 'sourceEventId'>,
+  signal: AbortSignal,
+): Promise<string | null> {
+  const { device, frameExtractor } = getServices(store.get);
+  // Requests wait here, not in the extractor, so that one whose view has gone costs nothing.
+  const extraction = store.get(keyedLockAtom)('frameExtractor', async () => {
+    if (signal.aborted || requiresDownload(store, clip.location)) return null;
+    const outputPath = `${STREAM_CACHE_DIRECTORY}/${device.createRandomId()}.jpg`;
+    const media = { uri: await resolveUri(store, clip.location) };
+    await frameExtractor.extractFrame({ media, clipTimeMs, maxWidth, outputPath });
+    return outputPath;
+  });
+  return extraction.catch(() => null);
+}
+
+/** Resolves to the uri of `outputPath`, which is extracted unless it exists, or to null. */
+export function loadStillAt(
+  store: StoreAccess,
+  request: StillRequest,
   outputPath: string,
   signal: AbortSignal,
 ): Promise<string | null> {
-  const { files, frameExtractor } = getServices(store.get);
-  // Requests wait here, not in the extractor, so that one whose view has gone costs nothing.
-  const extraction = store.get(keyedLockAtom)('still', async () => {
+  const { files } = getServices(store.get);
+  return store.get(keyedLockAtom)(`still/${outputPath}`, async () => {
     const cachedUri = await findExistingUri(store, outputPath);
-    if (cachedUri || signal.aborted || requiresDownload(store, clip.location)) return cachedUri;
-    const media = { uri: await resolveUri(store, clip.location) };
-    await frameExtractor.extractFrame({ media, clipTimeMs, maxWidth, outputPath: STILL_STAGING_PATH });
+    const temporaryPath = cachedUri ? null : await extractTemporaryFrame(store, request, signal);
+    if (!temporaryPath) return cachedUri;
     return runWithLibraryLock(store, async () => {
-      const isEventDeleted = !store.get(summariesBySourceIdAtom).has(sourceEventId);
-      if (isEventDeleted) return null;
-      await files.moveFile(STILL_STAGING_PATH, outputPath);
-      return files.getUri(outputPath);
+      const isEventDeleted = !store.get(summariesBySourceIdAtom).has(request.sourceEventId);
+      await (isEventDeleted ? files.deletePath(temporaryPath) : files.moveFile(temporaryPath, outputPath));
+      return isEventDeleted ? null : files.getUri(outputPath);
     });
   });
-  return extraction.catch(() => null);
 }
 
 /**
@@ -50,11 +64,10 @@ export function extractStill(
  */
 export const loadStillAtom = atom(
   null,
-  async (get, set, request: StillRequest, signal: AbortSignal): Promise<string | null> => {
+  (get, set, request: StillRequest, signal: AbortSignal): Promise<string | null> => {
     const { sourceEventId, clip, clipTimeMs, maxWidth } = request;
-    const fileName = `${getFileName(clip.location.filePath)}-${clip.sizeBytes}-${Math.round(clipTimeMs)}-${maxWidth}.jpg`;
-    const outputPath = `${getThumbnailDirectory(sourceEventId)}/${fileName}`;
-    const cachedUri = await findExistingUri({ get, set }, outputPath).catch(() => null);
-    return cachedUri ?? extractStill({ get, set }, request, outputPath, signal);
+    const nameParts = [getFileName(clip.location.filePath), clip.sizeBytes, Math.round(clipTimeMs), maxWidth];
+    const outputPath = `${getThumbnailDirectory(sourceEventId)}/${nameParts.join('-')}.jpg`;
+    return loadStillAt({ get, set }, request, outputPath, signal).catch(() => null);
   },
 );

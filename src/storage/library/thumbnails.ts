@@ -7,7 +7,7 @@ import type { Manifest } from '../../domain/recording/manifest';
 import type { StoreAccess } from '../storeAccess';
 import { getThumbnailDirectory } from './containerPaths';
 import { readEventManifests } from './manifests';
-import { extractStill, findExistingUri, type StillRequest } from './stills';
+import { loadStillAt, findExistingUri, type StillRequest } from './stills';
 
 /** The width of a large card on a phone with 3 pixels per point. */
 const THUMBNAIL_WIDTH = 1080;
@@ -46,7 +46,7 @@ async function loadThumbnail(
   const placeholderUri = placeholderPath ? await findExistingUri(store, placeholderPath) : null;
   if (placeholderUri) onUri(placeholderUri);
   const request = manifests.length > 0 ? chooseThumbnailFrame(manifests) : null;
-  const frameUri = request && (await extractStill(store, request, outputPath, signal));
+  const frameUri = request && (await loadStillAt(store, request, outputPath, signal));
   if (frameUri) onUri(frameUri);
 }
 

@@ -5,6 +5,9 @@ import { runWithChildController, throwIfCancelled } from '../../domain/files/tra
 import type { ContainerFiles } from '../../services/containerFiles';
 import type { FootageSource } from './footageSource';
 
+/** Copying stops short of a full disk, so that records can still be written. */
+const RESERVED_BYTES = 50e6;
+
 export type SourceFile = { filePath: string; sizeBytes: number };
 
 /** Copies a file into the container. `destinationPath` appears only once it has the expected size. */
@@ -18,6 +21,13 @@ export async function copySourceFile(
   const partialPath = `${destinationPath}.partial`;
   const createSizeError = (actualBytes: number | null): StorageError =>
     new StorageError('inputOutput', `filePath ${filePath} has ${actualBytes} bytes, expected ${sizeBytes}`);
+  const { availableBytes } = await files.getCapacity();
+  if (availableBytes < sizeBytes + RESERVED_BYTES) {
+    throw new StorageError(
+      'diskFull',
+      `sizeBytes ${sizeBytes} does not fit availableBytes ${availableBytes}`,
+    );
+  }
   let receivedBytes = 0;
   try {
     await files.createDirectory(getParentPath(destinationPath));
