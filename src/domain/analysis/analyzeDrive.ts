@@ -4,12 +4,20 @@ import {
   type TelemetrySample,
   type TelemetryTrack,
 } from '../telemetry/telemetrySample';
-import { computeAssistShares, findAssistRanges, type AssistRange, type AssistShares } from './assistRanges';
+import {
+  computeAssistShares,
+  findAssistRanges,
+  sumDurationsMs,
+  type AssistRange,
+  type AssistShares,
+} from './assistRanges';
 import { findHardBrakingMarkers, type HardBrakingMarker } from './hardBraking';
 import { computeSmoothnessScore } from './smoothness';
 
 export type DriveAnalysis = {
   distanceKm: number;
+  /** Over the time that has telemetry, stops included. */
+  meanSpeedKph: number;
   topSpeed: { speedKph: number; eventTimeMs: number };
   peakGForce: { gForce: number; eventTimeMs: number; ax: number; ay: number };
   /** 0 to 100. Null for less than two windows of telemetry. */
@@ -26,11 +34,14 @@ export function analyzeDrive(track: TelemetryTrack): DriveAnalysis | null {
   if (track.length === 0) return null;
   const runs = splitAtGaps(track);
   const assistRanges = runs.flatMap(findAssistRanges);
+  const distanceKm = runs.reduce((sum, run) => sum + computeDistanceKm(run), 0);
+  const measuredMs = sumDurationsMs(assistRanges);
   const fastestSample = findHighestSample(track, (sample) => sample.speedKph);
   const peakSample = findHighestSample(track, ({ ax, ay }) => ax * ax + ay * ay);
   const { eventTimeMs, ax, ay } = peakSample;
   return {
-    distanceKm: runs.reduce((sum, run) => sum + computeDistanceKm(run), 0),
+    distanceKm,
+    meanSpeedKph: measuredMs > 0 ? (distanceKm * HOUR_MS) / measuredMs : fastestSample.speedKph,
     topSpeed: { speedKph: fastestSample.speedKph, eventTimeMs: fastestSample.eventTimeMs },
     peakGForce: { gForce: getGForce(peakSample), eventTimeMs, ax, ay },
     smoothnessScore: computeSmoothnessScore(runs),

@@ -19,8 +19,12 @@ export function findAssistRanges(run: TelemetryTrack): AssistRange[] {
   return ranges.filter((range) => range.endMs > range.startMs);
 }
 
+export function sumDurationsMs(ranges: readonly TimeRange[]): number {
+  return ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0);
+}
+
 export function computeAssistShares(ranges: readonly AssistRange[]): AssistShares {
-  const totalMs = ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0);
+  const totalMs = sumDurationsMs(ranges);
   const shares: AssistShares = { off: 0, autosteer: 0, selfDriving: 0, cruiseControl: 0 };
   for (const range of ranges) shares[range.assistState] += (range.endMs - range.startMs) / totalMs;
   return shares;

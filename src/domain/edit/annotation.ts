@@ -16,6 +16,30 @@ export const annotationSchema = storedRangeSchema.extend({
 
 export type Annotation = z.infer<typeof annotationSchema>;
 
+/** Counted in Unicode code points, as the backend does. */
+export const MAX_ANNOTATION_NAME_LENGTH = 40;
+
+/** What the user enters, in event time. A name is one line without surrounding spaces. */
+export const annotationInputSchema = z
+  .object({
+    name: z
+      .string()
+      .overwrite((name) =>
+        name
+          .normalize()
+          .replace(/[\s\p{Cc}]+/gu, ' ')
+          .trim(),
+      )
+      .min(1)
+      .max(MAX_ANNOTATION_NAME_LENGTH),
+    color: z.string().regex(/^#[0-9A-F]{6}$/i),
+    startMs: z.number().min(0),
+    endMs: z.number(),
+  })
+  .refine(({ startMs, endMs }) => endMs > startMs, { path: ['endMs'], error: 'endMs must be above startMs' });
+
+export type AnnotationInput = z.infer<typeof annotationInputSchema>;
+
 /** An annotation in event time. */
 export type TimelineAnnotation = TimeRange & Pick<Annotation, 'id' | 'name' | 'color'>;
 

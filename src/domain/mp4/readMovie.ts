@@ -15,14 +15,22 @@ import { parseBox } from './parseBox';
 import { computePresentation, type Presentation } from './presentation';
 import { parseSampleTable, type SampleTable } from './sampleTable';
 
+export type NalFormat = {
+  codec: 'avc' | 'hevc';
+  /** The size of the length field before each NAL unit. */
+  lengthBytes: number;
+  /** The body of `avcC` or `hvcC`. */
+  configuration: Uint8Array;
+};
+
 /** An MP4 or QuickTime file, described by its first video track. */
 export type Movie = {
   /** Pixels, after the track's rotation. */
   displayedSize: Size;
   hasAudio: boolean;
   creationEpochMs: number | null;
-  /** The body of `avcC`. Null if the codec is not H.264. */
-  avcConfiguration: Uint8Array | null;
+  /** Null for a codec other than H.264 and HEVC. */
+  nalFormat: NalFormat | null;
   samples: SampleTable;
   presentation: Presentation;
 };
@@ -31,6 +39,10 @@ const HANDLER_TYPE_OFFSET = 8;
 const STSD_HEADER_BYTES = 8;
 const CODED_SIZE_OFFSET = STSD_HEADER_BYTES + 32;
 const VISUAL_SAMPLE_ENTRY_BYTES = 78;
+const NAL_CODECS = [
+  { codec: 'avc', entryTypes: ['avc1', 'avc3'], configurationType: 'avcC', lengthSizeOffset: 4 },
+  { codec: 'hevc', entryTypes: ['hvc1', 'hev1'], configurationType: 'hvcC', lengthSizeOffset: 21 },
+] as const;
 const FIXED_POINT_ONE = 0x10000;
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
 const MAX_CREATION_EPOCH_MS = Date.UTC(2200, 0);
@@ -63,7 +75,7 @@ export async function readMovie(source: ByteSource): Promise<Movie> {
     displayedSize: getDisplayedSize(tkhd, stsdBody),
     hasAudio: trakBodies.some((body) => getHandlerType(body) === 'soun'),
     creationEpochMs: convertCreationTime(mvhd.creation_time),
-    avcConfiguration: findAvcConfiguration(stsdBody),
+    nalFormat: findNalFormat(stsdBody),
     samples,
     presentation: computePresentation(trakBody, samples, mvhd.timescale, timescale),
   };
@@ -87,10 +99,16 @@ function getDisplayedSize(tkhd: Size & { matrix: ArrayLike<number> }, stsdBody: 
   return isQuarterTurn ? { width: height, height: width } : { width, height };
 }
 
-function findAvcConfiguration(stsdBody: Uint8Array): Uint8Array | null {
-  const entries = stsdBody.subarray(STSD_HEADER_BYTES);
-  const entryBody = findBox(entries, 'avc1') ?? findBox(entries, 'avc3');
-  return (entryBody && findBox(entryBody.subarray(VISUAL_SAMPLE_ENTRY_BYTES), 'avcC')) ?? null;
+function findNalFormat(stsdBody: Uint8Array): NalFormat | null {
+  for (const { codec, entryTypes, configurationType, lengthSizeOffset } of NAL_CODECS) {
+    const [entryBody] = entryTypes.flatMap((type) => findBoxes(stsdBody.subarray(STSD_HEADER_BYTES), type));
+    const configuration =
+      entryBody && findBox(entryBody.subarray(VISUAL_SAMPLE_ENTRY_BYTES), configurationType);
+    const lengthSize = configuration?.[lengthSizeOffset];
+    if (configuration && lengthSize !== undefined)
+      return { codec, configuration, lengthBytes: (lengthSize & 3) + 1 };
+  }
+  return null;
 }
 
 /** Unconfirmed: the car writes the clip's start in UTC. Remuxing leaves 0, which gives null. */

@@ -1,15 +1,14 @@
 import { readBytes, type ByteRange, type ByteSource } from '../files/byteSource';
 import { StorageError } from '../files/storageError';
 import { MalformedMp4Error } from '../mp4/boxes';
-import { readMovie, type Movie } from '../mp4/readMovie';
+import { readMovie, type Movie, type NalFormat } from '../mp4/readMovie';
 import { MAX_SEI_BYTES, parseTelemetrySei } from './parseSei';
 import { MAX_SAMPLE_AGE_MS, type TelemetrySample } from './telemetrySample';
 
 type ClipReader = {
   source: ByteSource;
   movie: Movie;
-  /** The size of the length field before each NAL unit. */
-  nalLengthBytes: number;
+  nalFormat: NalFormat;
   startEventTimeMs: number;
   signal: AbortSignal | undefined;
 };
@@ -23,10 +22,10 @@ const FRAME_HEAD_BYTES = 256;
 const FRAMES_PER_BATCH = 128;
 const MAX_READS_PER_FRAME = 8;
 
-const AVC_LENGTH_SIZE_OFFSET = 4;
-const NAL_TYPE_MASK = 0x1f;
-const LAST_SLICE_NAL_TYPE = 5;
-const SEI_NAL_TYPE = 6;
+const NAL_HEADERS = {
+  avc: { headerBytes: 1, typeShift: 0, typeMask: 0x1f, lastSliceType: 5, seiType: 6 },
+  hevc: { headerBytes: 2, typeShift: 1, typeMask: 0x3f, lastSliceType: 31, seiType: 39 },
+};
 
 /**
  * Returns the samples of a clip whose first frame is at `startEventTimeMs`, ordered by time. It reads only
@@ -41,9 +40,8 @@ export async function readClipTelemetry(
     if (error instanceof MalformedMp4Error) return null;
     throw error;
   });
-  if (!movie?.avcConfiguration) return [];
-  const nalLengthBytes = ((movie.avcConfiguration[AVC_LENGTH_SIZE_OFFSET] ?? 3) & 3) + 1;
-  const reader = { source, movie, nalLengthBytes, startEventTimeMs, signal };
+  if (!movie?.nalFormat) return [];
+  const reader = { source, movie, nalFormat: movie.nalFormat, startEventTimeMs, signal };
   if (!(await hasTelemetry(reader))) return [];
 
   const { clipTimesMs } = movie.presentation;
@@ -72,7 +70,7 @@ async function hasTelemetry(reader: ClipReader): Promise<boolean> {
 }
 
 async function readFrames(reader: ClipReader, frameIndexes: number[]): Promise<TelemetrySample[]> {
-  const { source, nalLengthBytes, startEventTimeMs, signal } = reader;
+  const { source, nalFormat, startEventTimeMs, signal } = reader;
   const { offsets, sizes } = reader.movie.samples;
   const { sampleIndexes, clipTimesMs } = reader.movie.presentation;
   if (signal?.aborted) throw new StorageError('cancelled', 'signal aborted the telemetry read');
@@ -89,7 +87,7 @@ async function readFrames(reader: ClipReader, frameIndexes: number[]): Promise<T
   for (let index = 0; index < heads.length; index += 1) {
     const frameIndex = frameIndexes[index] as number;
     const eventTimeMs = startEventTimeMs + Math.round(clipTimesMs[frameIndex] as number);
-    let result = scanNalUnits(heads[index] as Uint8Array, nalLengthBytes, eventTimeMs);
+    let result = scanNalUnits(heads[index] as Uint8Array, nalFormat, eventTimeMs);
     if (result && 'offset' in result) result = await continueScan(reader, frameIndex, result, eventTimeMs);
     if (result) samples.push(result);
   }
@@ -98,7 +96,7 @@ async function readFrames(reader: ClipReader, frameIndexes: number[]): Promise<T
 
 /** Reads on in a frame whose telemetry follows long NAL units, such as an encoder's settings. */
 async function continueScan(
-  { source, movie, nalLengthBytes }: ClipReader,
+  { source, movie, nalFormat }: ClipReader,
   frameIndex: number,
   firstContinuation: Continuation,
   eventTimeMs: number,
@@ -111,7 +109,7 @@ async function continueScan(
     offset += continuation.offset;
     if (offset + continuation.length > endOffset) return null;
     const length = Math.min(continuation.length + FRAME_HEAD_BYTES, endOffset - offset);
-    const result = scanNalUnits(await readBytes(source, offset, length), nalLengthBytes, eventTimeMs);
+    const result = scanNalUnits(await readBytes(source, offset, length), nalFormat, eventTimeMs);
     if (!result || !('offset' in result)) return result;
     continuation = result;
   }
@@ -121,24 +119,25 @@ async function continueScan(
 /** `bytes` start at a NAL length field. Returns null if a slice comes before any telemetry. */
 function scanNalUnits(
   bytes: Uint8Array,
-  nalLengthBytes: number,
+  { codec, lengthBytes }: NalFormat,
   eventTimeMs: number,
 ): TelemetrySample | Continuation | null {
+  const { headerBytes, typeShift, typeMask, lastSliceType, seiType } = NAL_HEADERS[codec];
   let offset = 0;
-  while (offset + nalLengthBytes < bytes.length) {
-    const headerOffset = offset + nalLengthBytes;
+  while (offset + lengthBytes < bytes.length) {
+    const headerOffset = offset + lengthBytes;
     let nalBytes = 0;
     for (let index = offset; index < headerOffset; index += 1)
       nalBytes = nalBytes * 256 + (bytes[index] as number);
-    const nalType = (bytes[headerOffset] as number) & NAL_TYPE_MASK;
-    if (nalType <= LAST_SLICE_NAL_TYPE) return null;
+    const nalType = ((bytes[headerOffset] as number) >> typeShift) & typeMask;
+    if (nalType <= lastSliceType) return null;
     const endOffset = headerOffset + nalBytes;
-    if (nalType === SEI_NAL_TYPE && nalBytes <= MAX_SEI_BYTES) {
+    if (nalType === seiType && nalBytes <= MAX_SEI_BYTES) {
       if (endOffset > bytes.length) return { offset, length: endOffset - offset };
-      const sample = parseTelemetrySei(bytes.subarray(headerOffset + 1, endOffset), eventTimeMs);
+      const sample = parseTelemetrySei(bytes.subarray(headerOffset + headerBytes, endOffset), eventTimeMs);
       if (sample) return sample;
     }
     offset = endOffset;
   }
-  return { offset, length: nalLengthBytes + 1 };
+  return { offset, length: lengthBytes + 1 };
 }
