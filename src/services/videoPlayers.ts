@@ -6,6 +6,7 @@ export type VideoPlayerListener = {
   onReadyChange(isReady: boolean): void;
   /** Called several times a second while playing, after an unknown delay. */
   onTimeUpdate(clipTimeMs: number): void;
+  onEnded(): void;
   onError(cause: 'decoderUnavailable' | 'other'): void;
 };
 

@@ -2,6 +2,7 @@ import { atom, type Atom } from 'jotai';
 import { z } from 'zod';
 import { resolveDirectorCuts, storedCutSchema, type DirectorCut } from '../domain/edit/directorCuts';
 import type { EventTimeline } from '../domain/recording/eventTimeline';
+import { getSourceEventIds } from '../domain/recording/timelineIds';
 import { toEventTimeMs, toStoredTime } from '../domain/recording/storedTime';
 import { createRecordCollection } from './records/recordCollection';
 
@@ -12,10 +13,6 @@ const cutRecords = createRecordCollection({
 });
 
 const cutsAtomsByTimeline = new WeakMap<EventTimeline, Atom<DirectorCut[]>>();
-
-function getSourceEventIds(timeline: EventTimeline): string[] {
-  return [...new Set(timeline.segments.map((segment) => segment.sourceEventId))];
-}
 
 /** The event's cuts in event time. The same `timeline` object gives the same atom. */
 export function getDirectorCutsAtom(timeline: EventTimeline): Atom<DirectorCut[]> {

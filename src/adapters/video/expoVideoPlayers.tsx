@@ -45,8 +45,7 @@ function createPlayer(
         listener.onReadyChange(status === 'readyToPlay');
       }
     }),
-    // Android reports the end of a clip as `idle`, also directly after `loading`.
-    expoPlayer.addListener('playToEnd', () => listener.onReadyChange(true)),
+    expoPlayer.addListener('playToEnd', () => listener.onEnded()),
     // Reading `currentTime` would block on Android's main thread.
     expoPlayer.addListener('timeUpdate', ({ currentTime }) => listener.onTimeUpdate(currentTime * 1000)),
   ];

@@ -1,12 +1,15 @@
 import type { Atom } from 'jotai';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Camera } from '../../domain/recording/camera';
-import type { PlayableClip } from '../../domain/recording/eventTimeline';
+import type { EventTimeline, PlayableClip } from '../../domain/recording/eventTimeline';
 import type { VideoPlayer } from '../../services/videoPlayers';
 
 export type PlaybackState = {
+  /** False while the screen is covered or the app is in the background. There is no player then. */
+  isActive: boolean;
   /** The user's intent: it stays true while loading and scrubbing. */
   isPlaying: boolean;
+  isScrubbing: boolean;
   /** The selected rate, without the factor of a rate range. */
   rate: number;
   /** `loading` holds the clock until the players show the current time. */
@@ -24,6 +27,8 @@ export type CameraState = {
 };
 
 export type PlaybackCommands = {
+  getEventTimeMs(): number;
+  getTimeline(): EventTimeline;
   play(): void;
   pause(): void;
   togglePlaying(): void;
@@ -50,5 +55,4 @@ export type Playback = PlaybackCommands & {
   eventTimeValue: SharedValue<number>;
   stateAtom: Atom<PlaybackState>;
   getCameraAtom(camera: Camera): Atom<CameraState>;
-  getEventTimeMs(): number;
 };

@@ -1,0 +1,34 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatDuration, formatHundredths, formatTimecode } from '../../domain/format/formatTime';
+import { colors } from '../../domain/overlay/colors';
+import { AppText } from '../../ui/AppText';
+import type { Playback } from './playback';
+
+type TimecodeProps = {
+  playback: Playback;
+  /** The event time that is shown as 0:00. */
+  originMs?: number;
+  /** Adds the line "of 1:00". */
+  durationMs?: number;
+};
+
+export function Timecode({ playback, originMs = 0, durationMs }: TimecodeProps): ReactNode {
+  const timeMs = Math.max(useAtomValue(playback.eventTimeAtom) - originMs, 0);
+  return (
+    <View>
+      <AppText testID="timecode" variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
+        {formatTimecode(timeMs)}
+        <AppText variant="title" color={colors.textTertiary} isTabular>
+          {formatHundredths(timeMs)}
+        </AppText>
+      </AppText>
+      {durationMs !== undefined && (
+        <AppText variant="caption" color={colors.textSecondary} isTabular>
+          of {formatDuration(durationMs)}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { clamp } from '../math/clamp';
+import type { TimeRange } from '../time/timeRange';
+
+/** Maps `range` linearly onto `width` points. */
+export type TimeScale = { range: TimeRange; width: number };
+
+/** At this zoom a frame is about 10 points wide on a phone. */
+const MIN_VISIBLE_DURATION_MS = 1_000;
+/** Where a running playhead continues after it has left the visible range. */
+const PAGE_LEAD_FRACTION = 0.1;
+
+export function convertTimeToX({ range, width }: TimeScale, eventTimeMs: number): number {
+  'worklet';
+  return ((eventTimeMs - range.startMs) / Math.max(range.endMs - range.startMs, 1)) * width;
+}
+
+export function convertXToTime({ range, width }: TimeScale, x: number): number {
+  'worklet';
+  return range.startMs + (x / Math.max(width, 1)) * (range.endMs - range.startMs);
+}
+
+/** Returns the range of `spanMs` inside the event that has `anchorMs` at `anchorFraction` of its width. */
+export function placeVisibleRange(
+  spanMs: number,
+  anchorMs: number,
+  anchorFraction: number,
+  durationMs: number,
+): TimeRange {
+  const clampedSpanMs = Math.min(Math.max(spanMs, MIN_VISIBLE_DURATION_MS), durationMs);
+  const startMs = clamp(anchorMs - anchorFraction * clampedSpanMs, 0, durationMs - clampedSpanMs);
+  return { startMs, endMs: startMs + clampedSpanMs };
+}
+
+/** Returns `range` itself if it holds the playhead. A drag pushes it along; anything else turns a page. */
+export function followPlayhead(
+  range: TimeRange,
+  eventTimeMs: number,
+  isScrubbing: boolean,
+  durationMs: number,
+): TimeRange {
+  if (eventTimeMs >= range.startMs && eventTimeMs <= range.endMs) return range;
+  const isAfterEnd = eventTimeMs > range.endMs;
+  const pageFraction = isAfterEnd ? PAGE_LEAD_FRACTION : 0.5;
+  const anchorFraction = isScrubbing ? Number(isAfterEnd) : pageFraction;
+  return placeVisibleRange(range.endMs - range.startMs, eventTimeMs, anchorFraction, durationMs);
+}
