@@ -5,7 +5,7 @@ export type VideoPlayerListener = {
   /** First called with true when the clip is loaded. It is false again while the player buffers. */
   onReadyChange(isReady: boolean): void;
   /** Called several times a second while playing, after an unknown delay. */
-  onTimeUpdate(clipTimeMs: number): void;
+  onTimeUpdate(positionMs: number): void;
   onEnded(): void;
   onError(cause: 'decoderUnavailable' | 'other'): void;
 };
@@ -15,7 +15,7 @@ export interface VideoPlayer {
   play(): void;
   pause(): void;
   /** Frame-accurate unless scrubbing. The completion of a seek is not reported. */
-  seek(clipTimeMs: number): void;
+  seek(positionMs: number): void;
   /** Above 0 and at most 16. */
   setRate(rate: number): void;
   /** Trades accuracy for seek speed. The player must be paused while it is on. */

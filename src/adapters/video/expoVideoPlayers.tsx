@@ -60,8 +60,8 @@ function createPlayer(
       expoPlayer.pause();
       expoPlayer.timeUpdateEventInterval = 0;
     },
-    seek(clipTimeMs) {
-      expoPlayer.currentTime = clipTimeMs / 1000;
+    seek(positionMs) {
+      expoPlayer.currentTime = positionMs / 1000;
     },
     setRate(rate) {
       expoPlayer.playbackRate = rate;

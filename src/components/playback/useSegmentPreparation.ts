@@ -1,10 +1,7 @@
 import { atom, useStore } from 'jotai';
 import { useEffect } from 'react';
-import {
-  findSegmentAt,
-  type EventTimeline,
-  type TimelineSegment,
-} from '../../domain/recording/eventTimeline';
+import { findSegmentAt } from '../../domain/recording/eventTimeline';
+import { getEventId } from '../../domain/recording/timelineIds';
 import { prepareSegmentsAtom } from '../../storage/library/segmentPreparation';
 import type { Playback } from './playback';
 

@@ -32,7 +32,7 @@ export class SyncedPlayer {
   private isScrubbing = false;
   private isPositioned = false;
   /** The clip time of the last seek, while the player is known to be there. */
-  private parkedClipTimeMs: number | null = 0;
+  private parkedClipTimeMs: number | null;
   private seekMonotonicMs = -Infinity;
   private startMonotonicMs = 0;
   private consecutiveSeekCount = 0;
@@ -46,7 +46,9 @@ export class SyncedPlayer {
     readonly id: number,
     public clip: PlayableClip,
     private readonly environment: PlaybackEnvironment,
-  ) {}
+  ) {
+    this.parkedClipTimeMs = -clip.firstFrameTimeMs;
+  }
 
   get isPlaying(): boolean {
     return this.commandedClock.rate > 0;
@@ -69,8 +71,9 @@ export class SyncedPlayer {
         this.isReady = true;
         this.hasEnded = true;
       },
-      onTimeUpdate: (clipTimeMs) => {
+      onTimeUpdate: (positionMs) => {
         if (!this.isPlaying) return;
+        const clipTimeMs = positionMs - this.clip.firstFrameTimeMs;
         const offsetMs = clipTimeMs - getPositionMs(this.commandedClock, clock.getMonotonicMs());
         this.reportOffsetsMs = [...this.reportOffsetsMs, offsetMs].slice(-REPORT_WINDOW_SIZE);
       },
@@ -156,7 +159,7 @@ export class SyncedPlayer {
   private seek(clipTimeMs: number, monotonicMs: number): void {
     this.isPositioned = true;
     if (clipTimeMs === this.parkedClipTimeMs) return;
-    this.player?.seek(clipTimeMs);
+    this.player?.seek(clipTimeMs + this.clip.firstFrameTimeMs);
     this.parkedClipTimeMs = clipTimeMs;
     this.seekMonotonicMs = monotonicMs;
     this.hasEnded = false;
