@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { ImportMode } from '../src/domain/import/reimportRules';
 import { getServices } from '../src/services/services';
 import type { AppStore } from '../src/storage/appStore';
@@ -6,8 +5,6 @@ import { getScanAtom, runScan } from '../src/storage/import/scan';
 import { importScannedEventsAtom } from '../src/storage/import/startImport';
 import { eventSummariesAtom } from '../src/storage/library/eventSummaries';
 import { saveDirectoryRoot, type DirectoryKind } from '../src/storage/sources/directoryRoots';
-
-export const SAMPLE_DRIVE_DIRECTORY = path.join(__dirname, '../dev/sampleDrive');
 
 /** Scans `directory` as if the user had picked it. */
 export async function scanDirectory(store: AppStore, directory: string, kind: DirectoryKind = 'drive') {
