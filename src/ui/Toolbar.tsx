@@ -28,6 +28,8 @@ export function ToolbarGroup({ children }: { children: ReactNode }): ReactNode {
 type ToolbarItemProps = {
   icon: Icon;
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   /** Defined for an item that toggles. */
   isActive?: boolean;
@@ -38,6 +40,7 @@ type ToolbarItemProps = {
 export function ToolbarItem({
   icon: ItemIcon,
   label,
+  accessibilityLabel = label,
   isActive,
   isPrimary = false,
   ...pressableProps
@@ -47,7 +50,7 @@ export function ToolbarItem({
   return (
     <AppPressable
       {...pressableProps}
-      accessibilityLabel={label}
+      accessibilityLabel={accessibilityLabel}
       aria-selected={isActive}
       style={[styles.item, isPrimary && styles.primaryItem]}
     >

@@ -1,6 +1,17 @@
 import type { ReactNode } from 'react';
+import { DirectoryImport } from '../../components/import/DirectoryImport';
+import { DriveSteps } from '../../components/import/DriveSteps';
 
-// PENDING: the owner of this file builds the screen.
 export function DriveImportScreen(): ReactNode {
-  return null;
+  return (
+    <DirectoryImport
+      sourceKind="drive"
+      linkLabel="Watch from drive"
+      introduction={{
+        title: "Connect the car's drive",
+        pickLabel: 'Choose drive or folder',
+        children: <DriveSteps />,
+      }}
+    />
+  );
 }

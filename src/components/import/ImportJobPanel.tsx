@@ -1,0 +1,64 @@
+import { useSetAtom } from 'jotai';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../domain/overlay/colors';
+import {
+  cancelImportAtom,
+  dismissImportAtom,
+  retryImportAtom,
+  type ImportJob,
+} from '../../storage/import/importJob';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { useRunAction } from '../../ui/toast';
+import { spacing } from '../../ui/tokens';
+import { describeImportJob, getImportFraction, hasImportProblems } from './describeImportJob';
+import { ImportProblemList } from './ImportProblemList';
+
+type ImportJobPanelProps = { job: ImportJob; onShowLibrary: () => void };
+
+/** The progress or outcome of an import, for a footer or a sheet. */
+export function ImportJobPanel({ job, onShowLibrary }: ImportJobPanelProps): ReactNode {
+  const cancelImport = useSetAtom(cancelImportAtom);
+  const retryImport = useSetAtom(retryImportAtom);
+  const dismissImport = useSetAtom(dismissImportAtom);
+  const runAction = useRunAction();
+  const { title, message } = describeImportJob(job);
+  const isRunning = job.status === 'running';
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <AppText role="heading" aria-live="polite" variant="title">
+          {title}
+        </AppText>
+        {isRunning && <ProgressBar accessibilityLabel="Import progress" fraction={getImportFraction(job)} />}
+        <AppText
+          variant={isRunning ? 'footnote' : 'bodyValue'}
+          color={colors.textSecondary}
+          isTabular={isRunning}
+        >
+          {message}
+        </AppText>
+      </View>
+      {isRunning && <Button variant="onSheet" label="Cancel" onPress={() => cancelImport()} />}
+      {job.status === 'completed' && <Button label="Go to library" onPress={onShowLibrary} />}
+      {(job.status === 'failed' || job.status === 'cancelled') && (
+        <ButtonRow>
+          <Button variant="onSheet" label="Not now" onPress={() => dismissImport()} />
+          <Button
+            label="Continue"
+            onPress={() => void runAction(retryImport, "Couldn't continue the import.")}
+          />
+        </ButtonRow>
+      )}
+      {!isRunning && hasImportProblems(job) && <ImportProblemList job={job} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.card },
+});
