@@ -44,3 +44,17 @@ export function getRequiredBytes(outputBytes: number, linkedClipBytes: number): 
 export function formatQuality({ resolution, frameRate }: ExportQuality): string {
   return `${RESOLUTION_LABELS[resolution]} · ${frameRate} fps`;
 }
+
+/**
+ * Returns the best of `supportedQualities`, which are in ascending order, that does not exceed `preferred`.
+ * The lowest quality is tried even if the encoder does not list it.
+ */
+export function chooseSupportedQuality(
+  preferred: ExportQuality,
+  supportedQualities: readonly ExportQuality[],
+): ExportQuality {
+  const isWithinPreferred = ({ resolution, frameRate }: ExportQuality): boolean =>
+    RESOLUTIONS.indexOf(resolution) <= RESOLUTIONS.indexOf(preferred.resolution) &&
+    frameRate <= preferred.frameRate;
+  return supportedQualities.filter(isWithinPreferred).at(-1) ?? { resolution: '720p', frameRate: 30 };
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Orientation } from '../../domain/edit/layout';
+import type { Size } from '../../domain/math/geometry';
+import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
+
+type ExportLayoutProps = {
+  header: ReactNode;
+  orientation: Orientation;
+  /** Receives the largest size with the video's aspect ratio that fits. */
+  renderVideo: (size: Size) => ReactNode;
+  /** The space that `renderVideo` draws around that size. */
+  videoMargin?: number;
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+const ASPECT_RATIOS: Record<Orientation, number> = { landscape: 16 / 9, portrait: 9 / 16 };
+
+function VideoArea({ orientation, renderVideo, videoMargin = 0 }: ExportLayoutProps): ReactNode {
+  const [areaSize, setAreaSize] = useState<Size>({ width: 0, height: 0 });
+  const aspectRatio = ASPECT_RATIOS[orientation];
+  const width = Math.floor(
+    Math.min(areaSize.width - 2 * videoMargin, (areaSize.height - 2 * videoMargin) * aspectRatio),
+  );
+  return (
+    <View style={styles.videoArea} onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}>
+      <View style={styles.videoCenter}>
+        {width > 0 && renderVideo({ width, height: Math.round(width / aspectRatio) })}
+      </View>
+    </View>
+  );
+}
+
+/** The video above its details, or beside them in a landscape window. */
+export function ExportLayout(props: ExportLayoutProps): ReactNode {
+  const { header, footer, children } = props;
+  const windowClass = useWindowClass();
+  const isBeside = windowClass !== 'phonePortrait';
+  // One element tree serves both arrangements, so that rotating the phone does not restart a playing video.
+  return (
+    <Screen header={header} footer={!isBeside && footer} isFullWidth={isBeside}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        indicatorStyle="white"
+        contentContainerStyle={[
+          styles.content,
+          isBeside && styles.row,
+          windowClass === 'wide' && styles.wide,
+        ]}
+      >
+        <VideoArea {...props} />
+        {isBeside ? (
+          <View style={styles.sideColumn}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              indicatorStyle="white"
+              style={styles.sideScroll}
+              contentContainerStyle={styles.details}
+            >
+              {children}
+            </ScrollView>
+            <View style={styles.sideFooter}>{footer}</View>
+          </View>
+        ) : (
+          <View style={styles.details}>{children}</View>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.card,
+    gap: spacing.screen,
+  },
+  row: { flex: 1, flexDirection: 'row' },
+  wide: { paddingHorizontal: 40, paddingBottom: 56, gap: 40 },
+  videoArea: { flex: 1, minHeight: 140 },
+  videoCenter: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  details: { gap: spacing.card },
+  sideColumn: { width: 361, maxWidth: '55%', justifyContent: 'center' },
+  sideScroll: { flexGrow: 0 },
+  sideFooter: { paddingTop: spacing.row, gap: 4 },
+});
