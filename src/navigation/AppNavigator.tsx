@@ -13,7 +13,6 @@ import { CloudImportScreen } from '../features/import/CloudImportScreen';
 import { DriveImportScreen } from '../features/import/DriveImportScreen';
 import { PhotosImportScreen } from '../features/import/PhotosImportScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
-import { PlayerScreen } from '../features/player/PlayerScreen';
 import { ProScreen } from '../features/pro/ProScreen';
 import { RecapScreen } from '../features/recap/RecapScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
@@ -21,6 +20,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StorageSettingsScreen } from '../features/settings/StorageSettingsScreen';
 import { SyncSettingsScreen } from '../features/settings/SyncSettingsScreen';
 import { VehicleDataSettingsScreen } from '../features/settings/VehicleDataSettingsScreen';
+import { PlayerWithLibrary } from './PlayerWithLibrary';
 import type { RouteParams } from './routes';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
@@ -52,7 +52,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="PhotosImport" component={PhotosImportScreen} />
         </Stack.Group>
         {/* A swipe from the screen's edge would conflict with scrubbing and dragging. */}
-        <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Player" component={PlayerWithLibrary} options={{ gestureEnabled: false }} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="Recap" component={RecapScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
