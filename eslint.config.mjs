@@ -42,7 +42,10 @@ const DEPENDENCY_ZONES = [
     from: 'src/features',
     except: [`./${name}`],
   })),
-  { target: ['src', 'index.ts', 'server', 'protocol', 'modules'], from: ['dev', 'test', 'benchmarks'] },
+  {
+    target: ['src', 'index.ts', 'server', 'protocol', 'modules', 'config'],
+    from: ['dev', 'test', 'benchmarks'],
+  },
   { target: ['src', 'protocol'], from: 'server' },
   { target: ['server', 'protocol'], from: 'src' },
 ];

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -35,7 +36,7 @@ export function createExpoDevice(): Device {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    name: Constants.deviceName ?? 'Phone',
+    name: modelName ?? 'Phone',
     appVersion: Constants.expoConfig?.version ?? '',
     getRegionalFormat,
     createRandomId: () => randomUUID(),
