@@ -14,7 +14,7 @@ import { createPreviewContainerFiles } from './files/previewContainerFiles';
 import { createPreviewExternalStorage } from './files/previewExternalStorage';
 import { createPreviewPhotoLibrary } from './files/previewPhotoLibrary';
 import { createPreviewSharing } from './files/previewSharing';
-import { createPreviewHubNetwork } from './hub/previewHubNetwork';
+import { createLoopbackHubNetwork } from '../hub/loopbackHubNetwork';
 import type { PreviewConfig } from './previewConfig';
 import { previewKeyboard } from './previewKeyboard';
 import { createPreviewFrameExtractor } from './video/previewFrameExtractor';
@@ -54,7 +54,7 @@ export function createPreviewServices(config: PreviewConfig): Services {
     files,
     frameExtractor: createPreviewFrameExtractor(files),
     hardwareKeyboard: previewKeyboard,
-    hubNetwork: createPreviewHubNetwork(files, config.hubUrls),
+    hubNetwork: createLoopbackHubNetwork(files, config.hubUrls, !config.isLocalNetworkDenied),
     keyValueStore,
     photoLibrary: createPreviewPhotoLibrary(files, config.photoPermission ?? 'granted'),
     satelliteMap: null,

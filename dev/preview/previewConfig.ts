@@ -10,6 +10,7 @@ export type PreviewConfig = {
   backendUrl: string | null;
   /** The hubs that discovery finds. */
   hubUrls: string[];
+  isLocalNetworkDenied?: boolean;
   /** Selects the container. By default each browser profile generates its own. */
   containerId?: string;
   /** What the fake store's account owns before any purchase. */

@@ -17,8 +17,11 @@ export type ImportOptions = {
   /** The caller deletes it. A complete file that is already there is not copied again. */
   stagingDirectory: string;
   signal: AbortSignal;
-  /** Reports the bytes that were transferred since the previous call. It is negative if a file restarts. */
-  onBytes: (byteCount: number) => void;
+  /**
+   * Reports the bytes that were finished since the previous call: negative if a file restarts, and not
+   * `isTransferred` for a file that was already there.
+   */
+  onBytes: (byteCount: number, isTransferred: boolean) => void;
 };
 
 /** Each function resolves to null for a file that has vanished or cannot be read while its source can. */
@@ -47,10 +50,13 @@ export function createFileAcquirer(
 
   async function copyToStaging(file: SourceFile): Promise<string> {
     const stagedPath = `${stagingDirectory}/${getFileName(file.filePath)}`;
-    if ((await files.getFileSize(stagedPath)) === file.sizeBytes) return stagedPath;
+    if ((await files.getFileSize(stagedPath)) === file.sizeBytes) {
+      onBytes(file.sizeBytes, false);
+      return stagedPath;
+    }
     let reportedBytes = 0;
     const onProgress = (transferredBytes: number): void => {
-      onBytes(transferredBytes - reportedBytes);
+      onBytes(transferredBytes - reportedBytes, true);
       reportedBytes = transferredBytes;
     };
     await copySourceFile(files, source, file, stagedPath, { signal, onProgress });

@@ -34,7 +34,9 @@ export type ImportPlan = {
   mode: ImportMode;
   tasks: readonly ImportTask[];
   /** Runs before the first task, and again on a retry. */
-  connect: () => Promise<void>;
+  connect?: () => Promise<void>;
+  /** Runs once no task can run again. What it fails to delete is deleted at the next launch. */
+  dispose?: () => Promise<void>;
 };
 
 type ImportRun = { plan: ImportPlan; job: ImportJob; controller: AbortController };
@@ -43,6 +45,10 @@ const importRunAtom = atom<ImportRun | null>(null);
 
 /** The running or latest import. It stays until it is dismissed or another import starts. */
 export const importJobAtom: Atom<ImportJob | null> = atom((get) => get(importRunAtom)?.job ?? null);
+
+async function disposePlan(plan: ImportPlan | undefined): Promise<void> {
+  await plan?.dispose?.().catch(() => undefined);
+}
 
 /** Runs the tasks that `initialJob` has not finished. Never rejects: the job holds the result. */
 async function runRemainingTasks(
@@ -81,8 +87,8 @@ async function runRemainingTasks(
     const stagingDirectory = `${IMPORT_STAGING_DIRECTORY}/${device.createRandomId()}`;
     const startBytes = job.transferredBytes;
     const endBytes = Math.min(startBytes + task.sizeBytes, job.totalBytes);
-    const onBytes = (byteCount: number): void => {
-      measuredBytes += byteCount;
+    const onBytes = (byteCount: number, isTransferred: boolean): void => {
+      if (isTransferred) measuredBytes += byteCount;
       updateJob({ transferredBytes: Math.min(job.transferredBytes + byteCount, endBytes) }, true);
     };
     try {
@@ -105,11 +111,12 @@ async function runRemainingTasks(
   updateJob({ status: 'running', errorCode: null });
   const releaseScreen = device.keepScreenAwake();
   try {
-    await plan.connect();
+    await plan.connect?.();
     for (const task of plan.tasks.slice(job.finishedEventCount)) {
       throwIfCancelled(controller.signal);
       await runTask(task);
     }
+    await disposePlan(plan);
     updateJob({ status: 'completed' });
   } catch (error) {
     updateJob(
@@ -128,6 +135,7 @@ export async function runImportJob(store: StoreAccess, plan: ImportPlan): Promis
   if (store.get(importJobAtom)?.status === 'running') {
     throw new Error(`an import from sourceKind ${sourceKind} cannot start while another one is running`);
   }
+  store.set(dismissImportAtom);
   await runRemainingTasks(store, plan, {
     ...combineOutcomes([]),
     sourceKind,
@@ -152,5 +160,8 @@ export const retryImportAtom = atom(null, async (get, set): Promise<void> => {
 });
 
 export const dismissImportAtom = atom(null, (get, set) => {
-  if (get(importJobAtom)?.status !== 'running') set(importRunAtom, null);
+  const run = get(importRunAtom);
+  if (run?.job.status === 'running') return;
+  set(importRunAtom, null);
+  void disposePlan(run?.plan);
 });

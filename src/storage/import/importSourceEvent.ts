@@ -89,7 +89,7 @@ async function acquireClips(
   acquirer: FileAcquirer,
   linkedClips: readonly StoredClip[],
   stored: Manifest | null,
-  { mode, shouldProbeLinks = false }: ImportOptions,
+  { mode, shouldProbeLinks = false, onBytes }: ImportOptions,
 ): Promise<{ clips: StoredClip[]; counts: ClipCounts }> {
   const storedClips = indexClips(stored);
   const clips: StoredClip[] = [];
@@ -97,7 +97,10 @@ async function acquireClips(
   for (const linkedClip of linkedClips) {
     const storedClip = storedClips.get(getClipKey(linkedClip));
     const hasCopy = storedClip !== undefined && (await hasContainerCopy(store, storedClip));
-    if (hasCopy && storedClip.probe?.status === 'ok') continue;
+    if (hasCopy && storedClip.probe?.status === 'ok') {
+      onBytes(linkedClip.sizeBytes, false);
+      continue;
+    }
     const isSameSize = storedClip?.sizeBytes === linkedClip.sizeBytes;
     const needsProbe = mode === 'copy' || shouldProbeLinks || (storedClip !== undefined && !isSameSize);
     const clip = needsProbe ? await acquirer.acquireClip(linkedClip) : linkedClip;

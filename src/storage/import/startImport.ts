@@ -4,6 +4,8 @@ import { measureListedEvent, type ListedEvent, type ListedSourceEvent } from '..
 import type { ImportMode } from '../../domain/import/reimportRules';
 import { isClipCopied, type Manifest } from '../../domain/recording/manifest';
 import { getBaseId } from '../../domain/recording/sourceEventId';
+import { getServices } from '../../services/services';
+import { IMPORT_STAGING_DIRECTORY } from '../library/containerPaths';
 import { getEventSummaryAtom } from '../library/eventSummaries';
 import { readEventManifests } from '../library/manifests';
 import { openEventAtom, type OpenedEventState } from '../library/openedEvent';
@@ -39,6 +41,28 @@ async function importEvents(
 export const importScannedEventsAtom = atom(
   null,
   (get, set, events: readonly SourcedEvent[], mode: ImportMode) => importEvents({ get, set }, events, mode),
+);
+
+/** Links one event without a job, so that it can be played at once. Resolves to null if it has no clip to play. */
+export const linkScannedEventAtom = atom(
+  null,
+  async (get, set, { rootId, listedEvent }: SourcedEvent): Promise<string | null> => {
+    const { device, files } = getServices(get);
+    const stagingDirectory = `${IMPORT_STAGING_DIRECTORY}/${device.createRandomId()}`;
+    const { signal } = new AbortController();
+    const options = { mode: 'link', stagingDirectory, signal, onBytes: () => undefined } as const;
+    try {
+      const outcome = await importListedEvent(
+        { get, set },
+        getSource({ get, set }, rootId),
+        listedEvent,
+        options,
+      );
+      return outcome.importedEventIds[0] ?? null;
+    } finally {
+      await files.deletePath(stagingDirectory);
+    }
+  },
 );
 
 /** Describes the linked clips of `manifest` as the listings that they came from, one per source. */
