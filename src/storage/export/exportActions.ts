@@ -5,8 +5,9 @@ import { StorageError } from '../../domain/files/storageError';
 import { getServices } from '../../services/services';
 import { isProAtom } from '../entitlement';
 import { describeExportAtom } from './describeExport';
+import { deleteUnneededFiles } from './exportCleanup';
 import { exportJobRecords, getExportJobAtom, updateJobAtom } from './exportJobs';
-import { getOutputDirectory, getWorkDirectory } from './exportPaths';
+import { getWorkDirectory } from './exportPaths';
 import { cancelExportAtom, runExportQueueAtom } from './exportQueue';
 import { renderExportAtom, type RenderOptions } from './renderExport';
 
@@ -55,7 +56,7 @@ export const resumeExportAtom = atom(null, (get, set, jobId: string) => {
 export const deleteExportAtom = atom(null, async (get, set, jobId: string) => {
   await set(cancelExportAtom, jobId);
   set(exportJobRecords.deleteRecordsAtom, [jobId]);
-  await getServices(get).files.deletePath(getOutputDirectory(jobId));
+  await deleteUnneededFiles({ get, set }, jobId);
 });
 
 type FileRenderOptions = Pick<RenderOptions, 'request' | 'quality' | 'outputPath' | 'signal' | 'onProgress'>;

@@ -9,8 +9,9 @@ import { StorageError } from '../../domain/files/storageError';
 import type { Services } from '../../services/services';
 import { createAppStore } from '../appStore';
 import { deleteExportAtom, resumeExportAtom, startExportAtom } from './exportActions';
+import { deleteOrphanedFiles } from './exportCleanup';
 import { exportJobsAtom } from './exportJobs';
-import { deleteOrphanedFiles, startExportQueue } from './startExportQueue';
+import { startExportQueue } from './startExportQueue';
 
 type Intercept = (functionName: string, performCall: () => Promise<unknown>) => Promise<unknown>;
 
@@ -35,9 +36,18 @@ function interceptServices(services: Services, intercept: Intercept): Services {
   };
 }
 
+/** Returns the function that closes every file, as the system does when a process ends. */
+function trackOpenFiles({ files }: Services) {
+  const spies = [jest.spyOn(files, 'openByteSource'), jest.spyOn(files, 'openByteSink')];
+  return async () => {
+    const openings = spies.flatMap((spy) => spy.mock.results.splice(0));
+    await Promise.allSettled(openings.map(async ({ value }) => (await value).close()));
+  };
+}
+
 /**
- * Exports a linked event once per step of the job. `injectFault` replaces that step, and the function that
- * `recover` returns must then give the same frames as an undisturbed job, and no other file.
+ * Exports a linked event once per step of the job, and `injectFault` replaces that step. After `recover` and
+ * a relaunch the output must have the frames of an undisturbed job, and be the only file.
  */
 async function checkEveryStep(
   injectFault: Intercept,
@@ -53,6 +63,7 @@ async function checkEveryStep(
   const expectedFrames = await readJobFrames(fixture.store, services, referenceJobId);
   await fixture.store.set(deleteExportAtom, referenceJobId);
 
+  const closeOpenFiles = trackOpenFiles(services);
   const faultedFunctionNames = new Set<string>();
   for (let faultIndex = 0; ; faultIndex += 1) {
     let callIndex = 0;
@@ -66,6 +77,7 @@ async function checkEveryStep(
     );
     const jobId = await store.set(startExportAtom, request, QUALITY);
     await recover(store, services, jobId);
+    await closeOpenFiles();
     const isFaultInjected = callIndex > faultIndex;
 
     const relaunchedStore = createAppStore(services);

@@ -1,10 +1,10 @@
 import { atom } from 'jotai';
-import type { ExportJob, JobState } from '../../domain/export/exportJob';
+import type { ExportJob } from '../../domain/export/exportJob';
 import { formatRemainingTime } from '../../domain/format/formatTime';
 import type { TaskStopReason } from '../../services/backgroundTask';
 import { getServices } from '../../services/services';
+import { deleteUnneededFiles } from './exportCleanup';
 import { exportJobsAtom, getExportJobAtom, updateJobAtom } from './exportJobs';
-import { getOutputDirectory, getWorkDirectory } from './exportPaths';
 import { isInForegroundAtom, runExportJobAtom } from './runExportJob';
 
 /** How long the system lets the queue run in the background. Null while it is idle. */
@@ -23,24 +23,16 @@ const queuedJobsAtom = atom((get) =>
     .reverse(),
 );
 
-const TASK_RESULT_TITLES: Partial<Record<JobState['status'], string>> = {
-  done: 'Done',
-  paused: 'Export paused',
-  failed: 'Export failed',
-};
+const TASK_RESULT_TITLES = { failed: 'Export failed', paused: 'Export paused', done: 'Done' } as const;
 
 /** Stops the job if it is rendering and deletes its files. A finished job is left as it is. */
 export const cancelExportAtom = atom(null, async (get, set, jobId: string) => {
   if (get(getExportJobAtom(jobId))?.state.status === 'done') return;
   set(updateJobAtom, jobId, { state: { status: 'cancelled' } });
   const currentRun = get(currentRunAtom);
-  if (currentRun?.jobId === jobId) {
-    currentRun.controller.abort();
-    await currentRun.completion;
-  }
-  const { files } = getServices(get);
-  await files.deletePath(getWorkDirectory(jobId));
-  await files.deletePath(getOutputDirectory(jobId));
+  if (currentRun?.jobId !== jobId) return deleteUnneededFiles({ get, set }, jobId);
+  currentRun.controller.abort();
+  await currentRun.completion;
 });
 
 const handleTaskStopAtom = atom(null, (get, set, stopReason: TaskStopReason) => {
@@ -51,10 +43,8 @@ const handleTaskStopAtom = atom(null, (get, set, stopReason: TaskStopReason) => 
     if (state.status !== 'queued' && state.status !== 'rendering') continue;
     set(updateJobAtom, id, { state: { status: 'paused', reason } });
   }
+  if (currentRun && stopReason === 'cancelled') void set(cancelExportAtom, currentRun.jobId);
   currentRun?.controller.abort();
-  // The next launch deletes what a failure here leaves.
-  if (currentRun && stopReason === 'cancelled')
-    set(cancelExportAtom, currentRun.jobId).catch(() => undefined);
 });
 
 /** One system task covers every job, because a new one can start only in the foreground. */
@@ -91,7 +81,7 @@ const runQueuedJobsAtom = atom(null, async (get, set, firstJob: ExportJob) => {
   const status = (['failed', 'paused', 'done'] as const).find((candidate) => statuses.includes(candidate));
   if (mode === 'timeLimited') allowScreenSleep();
   set(backgroundModeAtom, null);
-  const resultTitle = (status && TASK_RESULT_TITLES[status]) ?? 'Export cancelled';
+  const resultTitle = status ? TASK_RESULT_TITLES[status] : 'Export cancelled';
   await backgroundTask.finishTask(status === 'done', resultTitle).catch(() => undefined);
 });
 

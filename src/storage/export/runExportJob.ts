@@ -4,6 +4,7 @@ import { hasStorageErrorCode } from '../../domain/files/storageError';
 import { estimateRemainingMs, measureRate } from '../../domain/import/transferRate';
 import { getServices } from '../../services/services';
 import { getEventSummaryAtom } from '../library/eventSummaries';
+import { deleteUnneededFiles } from './exportCleanup';
 import { getExportJobAtom, renderingProgressAtom, updateJobAtom, type JobProgress } from './exportJobs';
 import { getOutputPath, getWorkDirectory } from './exportPaths';
 import { renderExportAtom } from './renderExport';
@@ -55,7 +56,7 @@ type RunOptions = { signal: AbortSignal; onProgress: (progress: JobProgress) => 
 export const runExportJobAtom = atom(
   null,
   async (get, set, job: ExportJob, { signal, onProgress }: RunOptions) => {
-    const { clock, files } = getServices(get);
+    const { clock } = getServices(get);
     const workDirectory = getWorkDirectory(job.id);
     const outputPath = getOutputPath(job);
     set(updateJobAtom, job.id, { state: { status: 'rendering' } });
@@ -88,9 +89,9 @@ export const runExportJobAtom = atom(
     const isCancelled = (get(getExportJobAtom(job.id))?.state.status ?? 'cancelled') === 'cancelled';
     if (!isCancelled && (!signal.aborted || finalState.status === 'done')) {
       set(updateJobAtom, job.id, { state: finalState });
-      // The next launch deletes what a failure here leaves.
-      if (finalState.status !== 'paused') await files.deletePath(workDirectory).catch(() => undefined);
     }
     set(renderingProgressAtom, null);
+    // The next launch deletes what a failure here leaves.
+    await deleteUnneededFiles({ get, set }, job.id).catch(() => undefined);
   },
 );
