@@ -3,6 +3,7 @@ const ESM_PACKAGES = [
   'jotai-family',
   'ky',
   'pbf',
+  'pngjs',
   'kysely',
   'fast-check',
   'pure-rand',
