@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sumBy';
 import {
   getGForce,
   splitAtGaps,
@@ -34,7 +35,7 @@ export function analyzeDrive(track: TelemetryTrack): DriveAnalysis | null {
   if (track.length === 0) return null;
   const runs = splitAtGaps(track);
   const assistRanges = runs.flatMap(findAssistRanges);
-  const distanceKm = runs.reduce((sum, run) => sum + computeDistanceKm(run), 0);
+  const distanceKm = sumBy(runs, computeDistanceKm);
   const measuredMs = sumDurationsMs(assistRanges);
   const fastestSample = findHighestSample(track, (sample) => sample.speedKph);
   const peakSample = findHighestSample(track, ({ ax, ay }) => ax * ax + ay * ay);

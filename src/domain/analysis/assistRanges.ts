@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sumBy';
 import type { AssistState, TelemetryTrack } from '../telemetry/telemetrySample';
 import type { TimeRange } from '../time/timeRange';
 
@@ -20,7 +21,7 @@ export function findAssistRanges(run: TelemetryTrack): AssistRange[] {
 }
 
 export function sumDurationsMs(ranges: readonly TimeRange[]): number {
-  return ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0);
+  return sumBy(ranges, (range) => range.endMs - range.startMs);
 }
 
 export function computeAssistShares(ranges: readonly AssistRange[]): AssistShares {

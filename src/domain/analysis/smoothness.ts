@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sumBy';
 import { clamp } from '../math/clamp';
 import type { TelemetryTrack } from '../telemetry/telemetrySample';
 
@@ -39,6 +40,12 @@ function listJerks(run: TelemetryTrack): number[] {
 export function computeSmoothnessScore(runs: readonly TelemetryTrack[]): number | null {
   const jerks = runs.flatMap(listJerks);
   if (jerks.length === 0) return null;
-  const meanJerk = jerks.reduce((sum, jerk) => sum + jerk, 0) / jerks.length;
+  const meanJerk = sumBy(jerks, (jerk) => jerk) / jerks.length;
   return Math.round(MAX_SCORE - clamp(meanJerk * PENALTY_PER_JERK, 0, MAX_SCORE));
+}
+
+export function rateSmoothness(score: number): 'Great' | 'Good' | 'Fair' | 'Rough' {
+  if (score >= 90) return 'Great';
+  if (score >= 75) return 'Good';
+  return score >= 50 ? 'Fair' : 'Rough';
 }

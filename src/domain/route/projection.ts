@@ -40,8 +40,12 @@ export function createProjection(
   };
 }
 
-/** Returns the projection that centers `coordinates` in `size`, at least `padding` pixels from each edge. */
-export function fitProjection(coordinates: readonly Coordinate[], size: Size, padding: number): Projection {
+/** Returns the projection that centers `coordinates` in `area`, at least `padding` pixels from its edges. */
+export function fitProjection(
+  coordinates: readonly Coordinate[],
+  area: Size & Partial<Point>,
+  padding: number,
+): Projection {
   const origin = coordinates[0] ?? { lat: 0, lon: 0 };
   const { projectCoordinate } = createProjection(origin);
   let [left, top, right, bottom] = [0, 0, 0, 0];
@@ -50,11 +54,11 @@ export function fitProjection(coordinates: readonly Coordinate[], size: Size, pa
     [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
   }
   const metersPerPixel = Math.max(
-    Math.max(right - left, MIN_VISIBLE_METERS) / Math.max(size.width - 2 * padding, 1),
-    Math.max(bottom - top, MIN_VISIBLE_METERS) / Math.max(size.height - 2 * padding, 1),
+    Math.max(right - left, MIN_VISIBLE_METERS) / Math.max(area.width - 2 * padding, 1),
+    Math.max(bottom - top, MIN_VISIBLE_METERS) / Math.max(area.height - 2 * padding, 1),
   );
   return createProjection(origin, metersPerPixel, {
-    x: (size.width - (left + right) / metersPerPixel) / 2,
-    y: (size.height - (top + bottom) / metersPerPixel) / 2,
+    x: (area.x ?? 0) + (area.width - (left + right) / metersPerPixel) / 2,
+    y: (area.y ?? 0) + (area.height - (top + bottom) / metersPerPixel) / 2,
   });
 }

@@ -1,0 +1,149 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Playback } from '../../../components/playback/playback';
+import type { TimelineAnnotation } from '../../../domain/edit/annotation';
+import {
+  createAnnotationForm,
+  toAnnotationForm,
+  validateAnnotationForm,
+  type AnnotationForm,
+} from '../../../domain/edit/annotationForm';
+import type { EventTimeline } from '../../../domain/recording/eventTimeline';
+import { isTimeInRange } from '../../../domain/time/timeRange';
+import {
+  getAnnotationsAtom,
+  saveAnnotationAtom,
+  setAnnotationDeletedAtom,
+} from '../../../storage/annotations';
+import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { Sheet } from '../../../ui/Sheet';
+import { toastAtom, useRunAction } from '../../../ui/toast';
+import { AnnotationFields } from './AnnotationFields';
+import { AnnotationList } from './AnnotationList';
+
+/** A null `annotationId` adds an annotation at the playhead. */
+export type AnnotationSelection = { annotationId: string | null };
+
+type AnnotationSheetProps = {
+  timeline: EventTimeline;
+  playback: Playback;
+  /** Null closes the sheet. */
+  selection: AnnotationSelection | null;
+  onClose: () => void;
+};
+
+type Draft = AnnotationSelection & {
+  initialForm: AnnotationForm;
+  form: AnnotationForm;
+  areErrorsShown: boolean;
+};
+
+function createDraft(annotationId: string | null, form: AnnotationForm): Draft {
+  return { annotationId, initialForm: form, form, areErrorsShown: false };
+}
+
+export function AnnotationSheet({ timeline, playback, selection, onClose }: AnnotationSheetProps): ReactNode {
+  const annotations = useAtomValue(getAnnotationsAtom(timeline));
+  const saveAnnotation = useSetAtom(saveAnnotationAtom);
+  const setAnnotationDeleted = useSetAtom(setAnnotationDeletedAtom);
+  const showToast = useSetAtom(toastAtom);
+  const runAction = useRunAction();
+  const isVisible = selection !== null;
+
+  function createSelectedDraft(): Draft {
+    const annotation = annotations.find(({ id }) => id === selection?.annotationId);
+    if (annotation) return createDraft(annotation.id, toAnnotationForm(annotation));
+    return createDraft(null, createAnnotationForm(playback.getEventTimeMs(), timeline.durationMs));
+  }
+
+  // The draft outlives `selection`, so the sheet keeps its content while it slides out.
+  const [draft, setDraft] = useState(createSelectedDraft);
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  const [pendingExit, setPendingExit] = useState<{ exit: () => void } | null>(null);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    if (isVisible) setDraft(createSelectedDraft());
+  }
+  useEffect(() => {
+    if (isVisible) playback.pause();
+  }, [isVisible, playback]);
+
+  const { annotationId, form, initialForm } = draft;
+  const result = validateAnnotationForm(form, timeline.durationMs);
+
+  function confirmExit(exit: () => void): void {
+    if (JSON.stringify(form) === JSON.stringify(initialForm)) exit();
+    else setPendingExit({ exit });
+  }
+
+  function editAnnotation(annotation: TimelineAnnotation): void {
+    setDraft(createDraft(annotation.id, toAnnotationForm(annotation)));
+    playback.seek(annotation.startMs);
+  }
+
+  async function saveDraft(): Promise<void> {
+    if (result.status === 'invalid') return setDraft({ ...draft, areErrorsShown: true });
+    if (!(await runAction(() => saveAnnotation(timeline, annotationId, result.input)))) return;
+    if (!isTimeInRange(playback.getEventTimeMs(), result.input)) playback.seek(result.input.startMs);
+    onClose();
+  }
+
+  async function deleteAnnotation(id: string): Promise<void> {
+    if (!(await runAction(() => setAnnotationDeleted(id, true)))) return;
+    const undoDeletion = (): void => void runAction(() => setAnnotationDeleted(id, false));
+    showToast({ message: 'Annotation deleted', action: { label: 'Undo', onPress: undoDeletion } });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={annotationId ? 'Edit annotation' : 'New annotation'}
+      onClose={() => confirmExit(onClose)}
+      footer={
+        <ButtonRow>
+          {annotationId && (
+            <Button
+              label="Delete"
+              icon={Trash}
+              variant="onSheet"
+              onPress={() => void deleteAnnotation(annotationId)}
+            />
+          )}
+          <Button label="Save" onPress={() => void saveDraft()} />
+        </ButtonRow>
+      }
+    >
+      <AnnotationFields
+        form={form}
+        errors={result.status === 'invalid' && draft.areErrorsShown ? result.errors : {}}
+        durationMs={timeline.durationMs}
+        onChange={(changedForm) => setDraft({ ...draft, form: changedForm })}
+        onPreviewTime={playback.seek}
+        onSubmit={() => void saveDraft()}
+      />
+      {!annotationId && (
+        <AnnotationList
+          annotations={annotations}
+          onSelect={(annotation) => confirmExit(() => editAnnotation(annotation))}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={pendingExit !== null}
+        title="Discard your changes?"
+        message="This annotation hasn't been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => {
+          setPendingExit(null);
+          pendingExit?.exit();
+        }}
+        onCancel={() => setPendingExit(null)}
+      />
+    </Sheet>
+  );
+}
