@@ -37,7 +37,7 @@ export function CarDiagram({
           {...CAMERA_MOUNTS[camera]}
           length={getFieldLength(camera, isDetailed)}
           color={cameraColors[camera]}
-          opacity={highlightedCamera && highlightedCamera !== camera ? 0.4 : 0.85}
+          opacity={highlightedCamera && highlightedCamera !== camera ? 0.3 : 0.7}
         />
       ))}
       <CarBody />
@@ -62,5 +62,5 @@ function getFieldLength(camera: Camera, isDetailed: boolean): number {
   const outerRadius = isDetailed ? 62 : 50;
   const { x, y, directionDeg } = CAMERA_MOUNTS[camera];
   const directionRad = (directionDeg * Math.PI) / 180;
-  return outerRadius - (x * Math.sin(directionRad) - y * Math.cos(directionRad)) - (x === 0 ? 0 : 2);
+  return outerRadius - (x * Math.sin(directionRad) - y * Math.cos(directionRad)) - (x === 0 ? 0 : 3);
 }

@@ -68,6 +68,6 @@ function FadingContent({ isVisible, onClose, children }: ModalLayerProps): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: applyOpacity(colors.videoBackground, 0.6) },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: applyOpacity(colors.videoBackground, 0.7) },
   content: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -31,6 +31,7 @@ export const CarGlyph = memo(function CarGlyph({
         x={x}
         y={y}
         directionDeg={glyphDirectionDeg}
+        angleDeg={58}
         length={camera === 'back' ? 24 : 33}
         color={colors.alert}
         opacity={1}

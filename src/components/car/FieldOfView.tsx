@@ -5,25 +5,27 @@ type FieldOfViewProps = {
   x: number;
   y: number;
   directionDeg: number;
+  /** The angle between the sector's edges. */
+  angleDeg: number;
   length: number;
   color: string;
-  opacity?: number;
+  opacity: number;
 };
-
-const HALF_ANGLE_RAD = (31 * Math.PI) / 180;
 
 /** A sector that fades with the distance from the camera. */
 export function FieldOfView({
   x,
   y,
   directionDeg,
+  angleDeg,
   length,
   color,
-  opacity = 0.85,
+  opacity,
 }: FieldOfViewProps): ReactNode {
   const gradientId = useId();
-  const edgeX = length * Math.sin(HALF_ANGLE_RAD);
-  const edgeY = -length * Math.cos(HALF_ANGLE_RAD);
+  const halfAngleRad = (angleDeg * Math.PI) / 360;
+  const edgeX = length * Math.sin(halfAngleRad);
+  const edgeY = -length * Math.cos(halfAngleRad);
   return (
     <G transform={`translate(${x} ${y}) rotate(${directionDeg})`}>
       <Defs>

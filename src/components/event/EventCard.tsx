@@ -92,7 +92,11 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
             {!isReviewed && <ColorDot color={colors.accent} size={8} />}
           </View>
           <DetailLine
-            text={isRanked ? `${formatRelativeDay(startLocalMs, currentLocalMs)} · ${place}` : place}
+            text={
+              isRanked
+                ? `${formatRelativeDay(startLocalMs, currentLocalMs)} · ${summary.city ?? place}`
+                : place
+            }
           />
           {!isLarge && reasonLine}
         </View>

@@ -10,7 +10,7 @@ export type CarSide = keyof typeof CAR_SIDE_LABELS;
 
 export const CAR_SIDES = Object.keys(CAR_SIDE_LABELS) as CarSide[];
 
-const CAMERA_SIDES: Record<Camera, CarSide> = {
+export const CAMERA_SIDES: Record<Camera, CarSide> = {
   front: 'front',
   back: 'back',
   leftPillar: 'left',

@@ -38,7 +38,7 @@ export function EmptyLibrary(): ReactNode {
             </AppText>
           </View>
           <View style={[styles.sources, isLandscape && styles.half]}>
-            <AppText variant="footnote" color={colors.textSecondary} isCentered>
+            <AppText variant="footnote" color={colors.textSecondary} isCentered style={styles.guidance}>
               Your car records to the USB drive in its glovebox. Plug that drive into this phone, then tap USB
               drive.
             </AppText>
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   diagramFrame: { flexGrow: 1 },
   diagram: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   sources: { justifyContent: 'center', gap: spacing.cardPadding },
+  guidance: { maxWidth: 360, alignSelf: 'center' },
   privacy: {
     paddingVertical: 4,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ActiveExportNotice } from '../../components/export/ActiveExportNotice';
 import { ImportJobNotice } from '../../components/import/ImportJobNotice';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { summaryRecords } from '../../storage/library/eventSummaries';
@@ -13,6 +14,7 @@ export function LibraryNotices(): ReactNode {
   return (
     <>
       <ImportJobNotice style={styles.notice} />
+      <ActiveExportNotice style={styles.notice} />
       <CorruptRecordsNotice />
     </>
   );

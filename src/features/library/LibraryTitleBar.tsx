@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../domain/format/formatMeasurement';
 import { useAppNavigation } from '../../navigation/routes';
+import { exportJobsAtom } from '../../storage/export/exportJobs';
 import { visibleEntriesAtom } from '../../storage/libraryView';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -27,6 +28,7 @@ export function LibraryTitleBar(): ReactNode {
 
 function BrowsingTitle(): ReactNode {
   const navigation = useAppNavigation();
+  const hasExports = useAtomValue(exportJobsAtom).length > 0;
   const hasVisibleEvents = useAtomValue(visibleEntriesAtom).length > 0;
   const setSelectedEventIds = useSetAtom(selectedEventIdsAtom);
   return (
@@ -40,12 +42,14 @@ function BrowsingTitle(): ReactNode {
       >
         Library
       </AppText>
-      <IconButton
-        variant="surface"
-        icon={Film}
-        accessibilityLabel="Past exports"
-        onPress={() => navigation.navigate('ExportHistory')}
-      />
+      {hasExports && (
+        <IconButton
+          variant="surface"
+          icon={Film}
+          accessibilityLabel="Past exports"
+          onPress={() => navigation.navigate('ExportHistory')}
+        />
+      )}
       {hasVisibleEvents && (
         <IconButton
           variant="surface"

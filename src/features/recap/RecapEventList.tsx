@@ -1,0 +1,137 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useAtomValue } from 'jotai';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { EventThumbnail } from '../../components/event/EventThumbnail';
+import { formatClockTime, formatRelativeDay } from '../../domain/format/formatTime';
+import { getDayIndex } from '../../domain/library/dateFilter';
+import { cameraColors, colors } from '../../domain/overlay/colors';
+import type { RecapEntry } from '../../domain/recap/recapEntries';
+import { CAMERA_LABELS } from '../../domain/recording/camera';
+import { currentLocalMsAtom } from '../../storage/currentTime';
+import { displayFormatAtom } from '../../storage/settings';
+import { AppPressable } from '../../ui/AppPressable';
+import { AppText } from '../../ui/AppText';
+import { ColorDot } from '../../ui/ColorDot';
+import { IconButton } from '../../ui/IconButton';
+import { radius, spacing } from '../../ui/tokens';
+import type { RecapSequence } from './useRecapSequence';
+
+type RecapEventListProps = {
+  entries: readonly RecapEntry[];
+  sequence: RecapSequence;
+  onOpen: (eventId: string) => void;
+};
+
+export function RecapEventList({ entries, sequence, onOpen }: RecapEventListProps): ReactNode {
+  const { currentIndex, isPlaying, playAt } = sequence;
+  const listRef = useRef<FlashListRef<RecapEntry>>(null);
+  const isMotionReduced = useReducedMotion();
+  useEffect(
+    () => void listRef.current?.scrollToIndex({ index: currentIndex, animated: !isMotionReduced }),
+    [currentIndex, isMotionReduced],
+  );
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={(entry) => entry.summary.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        indicatorStyle="white"
+        renderItem={({ item: entry, index }) => (
+          <View
+            style={[
+              styles.row,
+              index > 0 && styles.separatedRow,
+              index === entries.length - 1 && styles.lastRow,
+              index === currentIndex && styles.currentRow,
+            ]}
+          >
+            <RecapEventRow
+              entry={entry}
+              isPlaying={isPlaying && index === currentIndex}
+              onPlay={() => playAt(index)}
+              onOpen={() => onOpen(entry.summary.id)}
+            />
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+type RecapEventRowProps = { entry: RecapEntry; isPlaying: boolean; onPlay: () => void; onOpen: () => void };
+
+function RecapEventRow({
+  entry: { summary, reason, triggerLocalMs },
+  isPlaying,
+  onPlay,
+  onOpen,
+}: RecapEventRowProps): ReactNode {
+  const currentLocalMs = useAtomValue(currentLocalMsAtom);
+  const time = formatClockTime(triggerLocalMs, useAtomValue(displayFormatAtom));
+  const title =
+    getDayIndex(triggerLocalMs) === getDayIndex(currentLocalMs)
+      ? time
+      : `${formatRelativeDay(triggerLocalMs, currentLocalMs)}, ${time}`;
+  const camera = summary.triggerCamera ?? 'front';
+  const detail = [CAMERA_LABELS[camera], reason?.label].filter(Boolean).join(' · ');
+  return (
+    <>
+      <AppPressable
+        accessibilityLabel={`Skip to ${title}, ${detail}`}
+        feedback="fade"
+        onPress={onPlay}
+        style={styles.summary}
+      >
+        <EventThumbnail summary={summary} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <AppText numberOfLines={1}>{title}</AppText>
+          <View style={styles.detailRow}>
+            <ColorDot color={cameraColors[camera]} />
+            <AppText variant="footnote" color={colors.textSecondary} numberOfLines={1} style={styles.text}>
+              {detail}
+            </AppText>
+          </View>
+        </View>
+      </AppPressable>
+      {isPlaying ? (
+        <AppText variant="label" color={colors.accent} style={styles.playing}>
+          Playing
+        </AppText>
+      ) : (
+        <IconButton icon={ChevronRight} iconSize={18} accessibilityLabel={`Open ${title}`} onPress={onOpen} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flex: 1,
+    marginHorizontal: spacing.screen,
+    marginTop: 4,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+  separatedRow: { borderTopWidth: 1, borderTopColor: colors.divider },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  currentRow: { backgroundColor: colors.surfaceRaised },
+  summary: {
+    flex: 1,
+    padding: spacing.card,
+    paddingRight: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.row,
+  },
+  thumbnail: { width: 72, height: 48, borderRadius: radius.thumbnail },
+  text: { flex: 1 },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  playing: { paddingLeft: 4, paddingRight: spacing.cardPadding },
+});

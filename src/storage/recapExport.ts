@@ -1,0 +1,34 @@
+import { atom } from 'jotai';
+import { createSingleCameraProject } from '../domain/edit/createProject';
+import type { ExportPart } from '../domain/export/exportRequest';
+import { planRecapClip, type RecapView } from '../domain/recap/recapClip';
+import { describeReason } from '../domain/recording/reason';
+import { openEventAtom } from './library/openedEvent';
+
+/**
+ * Opens each event and returns one export part for each that can be played with `view`, in order. After
+ * `signal` aborts it opens no further event.
+ */
+export const collectRecapPartsAtom = atom(
+  null,
+  async (
+    _get,
+    set,
+    eventIds: readonly string[],
+    view: RecapView,
+    signal: AbortSignal,
+  ): Promise<ExportPart[]> => {
+    const parts: ExportPart[] = [];
+    for (const eventId of eventIds) {
+      if (signal.aborted) break;
+      const state = await set(openEventAtom, eventId);
+      if (state.status !== 'ready') continue;
+      const { summary, timeline } = state.event;
+      const { camera, range, hasVideo } = planRecapClip(timeline, view);
+      const label = describeReason(summary.reason)?.label ?? 'Sentry event';
+      if (hasVideo)
+        parts.push({ eventId, project: createSingleCameraProject(timeline, { camera, range, label }) });
+    }
+    return parts;
+  },
+);
