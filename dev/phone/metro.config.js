@@ -1,9 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../createMetroConfig');
 
-const repositoryRoot = path.resolve(__dirname, '../..');
-const config = getDefaultConfig(__dirname);
-
-config.watchFolders = [repositoryRoot];
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

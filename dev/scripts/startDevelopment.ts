@@ -4,6 +4,7 @@ import path from 'node:path';
 import { getDevelopmentDatabaseUrl } from '../backend/databases';
 import { startDevelopmentBackend } from '../backend/startDevelopmentBackend';
 import { spawnExpo } from '../expoCommand';
+import { startFakeHub } from '../fakeHub';
 import { startFileServer } from '../fileServer/startFileServer';
 import { BUILD_DIRECTORY, PREVIEW_PROJECT_DIRECTORY, SAMPLE_DRIVE_DIRECTORY } from '../paths';
 import type { PreviewConfig } from '../preview/previewConfig';
@@ -11,6 +12,7 @@ import type { PreviewConfig } from '../preview/previewConfig';
 // The ports are fixed, because the browser stores records per origin and the app stores hub addresses.
 const PREVIEW_PORT = Number(process.env.PORT ?? 8081);
 const BACKEND_PORT = PREVIEW_PORT + 1;
+const HUB_PORTS = { events: PREVIEW_PORT + 2, teslausb: PREVIEW_PORT + 3 };
 
 function printAddress(name: string, address: string): void {
   console.log(`  ${name.padEnd(16)}${address}`);
@@ -33,6 +35,16 @@ async function startBackend(): Promise<string> {
   }
 }
 
+async function startHub(protocol: keyof typeof HUB_PORTS): Promise<string> {
+  const { url } = await startFakeHub({
+    driveDirectory: SAMPLE_DRIVE_DIRECTORY,
+    protocol,
+    port: HUB_PORTS[protocol],
+  });
+  printAddress(`Hub (${protocol})`, url);
+  return url;
+}
+
 async function startDevelopment(): Promise<void> {
   printAddress('Preview', `http://localhost:${PREVIEW_PORT}`);
   const fileServer = await startFileServer(path.join(BUILD_DIRECTORY, 'previewContainers'));
@@ -42,7 +54,7 @@ async function startDevelopment(): Promise<void> {
     sampleDrivePath: SAMPLE_DRIVE_DIRECTORY,
     initialPickerPath: homedir(),
     backendUrl: await startBackend(),
-    hubUrls: [],
+    hubUrls: [await startHub('events'), await startHub('teslausb')],
   };
 
   const expoProcess = spawnExpo(
