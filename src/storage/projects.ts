@@ -3,15 +3,12 @@ import { createDefaultProject } from '../domain/edit/createProject';
 import type { Project } from '../domain/edit/project';
 import { combineSavedProjects, createSavedProject, savedProjectSchema } from '../domain/edit/savedProject';
 import type { EventTimeline } from '../domain/recording/eventTimeline';
+import { getSourceEventIds } from '../domain/recording/timelineIds';
 import { getServices } from '../services/services';
 import { createRecordCollection } from './records/recordCollection';
 import { settingsAtom } from './settings';
 
 const projectCollection = createRecordCollection({ name: 'project', schema: savedProjectSchema });
-
-function getSourceEventIds(timeline: EventTimeline): string[] {
-  return [...new Set(timeline.segments.map((segment) => segment.sourceEventId))];
-}
 
 /** Returns the event's saved project, or the default one if it was never edited. */
 export function getProject(get: Getter, timeline: EventTimeline): Project {

@@ -19,7 +19,7 @@ export const DESIGN_FRAME_SIZES: Record<Orientation, Size> = {
   portrait: { width: 315, height: 560 },
 };
 
-const MARGINS: Record<Orientation, number> = { landscape: 20, portrait: 12 };
+export const MARGINS: Record<Orientation, number> = { landscape: 20, portrait: 12 };
 const STACK_GAP = 8;
 const PORTRAIT_TOP = 60;
 const PORTRAIT_CLUSTER_SCALE = 1.15;

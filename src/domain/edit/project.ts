@@ -16,7 +16,7 @@ const speedRangeSchema = storedRangeSchema.extend({
 const maskSchema = storedRangeSchema.extend({
   id: z.string(),
   camera: cameraSchema,
-  /** Ordered by time. `rect` is in fractions of the camera's whole, unmirrored picture. */
+  /** `rect` is in fractions of the camera's whole, unmirrored picture. */
   keyframes: z
     .array(
       storedTimeSchema.extend({

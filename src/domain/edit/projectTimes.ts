@@ -75,7 +75,7 @@ function locateRange(timeline: EventTimeline, storedRange: StoredRange): TimeRan
  * A time in a segment that a split removed is located by the wall clock, outside the timeline, so that
  * a mask or speed range that spanned the split still applies to both parts.
  */
-function locateTime(timeline: EventTimeline, storedTime: StoredTime): number {
+export function locateTime(timeline: EventTimeline, storedTime: StoredTime): number {
   const segmentStartMs = toEventTimeMs(timeline, { ...storedTime, atMs: 0 });
   if (segmentStartMs !== null) return segmentStartMs + storedTime.atMs;
   const { segments } = timeline;

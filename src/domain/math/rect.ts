@@ -23,6 +23,7 @@ export function normalizeRect(rect: Rect, size: Size): Rect {
 
 /** Applies the translation and scale that turn `sourceRect` into `targetRect`. */
 export function mapRect(rect: Rect, sourceRect: Rect, targetRect: Rect): Rect {
+  'worklet';
   const scaleX = targetRect.width / sourceRect.width;
   const scaleY = targetRect.height / sourceRect.height;
   return {

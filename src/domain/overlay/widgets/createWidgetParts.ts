@@ -28,6 +28,7 @@ import {
 import { drawVehicleData } from './drawVehicleData';
 import { createInfotainmentParts } from './infotainmentWidget';
 import { createMinimapParts } from './minimapWidget';
+import { getTrackRoute } from './routeMap';
 import { createTelemetryDrawing } from './telemetryWidgets';
 
 export function needsTelemetry(type: OverlayType): boolean {
@@ -40,7 +41,7 @@ export function isOverlayDrawn(
   isSpeedAndLocationHidden: boolean,
 ): boolean {
   if (isSpeedAndLocationHidden && (type === 'speed' || type === 'minimap')) return false;
-  if (type === 'minimap') return eventData.track.some((sample) => sample.lat !== null);
+  if (type === 'minimap') return getTrackRoute(eventData.track).length > 0;
   if (type === 'annotation') return eventData.annotations.length > 0;
   if (type === 'versionBadge') {
     const { settings, snapshots } = eventData;

@@ -1,31 +1,23 @@
 import { findLastIndexAtOrBefore } from '../../math/findLastIndexAtOrBefore';
 import type { Point, Rect } from '../../math/geometry';
-import { expandRect, getBoundingRect, getRectCenter } from '../../math/rect';
+import { expandRect } from '../../math/rect';
+import { fitProjection, type Coordinate } from '../../route/projection';
+import { buildRoute, hasPosition, type Route } from '../../route/route';
 import { findSampleAt, type TelemetryTrack } from '../../telemetry/telemetrySample';
 import { applyOpacity, colors } from '../colors';
 import type { DrawCommand, PathSegment } from '../drawCommand';
 import type { Drawing } from '../layer';
 import { memoizeLast } from '../memoizeLast';
-import { getOffsetMeters, hasPosition, sampleRoute, type Position } from '../routeTrace';
-import {
-  createCirclePath,
-  createMatrix,
-  fillPath,
-  fillRoundedPath,
-  roundCoordinate,
-  strokePath,
-} from '../shapes';
+import { createCirclePath, createMatrix, fillPath, fillRoundedPath, strokePath } from '../shapes';
 import { HEADING_ARROW } from '../symbols';
 
-const MAX_POINT_COUNT = 120;
-
-/** A car that hardly moves is not magnified into position noise. */
-const MIN_EXTENT_METERS = 100;
-
+const ROUTE_WIDTH = 3.2;
 const GRID_SPACING = 14;
 const MARKER_DISC = createCirclePath(9.5);
 const MARKER_HALO = createCirclePath(14);
 const END_POINT = createCirclePath(3.6);
+
+const routesByTrack = new WeakMap<TelemetryTrack, Route>();
 
 export type RouteMap = { staticCommands: DrawCommand[]; getProgressCommands: Drawing };
 
@@ -42,58 +34,64 @@ function drawEndPoint({ x, y }: Point, color: string): DrawCommand {
   return { ...strokePath(END_POINT, color, 2, createMatrix(x, y)), fill: colors.background };
 }
 
+/** The editor rebuilds its widgets after each edit, and the route of a track never changes. */
+export function getTrackRoute(track: TelemetryTrack): Route {
+  const route = routesByTrack.get(track) ?? buildRoute(track);
+  routesByTrack.set(track, route);
+  return route;
+}
+
+function drawMarker(x: number, y: number, headingDeg: number): DrawCommand[] {
+  return [
+    fillPath(MARKER_HALO, applyOpacity(colors.textPrimary, 0.14), createMatrix(x, y)),
+    fillPath(MARKER_DISC, colors.textPrimary, createMatrix(x, y)),
+    fillRoundedPath(HEADING_ARROW, colors.background, 2, createMatrix(x, y, 0.52, headingDeg)),
+  ];
+}
+
 /** The whole route fitted into `routeRect` with north up, and the trail and position at the event time. */
 export function createRouteMap(track: TelemetryTrack, routeRect: Rect): RouteMap | null {
-  const samples = sampleRoute(track, MAX_POINT_COUNT);
-  const [origin] = samples;
-  if (!origin) return null;
-  const extent = getBoundingRect(
-    samples.map((sample) => ({ ...getOffsetMeters(origin, sample), width: 0, height: 0 })),
-  );
-  const scale = Math.min(
-    routeRect.width / Math.max(extent.width, MIN_EXTENT_METERS),
-    routeRect.height / Math.max(extent.height, MIN_EXTENT_METERS),
-  );
-  const extentCenter = getRectCenter(extent);
-  const center = getRectCenter(routeRect);
-  const project = (position: Position): Point => {
-    const { x, y } = getOffsetMeters(origin, position);
-    return {
-      x: roundCoordinate(center.x + (x - extentCenter.x) * scale),
-      y: roundCoordinate(center.y + (y - extentCenter.y) * scale),
-    };
+  const route = getTrackRoute(track);
+  const routePoints = route.flat();
+  const [firstPoint] = routePoints;
+  if (!firstPoint) return null;
+  const { projectCoordinate } = fitProjection(routePoints, routeRect, 0);
+  const project = (coordinate: Coordinate): Point => {
+    const { x, y } = projectCoordinate(coordinate);
+    return { x: roundToStep(routeRect.x + x), y: roundToStep(routeRect.y + y) };
   };
-  const points = samples.map(project);
-  const route = points.map(({ x, y }, index): PathSegment => [index === 0 ? 'M' : 'L', x, y]);
-  const startPoint = drawEndPoint(project(origin), colors.accent);
+  const segments = route.flatMap((line) =>
+    line.map(project).map(({ x, y }, index): PathSegment => [index === 0 ? 'M' : 'L', x, y]),
+  );
+  const startPoint = drawEndPoint(project(firstPoint), colors.accent);
 
-  const drawProgress = memoizeLast((pointCount: number, x: number, y: number, headingDeg: number | null) => {
-    const trail: PathSegment[] = [...route.slice(0, pointCount), ['L', x, y]];
-    const trailCommands = [strokePath(trail, colors.accent, 3.2), startPoint];
-    if (headingDeg === null) return trailCommands;
-    return [
-      ...trailCommands,
-      fillPath(MARKER_HALO, applyOpacity(colors.textPrimary, 0.14), createMatrix(x, y)),
-      fillPath(MARKER_DISC, colors.textPrimary, createMatrix(x, y)),
-      fillRoundedPath(HEADING_ARROW, colors.background, 2, createMatrix(x, y, 0.52, headingDeg)),
-    ];
+  const drawTrail = memoizeLast((pointCount: number) => [
+    strokePath(segments.slice(0, Math.max(pointCount, 1)), colors.accent, ROUTE_WIDTH),
+    startPoint,
+  ]);
+  const drawTrailAndMarker = memoizeLast((pointCount: number, x: number, y: number, headingDeg: number) => {
+    const isOnLine = pointCount > 0 && segments[pointCount]?.[0] === 'L';
+    const trail: PathSegment[] = [...segments.slice(0, pointCount), [isOnLine ? 'L' : 'M', x, y]];
+    return [strokePath(trail, colors.accent, ROUTE_WIDTH), startPoint, ...drawMarker(x, y, headingDeg)];
   });
 
   return {
     staticCommands: [
       drawDotGrid(expandRect(routeRect, 12)),
-      strokePath(route, '#7C828D', 3.2),
-      drawEndPoint(points.at(-1) as Point, colors.textSecondary),
+      strokePath(segments, '#7C828D', ROUTE_WIDTH),
+      drawEndPoint(project(routePoints.at(-1) ?? firstPoint), colors.textSecondary),
     ],
     getProgressCommands: (eventTimeMs) => {
-      const index = Math.max(
-        findLastIndexAtOrBefore(samples, eventTimeMs, (sample) => sample.eventTimeMs),
-        0,
-      );
+      const pointCount = findLastIndexAtOrBefore(routePoints, eventTimeMs, (point) => point.eventTimeMs) + 1;
       const sample = findSampleAt(track, eventTimeMs);
-      const { x, y } = hasPosition(sample) ? project(sample) : (points[index] as Point);
-      const headingDeg = hasPosition(sample) ? Math.round(sample.headingDeg / 2) * 2 : null;
-      return drawProgress(index + 1, Math.round(x * 4) / 4, Math.round(y * 4) / 4, headingDeg);
+      if (!hasPosition(sample)) return drawTrail(pointCount);
+      const { x, y } = project(sample);
+      return drawTrailAndMarker(pointCount, x, y, Math.round(sample.headingDeg / 2) * 2);
     },
   };
+}
+
+/** A quarter of a design point is less than a pixel at 1080p. */
+function roundToStep(value: number): number {
+  return Math.round(value * 4) / 4;
 }
