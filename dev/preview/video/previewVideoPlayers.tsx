@@ -17,6 +17,8 @@ function PreviewPlayerView(props: VideoPlayerViewProps): ReactNode {
     video.crossOrigin = 'anonymous';
     // expo-video drops the promise of `play`, which rejects when `pause` follows before the first frame.
     video.play = () => HTMLMediaElement.prototype.play.call(video).catch(ignoreAbortError);
+    // A browser reports a seek as buffering only while playing; Android's player always does.
+    video.addEventListener('seeking', () => video.dispatchEvent(new Event('waiting')));
     return () => {
       // expo-video leaves the element loaded, with its decoder and connection, until it is collected.
       video.removeAttribute('src');

@@ -17,7 +17,8 @@ export function useStill(
     if (!clip) return;
     const abortController = new AbortController();
     const { sourceEventId } = findSegmentAt(timeline, clip.startMs);
-    const request = { sourceEventId, clip, clipTimeMs: getClipTimeMs(clip, eventTimeMs), maxWidth };
+    const clipTimeMs = clip.firstFrameTimeMs + getClipTimeMs(clip, eventTimeMs);
+    const request = { sourceEventId, clip, clipTimeMs, maxWidth };
     void loadStill(request, abortController.signal).then((stillUri) => {
       if (stillUri && !abortController.signal.aborted) setUri(stillUri);
     });

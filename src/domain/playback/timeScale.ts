@@ -44,3 +44,10 @@ export function followPlayhead(
   const anchorFraction = isScrubbing ? Number(isAfterEnd) : pageFraction;
   return placeVisibleRange(range.endMs - range.startMs, eventTimeMs, anchorFraction, durationMs);
 }
+
+/** Returns the part of `range` that lies on the scale, or null if there is none. */
+export function getVisibleSpan(scale: TimeScale, range: TimeRange): { x: number; width: number } | null {
+  const x = Math.max(convertTimeToX(scale, range.startMs), 0);
+  const width = Math.min(convertTimeToX(scale, range.endMs), scale.width) - x;
+  return width > 0 ? { x, width } : null;
+}

@@ -1,0 +1,91 @@
+import { useAtomValue } from 'jotai';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import PanelLeft from 'lucide-react-native/icons/panel-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Playback } from '../../../components/playback/playback';
+import {
+  EVENT_KIND_LABELS,
+  formatEventDayAndTime,
+  formatEventTitle,
+} from '../../../domain/format/formatEvent';
+import { formatCount } from '../../../domain/format/formatMeasurement';
+import { colors } from '../../../domain/overlay/colors';
+import type { Camera } from '../../../domain/recording/camera';
+import { useLibrarySidebar } from '../../../navigation/librarySidebar';
+import { useAppNavigation } from '../../../navigation/routes';
+import { currentLocalMsAtom } from '../../../storage/currentTime';
+import type { OpenedEvent } from '../../../storage/library/openedEvent';
+import { displayFormatAtom } from '../../../storage/settings';
+import { AppText } from '../../../ui/AppText';
+import { IconButton } from '../../../ui/IconButton';
+import { NavigationBar } from '../../../ui/NavigationBar';
+import { maxFontScales, spacing } from '../../../ui/tokens';
+import { PlayerMenu } from '../menu/PlayerMenu';
+import { AdjacentEventButton } from './AdjacentEventButton';
+
+type PlayerHeaderProps = { event: OpenedEvent; playback: Playback; mainCamera: Camera; isWide: boolean };
+
+export function PlayerHeader({ event, playback, mainCamera, isWide }: PlayerHeaderProps): ReactNode {
+  const { summary, timeline } = event;
+  const navigation = useAppNavigation();
+  const sidebar = useLibrarySidebar();
+  const dayAndTime = formatEventDayAndTime(
+    summary,
+    useAtomValue(displayFormatAtom),
+    useAtomValue(currentLocalMsAtom),
+  );
+  const title = formatEventTitle(summary);
+  const subtitle = `${dayAndTime} · ${EVENT_KIND_LABELS[summary.kind]}`;
+  const variant = isWide ? 'surface' : 'plain';
+  const actions = (
+    <>
+      {/* Sentry events are reviewed by the dozen, so the next one is a single tap away. */}
+      {summary.kind === 'sentry' && (
+        <AdjacentEventButton eventId={summary.id} direction="next" variant={variant} />
+      )}
+      <PlayerMenu event={event} playback={playback} camera={mainCamera} variant={variant} />
+    </>
+  );
+  if (!isWide) return <NavigationBar title={title} subtitle={subtitle} actions={actions} />;
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={ChevronLeft}
+        variant="surface"
+        accessibilityLabel="Back"
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <AppText role="heading" variant="title" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText
+          variant="footnote"
+          color={colors.textSecondary}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.control}
+        >
+          {summary.kind === 'imported'
+            ? subtitle
+            : `${subtitle} · ${formatCount(timeline.cameras.length, 'camera')}`}
+        </AppText>
+      </View>
+      {sidebar.isAvailable && (
+        <IconButton
+          icon={PanelLeft}
+          variant="surface"
+          accessibilityLabel={sidebar.isVisible ? 'Hide library' : 'Show library'}
+          onPress={sidebar.toggle}
+        />
+      )}
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.card },
+  titles: { flex: 1 },
+});
