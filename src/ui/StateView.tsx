@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import type { Icon } from './icon';
 import { spacing } from './tokens';
+import { useWindowClass } from './useWindowClass';
 
 type StateViewProps = {
   icon?: Icon;
@@ -30,6 +31,8 @@ export function StateView({
   isCompact = false,
   children,
 }: StateViewProps): ReactNode {
+  // A phone in landscape has no height for `children` above the actions.
+  const hasSideColumn = useWindowClass() === 'phoneLandscape' && !isCompact && !!children;
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -56,7 +59,7 @@ export function StateView({
             </AppText>
           )}
         </View>
-        {children}
+        {!hasSideColumn && children}
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action, index) => (
@@ -70,13 +73,21 @@ export function StateView({
           </View>
         )}
       </View>
+      {hasSideColumn && <View style={styles.column}>{children}</View>}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.screen },
-  column: { width: '100%', maxWidth: 361, gap: 20 },
+  frame: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: spacing.screen,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.screen,
+  },
+  column: { flex: 1, maxWidth: 361, gap: 20 },
   compactColumn: { gap: spacing.row },
   symbol: {
     alignSelf: 'center',

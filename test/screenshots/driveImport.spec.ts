@@ -16,7 +16,7 @@ test('drive import', async ({ launch }) => {
   await page.getByRole('checkbox', { name: /Door handle/ }).click();
   await captureScreen(app, 'import-drive');
 
-  const copyFailure = Promise.withResolvers<void>();
+  const copyFailure = Promise.withResolvers<undefined>();
   app.faults.beforeCopy = (sourcePath) =>
     sourcePath.includes('SentryClips') ? copyFailure.promise : undefined;
   await page.getByRole('button', { name: 'Copy to phone' }).click();

@@ -1,4 +1,5 @@
 import { useAtomValue, useStore } from 'jotai';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import FolderX from 'lucide-react-native/icons/folder-x';
@@ -7,7 +8,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactNode } from 'react';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { importJobAtom } from '../../storage/import/importJob';
-import { getScanAtom, pickDirectoryAtom, rescanAtom, type Scan } from '../../storage/import/scan';
+import {
+  getScanAtom,
+  pickDirectoryAtom,
+  rescanAtom,
+  type Scan,
+  type ScannedEvent,
+} from '../../storage/import/scan';
 import type { DirectoryKind } from '../../storage/sources/directoryRoots';
 import type { ButtonProps } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -21,22 +28,27 @@ type DirectoryImportProps = {
   sourceKind: DirectoryKind;
   linkLabel: string;
   copyLabel?: string;
+  onPlay?: (event: ScannedEvent) => void;
   /** What the screen shows before a directory is picked. */
   introduction: { title: string; message?: string; pickLabel: string; children?: ReactNode };
 };
 
 /** A whole import screen for a source that the user picks as a directory. */
-export function DirectoryImport({ sourceKind, introduction, ...labels }: DirectoryImportProps): ReactNode {
+export function DirectoryImport({
+  sourceKind,
+  introduction,
+  ...resultsProps
+}: DirectoryImportProps): ReactNode {
   const store = useStore();
   const scan = useAtomValue(getScanAtom(sourceKind));
   const pickDirectory = (): void => void store.set(pickDirectoryAtom, sourceKind);
   const rescan = (): void => void store.set(rescanAtom, sourceKind);
 
-  // The drive may have been in the car, and the library may have changed, since the last visit.
+  // The source may have changed since the last visit. A drive is rarely still attached after a relaunch.
   useEffect(() => {
     const { status } = store.get(getScanAtom(sourceKind));
-    if ((status === 'completed' || status === 'failed') && store.get(importJobAtom) === null)
-      void store.set(rescanAtom, sourceKind);
+    const isOutdated = status === 'idle' ? sourceKind === 'cloud' : status !== 'scanning';
+    if (isOutdated && store.get(importJobAtom) === null) void store.set(rescanAtom, sourceKind);
   }, [store, sourceKind]);
 
   if (scan.status !== 'failed' && scan.events.length > 0) {
@@ -53,7 +65,7 @@ export function DirectoryImport({ sourceKind, introduction, ...labels }: Directo
     );
     return (
       <ImportScreenFrame source={sourceKind} actions={actions}>
-        <ScanResults key={scan.rootId} scan={scan} {...labels} />
+        <ScanResults key={scan.rootId} scan={scan} {...resultsProps} />
       </ImportScreenFrame>
     );
   }
@@ -115,12 +127,22 @@ function ScanWithoutEvents({
       <StateView {...text} icon={IMPORT_SOURCES[sourceKind].icon} actions={[rescanAction, pickAction]} />
     );
   }
+  if (scan.errorCode === 'accessDenied') {
+    return (
+      <StateView
+        icon={FolderLock}
+        title="This folder can't be read"
+        message={`The app has no access to ${name}. Choose it again to allow access.`}
+        actions={[{ ...pickAction, label: 'Choose the folder again' }]}
+      />
+    );
+  }
   if (scan.status === 'failed' || (scan.unreadableDirectoryCount > 0 && scan.encryptedClipCount === 0)) {
     return (
       <StateView
         icon={FolderX}
         title="This folder can't be read"
-        message={`The phone couldn't list the files in ${name}. Reconnect it, or choose it again to allow access.`}
+        message={`The phone couldn't list the files in ${name}. Reconnect it, or check it on a computer.`}
         actions={[pickAction, rescanAction]}
       />
     );

@@ -21,18 +21,19 @@ type JobNoticeProps = { job: ImportJob; onFinish: () => void; style?: StyleProp<
 
 function JobNotice({ job, onFinish, style }: JobNoticeProps): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const text = describeImportJob(job);
   const isRunning = job.status === 'running';
   return (
     <>
       <Notice
-        {...describeImportJob(job)}
+        {...text}
         icon={isRunning ? Download : CircleAlert}
         progressFraction={isRunning ? getImportFraction(job) : undefined}
         onPress={() => setIsSheetVisible(true)}
         style={style}
       />
-      <Sheet isVisible={isSheetVisible} title="Import" onClose={() => setIsSheetVisible(false)}>
-        <ImportJobPanel job={job} onShowLibrary={onFinish} />
+      <Sheet isVisible={isSheetVisible} title={text.title} onClose={() => setIsSheetVisible(false)}>
+        <ImportJobPanel job={job} isTitleHidden onShowLibrary={onFinish} />
       </Sheet>
     </>
   );

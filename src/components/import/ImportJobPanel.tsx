@@ -1,6 +1,6 @@
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../../domain/overlay/colors';
 import {
   cancelImportAtom,
@@ -13,14 +13,23 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { useRunAction } from '../../ui/toast';
-import { spacing } from '../../ui/tokens';
+import { radius, spacing } from '../../ui/tokens';
 import { describeImportJob, getImportFraction, hasImportProblems } from './describeImportJob';
 import { ImportProblemList } from './ImportProblemList';
 
-type ImportJobPanelProps = { job: ImportJob; onShowLibrary: () => void };
+type ImportJobPanelProps = {
+  job: ImportJob;
+  /** For a sheet, which shows the job's title as its own. */
+  isTitleHidden?: boolean;
+  onShowLibrary: () => void;
+};
 
 /** The progress or outcome of an import, for a footer or a sheet. */
-export function ImportJobPanel({ job, onShowLibrary }: ImportJobPanelProps): ReactNode {
+export function ImportJobPanel({
+  job,
+  isTitleHidden = false,
+  onShowLibrary,
+}: ImportJobPanelProps): ReactNode {
   const cancelImport = useSetAtom(cancelImportAtom);
   const retryImport = useSetAtom(retryImportAtom);
   const dismissImport = useSetAtom(dismissImportAtom);
@@ -31,9 +40,11 @@ export function ImportJobPanel({ job, onShowLibrary }: ImportJobPanelProps): Rea
   return (
     <>
       <View style={styles.summary}>
-        <AppText role="heading" aria-live="polite" variant="title">
-          {title}
-        </AppText>
+        {!isTitleHidden && (
+          <AppText role="heading" aria-live="polite" variant="title">
+            {title}
+          </AppText>
+        )}
         {isRunning && <ProgressBar accessibilityLabel="Import progress" fraction={getImportFraction(job)} />}
         <AppText
           variant={isRunning ? 'footnote' : 'bodyValue'}
@@ -43,6 +54,11 @@ export function ImportJobPanel({ job, onShowLibrary }: ImportJobPanelProps): Rea
           {message}
         </AppText>
       </View>
+      {!isRunning && hasImportProblems(job) && (
+        <ScrollView nestedScrollEnabled indicatorStyle="white" style={styles.problems}>
+          <ImportProblemList job={job} />
+        </ScrollView>
+      )}
       {isRunning && <Button variant="onSheet" label="Cancel" onPress={() => cancelImport()} />}
       {job.status === 'completed' && <Button label="Go to library" onPress={onShowLibrary} />}
       {(job.status === 'failed' || job.status === 'cancelled') && (
@@ -54,11 +70,11 @@ export function ImportJobPanel({ job, onShowLibrary }: ImportJobPanelProps): Rea
           />
         </ButtonRow>
       )}
-      {!isRunning && hasImportProblems(job) && <ImportProblemList job={job} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.card },
+  problems: { flexGrow: 0, maxHeight: 210, borderRadius: radius.card },
 });

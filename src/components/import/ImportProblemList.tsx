@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { formatEventDayAndTime } from '../../domain/format/formatEvent';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { currentLocalMsAtom } from '../../storage/currentTime';
-import type { ImportJob } from '../../storage/import/importJob';
+import type { ImportOutcome } from '../../storage/import/importListedEvent';
 import { displayFormatAtom } from '../../storage/settings';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
@@ -20,7 +20,7 @@ const SKIP_EXPLANATIONS = {
   unreadable: "Not imported: its files couldn't be read.",
 } as const;
 
-export function ImportProblemList({ job }: { job: ImportJob }): ReactNode {
+export function ImportProblemList({ job }: { job: ImportOutcome }): ReactNode {
   const format = useAtomValue(displayFormatAtom);
   const currentLocalMs = useAtomValue(currentLocalMsAtom);
   const unlistedCount = job.skippedEvents.length - MAX_LISTED_EVENT_COUNT;
@@ -30,7 +30,7 @@ export function ImportProblemList({ job }: { job: ImportJob }): ReactNode {
         <ListRow
           icon={VideoOff}
           title={formatCount(job.damagedClipCount, 'damaged clip')}
-          subtitle="Shown as “No video”. The other cameras still play."
+          subtitle="Those cameras show “No video”."
         />
       )}
       {job.encryptedClipCount > 0 && (

@@ -22,6 +22,10 @@ type ScanResultsProps = {
   copyLabel?: string;
   /** Replaces the import job as the way to copy, for a source with its own queue. */
   onCopy?: (events: ScannedEvent[]) => unknown;
+  /** Events in the source's own queue, which cannot be selected. */
+  queuedKeys?: ReadonlySet<string>;
+  /** Gives each row a play button. Such a source is browsed, so nothing is selected at first. */
+  onPlay?: (event: ScannedEvent) => void;
   /** Shown above the heading. */
   header?: ReactNode;
 };
@@ -34,13 +38,15 @@ export function ScanResults({
   linkLabel,
   copyLabel = 'Copy to phone',
   onCopy,
+  queuedKeys,
+  onPlay,
   header,
 }: ScanResultsProps): ReactNode {
   const insets = useSafeAreaInsets();
   const hasImportJob = useAtomValue(hasImportJobAtom);
   const importScannedEvents = useSetAtom(importScannedEventsAtom);
   const runAction = useRunAction();
-  const selection = useScanSelection(scan.events);
+  const selection = useScanSelection(scan.events, !onPlay, queuedKeys);
   const { selectedEvents } = selection;
 
   const importSelection = (mode: 'copy' | 'link'): unknown =>
@@ -63,9 +69,11 @@ export function ScanResults({
         <ScannedEventRow
           event={event}
           isChecked={selection.isSelected(event)}
+          isQueued={queuedKeys?.has(event.key) ?? false}
           isFirst={index === 0}
           isLast={index === scan.events.length - 1}
           onToggle={hasImportJob ? undefined : selection.toggleEvent}
+          onPlay={onPlay}
         />
       )}
     />

@@ -1,7 +1,9 @@
 import { useAtomValue } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +17,7 @@ import { displayFormatAtom } from '../../storage/settings';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Checkbox } from '../../ui/Checkbox';
+import { IconButton } from '../../ui/IconButton';
 import { radius, sizes, spacing } from '../../ui/tokens';
 import { Thumbnail } from '../event/Thumbnail';
 import { useScannedEventPreview } from '../library/useScannedEventPreview';
@@ -30,18 +33,22 @@ const STATUS_LABELS = {
 type ScannedEventRowProps = {
   event: ScannedEvent;
   isChecked: boolean;
+  isQueued: boolean;
   isFirst: boolean;
   isLast: boolean;
   /** Absent while the selection cannot change. */
   onToggle?: (event: ScannedEvent) => void;
+  onPlay?: (event: ScannedEvent) => void;
 };
 
 export const ScannedEventRow = memo(function ScannedEventRow({
   event,
   isChecked,
+  isQueued,
   isFirst,
   isLast,
   onToggle,
+  onPlay,
 }: ScannedEventRowProps): ReactNode {
   const preview = useScannedEventPreview(event);
   const title = formatEventDayAndTime(
@@ -50,18 +57,18 @@ export const ScannedEventRow = memo(function ScannedEventRow({
     useAtomValue(currentLocalMsAtom),
   );
   const isCopied = event.importStatus === 'copied';
-  const detail =
-    STATUS_LABELS[event.importStatus] ??
-    describeReason(preview.reason)?.label ??
-    EVENT_KIND_LABELS[event.kind];
-  const sizeText = isCopied || event.sizeBytes === null ? null : formatByteSize(event.sizeBytes);
+  const statusLabel = isQueued && !isCopied ? 'In the download queue' : STATUS_LABELS[event.importStatus];
+  const LockedIcon = isCopied ? CheckCheck : Download;
+  const isSelectable = !isCopied && !isQueued;
+  const detail = statusLabel ?? describeReason(preview.reason)?.label ?? EVENT_KIND_LABELS[event.kind];
+  const sizeText = !isSelectable || event.sizeBytes === null ? null : formatByteSize(event.sizeBytes);
   const KindIcon = KIND_ICONS[event.kind];
   const accessibilityLabel = [title, detail, sizeText].filter(Boolean).join(', ');
 
   const content = (
     <>
-      {isCopied ? (
-        <CheckCheck size={sizes.checkbox} strokeWidth={1.5} color={colors.textTertiary} />
+      {!isSelectable ? (
+        <LockedIcon size={sizes.checkbox} strokeWidth={1.5} color={colors.textTertiary} />
       ) : (
         <Checkbox isChecked={isChecked} />
       )}
@@ -69,7 +76,7 @@ export const ScannedEventRow = memo(function ScannedEventRow({
       <View style={styles.text}>
         <AppText>{title}</AppText>
         <View style={styles.detailRow}>
-          {!isCopied && (
+          {isSelectable && (
             <KindIcon size={14} color={event.kind === 'sentry' ? colors.alert : colors.textSecondary} />
           )}
           <AppText variant="footnote" color={colors.textSecondary} numberOfLines={1} style={styles.detail}>
@@ -86,8 +93,8 @@ export const ScannedEventRow = memo(function ScannedEventRow({
   );
 
   return (
-    <View style={[styles.cell, isFirst ? styles.firstCell : styles.separatedCell, isLast && styles.lastCell]}>
-      {isCopied ? (
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      {!isSelectable ? (
         <View accessible aria-label={accessibilityLabel} style={styles.row}>
           {content}
         </View>
@@ -104,16 +111,36 @@ export const ScannedEventRow = memo(function ScannedEventRow({
           {content}
         </AppPressable>
       )}
+      {onPlay && (
+        <IconButton
+          icon={CirclePlay}
+          iconSize={22}
+          accessibilityLabel={`Play ${title}`}
+          onPress={() => onPlay(event)}
+          style={styles.playButton}
+        />
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { backgroundColor: colors.surface },
-  firstCell: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  separatedCell: { borderTopWidth: 1, borderTopColor: colors.divider },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopColor: colors.surface,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  playButton: { marginLeft: -spacing.row, marginRight: 2 },
   lastCell: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: {
+    flex: 1,
     paddingHorizontal: spacing.cardPadding,
     paddingVertical: spacing.card,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { StorageErrorCode } from '../../domain/files/storageError';
 import { formatByteSize, formatCount, formatInteger } from '../../domain/format/formatMeasurement';
 import { formatRemainingTime } from '../../domain/format/formatTime';
 import type { ImportJob } from '../../storage/import/importJob';
+import type { ImportOutcome } from '../../storage/import/importListedEvent';
 
 type JobText = { title: string; message: string };
 
@@ -23,10 +24,10 @@ export function describeImportJob(job: ImportJob): JobText {
       : `${formatInteger(importedCount)} of ${formatCount(job.eventCount, 'event')} ${importedCount === 1 ? 'is' : 'are'} in your library.`;
   if (job.status === 'cancelled') return { title: 'Import stopped', message: keptText };
   const { title, message } = describeFailure(job.errorCode, job.sourceKind);
-  return { title, message: `${keptText} ${message}` };
+  return { title, message: `${message} ${keptText}` };
 }
 
-export function hasImportProblems(job: ImportJob): boolean {
+export function hasImportProblems(job: ImportOutcome): boolean {
   return (
     job.skippedEvents.length + job.damagedClipCount + job.encryptedClipCount + job.unreadableClipCount > 0
   );

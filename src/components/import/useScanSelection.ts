@@ -9,34 +9,34 @@ export type ScanSelection = {
   setSelected: (events: readonly ScannedEvent[], isSelected: boolean) => void;
 };
 
-/** Every event that is not yet copied is selected until the user clears it, also one that is found later. */
-export function useScanSelection(events: readonly ScannedEvent[]): ScanSelection {
-  const [clearedKeys, setClearedKeys] = useState<ReadonlySet<string>>(new Set());
+/** An event that the user has not touched, also one that is found later, follows `isSelectedByDefault`. */
+export function useScanSelection(
+  events: readonly ScannedEvent[],
+  isSelectedByDefault: boolean,
+  queuedKeys: ReadonlySet<string> | undefined,
+): ScanSelection {
+  const [choicesByKey, setChoicesByKey] = useState<ReadonlyMap<string, boolean>>(new Map());
 
-  const toggleEvent = useCallback(({ key }: ScannedEvent) => {
-    setClearedKeys((keys) => {
-      const nextKeys = new Set(keys);
-      if (!nextKeys.delete(key)) nextKeys.add(key);
-      return nextKeys;
-    });
-  }, []);
+  const toggleEvent = useCallback(
+    ({ key }: ScannedEvent) =>
+      setChoicesByKey((choices) => new Map(choices).set(key, !(choices.get(key) ?? isSelectedByDefault))),
+    [isSelectedByDefault],
+  );
 
   return useMemo(() => {
-    const selectableEvents = events.filter((event) => event.importStatus !== 'copied');
-    const isSelected = (event: ScannedEvent): boolean => !clearedKeys.has(event.key);
+    const selectableEvents = events.filter(
+      (event) => event.importStatus !== 'copied' && !queuedKeys?.has(event.key),
+    );
+    const isSelected = (event: ScannedEvent): boolean => choicesByKey.get(event.key) ?? isSelectedByDefault;
     return {
       selectableEvents,
       selectedEvents: selectableEvents.filter(isSelected),
       isSelected,
       toggleEvent,
-      setSelected: (changedEvents, shouldSelect) => {
-        const nextKeys = new Set(clearedKeys);
-        for (const { key } of changedEvents) {
-          if (shouldSelect) nextKeys.delete(key);
-          else nextKeys.add(key);
-        }
-        setClearedKeys(nextKeys);
-      },
+      setSelected: (changedEvents, shouldSelect) =>
+        setChoicesByKey(
+          new Map([...choicesByKey, ...changedEvents.map(({ key }) => [key, shouldSelect] as const)]),
+        ),
     };
-  }, [events, clearedKeys, toggleEvent]);
+  }, [events, queuedKeys, choicesByKey, isSelectedByDefault, toggleEvent]);
 }

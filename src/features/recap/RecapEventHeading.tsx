@@ -37,7 +37,7 @@ export function RecapEventHeading({
           {`${formatRelativeDay(triggerLocalMs, currentLocalMs)} · ${formatEventTitle(summary)}`}
         </AppText>
       </View>
-      {summary.triggerCamera && <CarGlyph camera={summary.triggerCamera} size={68} />}
+      {summary.triggerCamera && <CarGlyph camera={summary.triggerCamera} size={62} />}
     </View>
   );
 }

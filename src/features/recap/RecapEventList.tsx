@@ -9,7 +9,7 @@ import { formatClockTime, formatRelativeDay } from '../../domain/format/formatTi
 import { getDayIndex } from '../../domain/library/dateFilter';
 import { cameraColors, colors } from '../../domain/overlay/colors';
 import type { RecapEntry } from '../../domain/recap/recapEntries';
-import { CAMERA_LABELS } from '../../domain/recording/camera';
+import { CAMERA_LABELS, type Camera } from '../../domain/recording/camera';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { displayFormatAtom } from '../../storage/settings';
 import { AppPressable } from '../../ui/AppPressable';
@@ -21,11 +21,13 @@ import type { RecapSequence } from './useRecapSequence';
 
 type RecapEventListProps = {
   entries: readonly RecapEntry[];
+  /** The camera that the recap holds, if any. */
+  heldCamera: Camera | null;
   sequence: RecapSequence;
   onOpen: (eventId: string) => void;
 };
 
-export function RecapEventList({ entries, sequence, onOpen }: RecapEventListProps): ReactNode {
+export function RecapEventList({ entries, heldCamera, sequence, onOpen }: RecapEventListProps): ReactNode {
   const { currentIndex, isPlaying, playAt } = sequence;
   const listRef = useRef<FlashListRef<RecapEntry>>(null);
   const isMotionReduced = useReducedMotion();
@@ -46,13 +48,14 @@ export function RecapEventList({ entries, sequence, onOpen }: RecapEventListProp
           <View
             style={[
               styles.row,
-              index > 0 && styles.separatedRow,
+              index === 0 && styles.firstRow,
               index === entries.length - 1 && styles.lastRow,
               index === currentIndex && styles.currentRow,
             ]}
           >
             <RecapEventRow
               entry={entry}
+              camera={heldCamera ?? entry.summary.triggerCamera ?? 'front'}
               isPlaying={isPlaying && index === currentIndex}
               onPlay={() => playAt(index)}
               onOpen={() => onOpen(entry.summary.id)}
@@ -64,10 +67,17 @@ export function RecapEventList({ entries, sequence, onOpen }: RecapEventListProp
   );
 }
 
-type RecapEventRowProps = { entry: RecapEntry; isPlaying: boolean; onPlay: () => void; onOpen: () => void };
+type RecapEventRowProps = {
+  entry: RecapEntry;
+  camera: Camera;
+  isPlaying: boolean;
+  onPlay: () => void;
+  onOpen: () => void;
+};
 
 function RecapEventRow({
   entry: { summary, reason, triggerLocalMs },
+  camera,
   isPlaying,
   onPlay,
   onOpen,
@@ -78,7 +88,6 @@ function RecapEventRow({
     getDayIndex(triggerLocalMs) === getDayIndex(currentLocalMs)
       ? time
       : `${formatRelativeDay(triggerLocalMs, currentLocalMs)}, ${time}`;
-  const camera = summary.triggerCamera ?? 'front';
   const detail = [CAMERA_LABELS[camera], reason?.label].filter(Boolean).join(' · ');
   return (
     <>
@@ -118,13 +127,20 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
-  separatedRow: { borderTopWidth: 1, borderTopColor: colors.divider },
+  row: {
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+  },
+  firstRow: { borderTopColor: 'transparent' },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   currentRow: { backgroundColor: colors.surfaceRaised },
   summary: {
     flex: 1,
     padding: spacing.card,
+    paddingVertical: 7,
     paddingRight: 0,
     flexDirection: 'row',
     alignItems: 'center',

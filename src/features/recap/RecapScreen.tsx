@@ -12,6 +12,7 @@ import {
   getDefaultRecapFilter,
   toRecapEntries,
   type RecapEntry,
+  type RecapFilter,
 } from '../../domain/recap/recapEntries';
 import { useAppNavigation } from '../../navigation/routes';
 import { currentLocalMsAtom } from '../../storage/currentTime';
@@ -23,7 +24,7 @@ import { radius, spacing } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { RecapEventHeading } from './RecapEventHeading';
 import { RecapEventList } from './RecapEventList';
-import { RecapSettingsBar } from './RecapSettingsBar';
+import { RecapSettingsBar, type RecapSheet } from './RecapSettingsBar';
 import { RecapStage } from './RecapStage';
 import { RecapTimeStrip } from './RecapTimeStrip';
 import { RecapTransport } from './RecapTransport';
@@ -54,8 +55,14 @@ export function RecapScreen(): ReactNode {
     () => filterRecapEntries(allEntries, filter, openedLocalMs),
     [allEntries, filter, openedLocalMs],
   );
-  const sequence = useRecapSequence(entries);
+  const [openSheet, setOpenSheet] = useState<RecapSheet | null>(null);
+  const sequence = useRecapSequence(entries, openSheet !== null);
   const currentEntry = entries[sequence.currentIndex];
+
+  function changeFilter(nextFilter: RecapFilter): void {
+    setFilter(nextFilter);
+    sequence.restart();
+  }
 
   function openEvent(eventId: string, initialEventTimeMs?: number): void {
     sequence.pause();
@@ -91,7 +98,7 @@ export function RecapScreen(): ReactNode {
             view={view}
             sequence={sequence}
             onOpen={openEvent}
-            style={isSideBySide ? styles.columnStage : styles.stage}
+            style={[styles.stage, isSideBySide && styles.columnStage]}
           />
           <RecapEventHeading entry={currentEntry} />
         </View>
@@ -101,8 +108,10 @@ export function RecapScreen(): ReactNode {
           allEntries={allEntries}
           filter={filter}
           view={view}
-          onFilterChange={setFilter}
+          onFilterChange={changeFilter}
           onViewChange={setView}
+          openSheet={openSheet}
+          onOpenSheetChange={setOpenSheet}
         />
         {currentEntry ? (
           <>
@@ -114,7 +123,12 @@ export function RecapScreen(): ReactNode {
                 openedLocalMs={openedLocalMs}
               />
             )}
-            <RecapEventList entries={entries} sequence={sequence} onOpen={openEvent} />
+            <RecapEventList
+              entries={entries}
+              heldCamera={view.camera}
+              sequence={sequence}
+              onOpen={openEvent}
+            />
             <RecapTransport entries={entries} view={view} sequence={sequence} />
           </>
         ) : (
@@ -125,7 +139,7 @@ export function RecapScreen(): ReactNode {
             actions={[
               {
                 label: 'Show the newest events',
-                onPress: () => setFilter(getDefaultRecapFilter(allEntries, openedLocalMs)),
+                onPress: () => changeFilter(getDefaultRecapFilter(allEntries, openedLocalMs)),
               },
             ]}
           />
@@ -138,8 +152,8 @@ export function RecapScreen(): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
-  videoColumn: { flex: 1, justifyContent: 'center' },
-  listColumn: { width: '46%', maxWidth: 400 },
+  videoColumn: { flex: 1, paddingLeft: spacing.screen, paddingTop: 4 },
+  listColumn: { width: '50%', maxWidth: 400 },
   stage: { width: '100%', aspectRatio: 1448 / 938 },
-  columnStage: { flex: 1, marginLeft: spacing.screen, borderRadius: radius.card },
+  columnStage: { flexShrink: 1, borderRadius: radius.card },
 });

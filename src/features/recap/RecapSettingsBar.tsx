@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Timer from 'lucide-react-native/icons/timer';
 import Video from 'lucide-react-native/icons/video';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DateFilterPicker } from '../../components/DateFilterPicker';
 import { REASON_ICONS } from '../../components/event/ReasonLabel';
@@ -29,6 +29,8 @@ const WINDOW_OPTIONS = RECAP_WINDOWS_MS.map((windowMs) => ({
   label: `${windowMs / 1000} seconds`,
 }));
 
+export type RecapSheet = 'dates' | 'reason' | 'camera' | 'window';
+
 type RecapSettingsBarProps = {
   /** Every Sentry event, oldest first. */
   allEntries: readonly RecapEntry[];
@@ -36,6 +38,8 @@ type RecapSettingsBarProps = {
   view: RecapView;
   onFilterChange: (filter: RecapFilter) => void;
   onViewChange: (view: RecapView) => void;
+  openSheet: RecapSheet | null;
+  onOpenSheetChange: (sheet: RecapSheet | null) => void;
 };
 
 export function RecapSettingsBar({
@@ -44,9 +48,10 @@ export function RecapSettingsBar({
   view,
   onFilterChange,
   onViewChange,
+  openSheet,
+  onOpenSheetChange,
 }: RecapSettingsBarProps): ReactNode {
-  const [openSheet, setOpenSheet] = useState<'dates' | 'reason' | 'camera' | 'window' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => onOpenSheetChange(null);
   const eventLocalTimesMs = useMemo(
     () => allEntries.map((entry) => entry.triggerLocalMs).reverse(),
     [allEntries],
@@ -87,7 +92,7 @@ export function RecapSettingsBar({
             icon={icon}
             label={label}
             accessibilityLabel={`${name}: ${label}`}
-            onPress={() => setOpenSheet(sheet)}
+            onPress={() => onOpenSheetChange(sheet)}
           />
         ))}
       </ScrollView>

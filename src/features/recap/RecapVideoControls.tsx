@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useAtomValue, useSetAtom } from 'jotai';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { cameraColors } from '../../domain/overlay/colors';
+import { applyOpacity, cameraColors, colors } from '../../domain/overlay/colors';
 import { CAMERA_LABELS, type Camera } from '../../domain/recording/camera';
 import { getReviewStateAtom, setReviewStateAtom } from '../../storage/reviewState';
 import { Badge } from '../../ui/Badge';
@@ -13,6 +14,9 @@ import { spacing } from '../../ui/tokens';
 
 export const VIDEO_BADGE_TOP = 22;
 export const VIDEO_LABELS_HEIGHT = 44;
+
+/** Keeps the progress bar visible over a bright sky. */
+const SHADE_COLORS = [applyOpacity(colors.background, 0.7), applyOpacity(colors.background, 0)] as const;
 
 type RecapVideoControlsProps = {
   eventId: string;
@@ -28,6 +32,7 @@ export function RecapVideoControls({ eventId, camera, onSkip, onOpen }: RecapVid
   const runAction = useRunAction();
   return (
     <View style={styles.controls}>
+      <LinearGradient colors={SHADE_COLORS} style={styles.shade} />
       <Pressable accessible={false} focusable={false} onPress={() => onSkip(-1)} style={styles.backArea} />
       <Pressable accessible={false} focusable={false} onPress={() => onSkip(1)} style={styles.skipArea} />
       <Badge label={CAMERA_LABELS[camera]} dotColor={cameraColors[camera]} style={styles.camera} />
@@ -53,6 +58,7 @@ export function RecapVideoControls({ eventId, camera, onSkip, onOpen }: RecapVid
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  shade: { position: 'absolute', top: 0, left: 0, right: 0, height: VIDEO_LABELS_HEIGHT },
   backArea: { flex: 1 },
   skipArea: { flex: 2 },
   camera: { position: 'absolute', top: VIDEO_BADGE_TOP, left: spacing.row },

@@ -7,19 +7,22 @@ export type RecapSequence = {
   isPlaying: boolean;
   togglePlaying: () => void;
   pause: () => void;
+  restart: () => void;
   /** Starts playing at an event. An index outside the list is ignored. */
   playAt: (index: number) => void;
   /** Continues with the next event, or stops after the last one. */
   finishCurrent: () => void;
 };
 
-/** The position in the montage. It stays on its event if a filter keeps that event, and else starts over. */
-export function useRecapSequence(entries: readonly RecapEntry[]): RecapSequence {
+/** A null `eventId` selects the first event. */
+type SequenceState = { eventId: string | null; status: 'playing' | 'paused' | 'ended' };
+
+const INITIAL_STATE: SequenceState = { eventId: null, status: 'playing' };
+
+/** The position in the montage. It waits while `isSuspended` and while another screen has the focus. */
+export function useRecapSequence(entries: readonly RecapEntry[], isSuspended: boolean): RecapSequence {
   const isFocused = useIsFocused();
-  const [state, setState] = useState<{ eventId: string | null; status: 'playing' | 'paused' | 'ended' }>({
-    eventId: null,
-    status: 'playing',
-  });
+  const [state, setState] = useState(INITIAL_STATE);
   const foundIndex = entries.findIndex((entry) => entry.summary.id === state.eventId);
   const currentIndex = Math.max(foundIndex, 0);
   const lastIndex = entries.length - 1;
@@ -34,9 +37,10 @@ export function useRecapSequence(entries: readonly RecapEntry[]): RecapSequence 
 
   return {
     currentIndex,
-    isPlaying: isFocused && state.status === 'playing',
+    isPlaying: isFocused && !isSuspended && state.status === 'playing',
     playAt,
     pause: () => stop('paused'),
+    restart: () => setState(INITIAL_STATE),
     togglePlaying() {
       if (state.status === 'playing') stop('paused');
       else playAt(state.status === 'ended' && currentIndex === lastIndex ? 0 : currentIndex);
