@@ -1,7 +1,9 @@
 import { clamp } from '../math/clamp';
+import type { TimeScale } from '../playback/timeScale';
 import type { EventTimeline } from '../recording/eventTimeline';
 import { toStoredRange } from '../recording/storedTime';
 import { isTimeInRange, type TimeRange } from '../time/timeRange';
+import { SNAP_DISTANCE } from './dragRect';
 import type { Project } from './project';
 import { resolveSpeedRanges, resolveTrimRange, type TimelineSpeedRange } from './projectTimes';
 
@@ -11,6 +13,17 @@ const DEFAULT_SPEED = 8;
 const DEFAULT_SPEED_RANGE_DURATION_MS = 10_000;
 
 export type RangeEdge = 'startMs' | 'endMs';
+
+/** Snaps a dragged handle to the playhead or to round times: seconds, or tenths where a second is wide. */
+export function snapHandleTime(timeMs: number, playheadMs: number, { range, width }: TimeScale): number {
+  'worklet';
+  const snapDistanceMs = (SNAP_DISTANCE * (range.endMs - range.startMs)) / width;
+  if (timeMs <= range.startMs || timeMs >= range.endMs)
+    return timeMs <= range.startMs ? range.startMs : range.endMs;
+  if (Math.abs(timeMs - playheadMs) <= snapDistanceMs) return playheadMs;
+  const stepMs = snapDistanceMs >= 500 ? 1000 : 100;
+  return Math.round(timeMs / stepMs) * stepMs;
+}
 
 /** Moves one edge within `limits`. It stops `MIN_RANGE_DURATION_MS` before the other edge. */
 export function moveRangeEdge(

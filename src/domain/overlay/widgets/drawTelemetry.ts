@@ -1,3 +1,4 @@
+import { G_FORCE_ALERT_THRESHOLD, G_FORCE_FULL_SCALE } from '../../analysis/gForceMeter';
 import { MISSING_VALUE_TEXT } from '../../format/formatMeasurement';
 import type { AssistState, Gear } from '../../telemetry/telemetrySample';
 import { applyOpacity, colors } from '../colors';
@@ -27,8 +28,6 @@ const CAPTION_FONT_SIZE = 11;
 const INACTIVE_COLOR = '#FFFFFF33';
 
 const G_FORCE_RADIUS = 14;
-const G_FORCE_FULL_SCALE = 0.9;
-const G_FORCE_ALERT_THRESHOLD = 0.4;
 const G_FORCE_GRID = [
   ...createCirclePath(G_FORCE_RADIUS),
   ...createCirclePath(7),

@@ -1,0 +1,40 @@
+import type { SharedValue } from 'react-native-reanimated';
+import type { Corner, DragResult, SnapLines } from '../../../domain/edit/dragRect';
+import type { Rect } from '../../../domain/math/geometry';
+import type { Selection } from '../useEditor';
+
+/** Something on the canvas that can be selected. It is plain data, which the UI thread copies. */
+export type CanvasTarget = {
+  selection: NonNullable<Selection>;
+  /** Canvas points, as is `limits`. */
+  rect: Rect;
+  limits: Rect;
+  label: string;
+  isResizable: boolean;
+  snapLines: SnapLines;
+};
+
+export type CanvasDrag = DragResult & {
+  target: CanvasTarget;
+  corner: Corner | null;
+  /** The drag applies to this revision of the project only, so its result stays until the edit is drawn. */
+  revision: number;
+};
+
+export type DragValue = SharedValue<CanvasDrag | null>;
+
+export function getCurrentDrag(dragValue: DragValue, revision: number): CanvasDrag | null {
+  'worklet';
+  const drag = dragValue.get();
+  return drag?.revision === revision ? drag : null;
+}
+
+export function getRectStyle({ x, y, width, height }: Rect): {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+} {
+  'worklet';
+  return { left: x, top: y, width, height };
+}

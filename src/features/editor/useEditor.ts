@@ -1,0 +1,119 @@
+import { useAtomValue } from 'jotai';
+import { useCallback, useMemo, useState } from 'react';
+import { useEventData } from '../../components/overlay/useEventData';
+import type { Playback } from '../../components/playback/playback';
+import { useEventTimeSelector } from '../../components/playback/useEventTimeSelector';
+import { usePlayback } from '../../components/playback/usePlayback';
+import { useEventVehicleData } from '../../components/vehicleData/useEventVehicleData';
+import { createFrameComposer, type Scene } from '../../domain/edit/composeFrame';
+import type { EventData } from '../../domain/edit/eventData';
+import { REFERENCE_FRAME_SIZES } from '../../domain/edit/layout';
+import { isAppWatermark, type OverlayItem } from '../../domain/edit/overlayItem';
+import type { Project } from '../../domain/edit/project';
+import { getProjectTimeMapping, resolveTrimRange } from '../../domain/edit/projectTimes';
+import { applyEntitlement } from '../../domain/export/applyEntitlement';
+import { isOverlayDrawn } from '../../domain/overlay/widgets/createWidgetParts';
+import type { Camera } from '../../domain/recording/camera';
+import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import { isProAtom } from '../../storage/entitlement';
+import type { OpenedEvent } from '../../storage/library/openedEvent';
+import { useProjectHistory, type ProjectHistory } from './useProjectHistory';
+
+export type Tool = 'layout' | 'overlays' | 'trim' | 'hyperlapse' | 'privacy' | 'templates';
+
+/** It can name an item that an undo has removed; it then selects nothing. */
+export type Selection =
+  | { type: 'overlays'; ids: string[] }
+  | { type: 'slot'; camera: Camera }
+  | { type: 'mask' | 'speedRange'; id: string }
+  | null;
+
+export type Editor = ProjectHistory & {
+  event: OpenedEvent;
+  timeline: EventTimeline;
+  eventData: EventData;
+  vehicleDataStatus: ReturnType<typeof useEventVehicleData>['status'];
+  playback: Playback;
+  /** At the playhead, in pixels of the reference frame. */
+  scene: Scene;
+  /** The items that the preview draws. */
+  visibleOverlays: OverlayItem[];
+  selectedOverlays: OverlayItem[];
+  tool: Tool;
+  selectTool: (tool: Tool) => void;
+  selection: Selection;
+  setSelection: (selection: Selection) => void;
+};
+
+/** The watermark is as it will be exported. Pro widgets stay, because they can be previewed for free. */
+function getPreviewOverlays(project: Project, isPro: boolean): OverlayItem[] {
+  const watermarks = applyEntitlement(project, isPro).overlays.filter(isAppWatermark);
+  return [...project.overlays.filter((item) => !isAppWatermark(item)), ...watermarks];
+}
+
+export function useEditor(event: OpenedEvent): Editor {
+  const { timeline } = event;
+  const history = useProjectHistory(timeline);
+  const { project, committedProject } = history;
+  const vehicleData = useEventVehicleData(event);
+  const eventData = useEventData(event, vehicleData.snapshots);
+  const isPro = useAtomValue(isProAtom);
+  const [tool, setTool] = useState<Tool>('overlays');
+  const [selection, setSelection] = useState<Selection>(null);
+
+  const rateRanges = useMemo(
+    () =>
+      getProjectTimeMapping(committedProject, timeline).spans.map(({ startMs, endMs, speed }) => ({
+        startMs,
+        endMs,
+        rate: speed,
+      })),
+    [committedProject, timeline],
+  );
+  const playback = usePlayback({ timeline, range: resolveTrimRange(committedProject, timeline), rateRanges });
+
+  // The overlays keep their identity through a drag of a crop or a range, so their layers are reused.
+  const { overlays, orientation } = project;
+  const previewOverlays = useMemo(
+    () => getPreviewOverlays({ ...committedProject, overlays }, isPro),
+    [committedProject, overlays, isPro],
+  );
+  const previewProject = useMemo(
+    () => ({ ...project, overlays: previewOverlays }),
+    [project, previewOverlays],
+  );
+  const composer = useMemo(
+    () => createFrameComposer(eventData, REFERENCE_FRAME_SIZES[orientation]),
+    [eventData, orientation],
+  );
+  const scene = useEventTimeSelector(
+    playback,
+    useCallback(
+      (eventTimeMs: number) => composer.getScene(previewProject, eventTimeMs),
+      [composer, previewProject],
+    ),
+  );
+
+  const visibleOverlays = previewOverlays.filter(({ type }) =>
+    isOverlayDrawn(type, eventData, project.isSpeedAndLocationHidden),
+  );
+  return {
+    ...history,
+    event,
+    timeline,
+    eventData,
+    vehicleDataStatus: vehicleData.status,
+    playback,
+    scene,
+    visibleOverlays,
+    selectedOverlays:
+      selection?.type === 'overlays' ? visibleOverlays.filter(({ id }) => selection.ids.includes(id)) : [],
+    tool,
+    selectTool: (nextTool) => {
+      setTool(nextTool);
+      if (nextTool !== tool) setSelection(null);
+    },
+    selection,
+    setSelection,
+  };
+}
