@@ -47,7 +47,7 @@ export function listFrameTimesMs({
   isFrameRateVariable = true,
 }: ClipOptions) {
   return Array.from({ length: Math.max(1, Math.round((durationMs * frameRate) / 1000)) }, (_, index) => {
-    const jitterMs = isFrameRateVariable ? FRAME_JITTER_MS[index % FRAME_JITTER_MS.length] : 0;
+    const jitterMs = isFrameRateVariable ? FRAME_JITTER_MS[index % FRAME_JITTER_MS.length]! : 0;
     return Math.round((index * 1000) / frameRate) + jitterMs;
   });
 }
@@ -99,8 +99,8 @@ export function buildClip(options: ClipOptions = {}): Buffer {
       nalUnits.push(buildTelemetryNalUnit(encodeTelemetryMessage(buildSample(telemetryFields), index + 1)));
     }
     const slice = isKeyFrame
-      ? encodeKeyFrame(size, CAMERA_FILL_COLORS[camera], frameCodes[index], index / keyFrameInterval)
-      : encodePredictedFrame(size, frameCodes[index - 1], frameCodes[index], frameNumber);
+      ? encodeKeyFrame(size, CAMERA_FILL_COLORS[camera], frameCodes[index]!, index / keyFrameInterval)
+      : encodePredictedFrame(size, frameCodes[index - 1]!, frameCodes[index]!, frameNumber);
     nalUnits.push(slice, ...fillerNalUnits);
     const endTimeMs = frameTimesMs[index + 1] ?? durationMs;
     return { bytes: joinNalUnits(nalUnits), durationMs: endTimeMs - clipTimeMs, isKeyFrame };

@@ -34,3 +34,22 @@ export function buildTrack(
   }
   return track;
 }
+
+/** A drive in which every value changes with every sample, with one hard braking a minute. */
+export function getWindingDriveFields(eventTimeMs: number): Partial<TelemetrySample> {
+  const seconds = eventTimeMs / 1000;
+  const isBraking = seconds % 60 >= 40 && seconds % 60 < 42;
+  return {
+    speedKph: 50 + 20 * Math.sin(seconds / 7),
+    steeringDeg: 40 * Math.cos(seconds / 11),
+    accelPct: isBraking ? 0 : 15 + 10 * Math.sin(seconds),
+    brake: isBraking,
+    assistState: seconds % 120 < 30 ? 'selfDriving' : 'off',
+    lat: 37.8 + seconds * 0.0001,
+    lon: -122.27 + 0.001 * Math.sin(seconds / 11),
+    headingDeg: (360 + 40 * Math.cos(seconds / 11)) % 360,
+    ax: Math.sin(seconds / 3 + 1),
+    ay: isBraking ? 5 : 0.5 * Math.cos(seconds / 5),
+    az: 0.1 * Math.cos(seconds * 13),
+  };
+}

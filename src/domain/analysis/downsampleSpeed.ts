@@ -15,6 +15,9 @@ type Bucket = {
   /** The first end of a run and the last start of a run in the bucket, so that lines reach their gaps. */
   runEnd?: IndexedSample;
   runStart?: IndexedSample;
+  /** The first and the last sample of the whole range. */
+  rangeStart?: IndexedSample;
+  rangeEnd?: IndexedSample;
 };
 
 /**
@@ -48,7 +51,7 @@ function fillBuckets(track: TelemetryTrack, range: TimeRange, bucketCount: numbe
   const buckets: Bucket[] = [];
   let bucketEndMs = -Infinity;
   let runIndex = 0;
-  let startsRun = true;
+  let startsRun = false;
 
   for (let index = firstIndex; index <= lastIndex; index += 1) {
     const sample = track[index] as TelemetrySample;
@@ -61,7 +64,9 @@ function fillBuckets(track: TelemetryTrack, range: TimeRange, bucketCount: numbe
     if (sample.speedKph < bucket.slowest.sample.speedKph) bucket.slowest = { sample, runIndex };
     if (sample.speedKph > bucket.fastest.sample.speedKph) bucket.fastest = { sample, runIndex };
     if (startsRun) bucket.runStart = { sample, runIndex };
-    startsRun = index === lastIndex || isGapBetween(sample, track[index + 1] as TelemetrySample);
+    if (index === firstIndex) bucket.rangeStart = { sample, runIndex };
+    if (index === lastIndex) bucket.rangeEnd = { sample, runIndex };
+    startsRun = index < lastIndex && isGapBetween(sample, track[index + 1] as TelemetrySample);
     if (startsRun) {
       bucket.runEnd ??= { sample, runIndex };
       runIndex += 1;

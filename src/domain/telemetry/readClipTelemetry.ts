@@ -18,8 +18,8 @@ type Continuation = ByteRange;
 
 /** Holds the parameter sets and the telemetry that precede the slice of a frame. */
 const FRAME_HEAD_BYTES = 256;
-/** The JavaScript thread is free for playback between batches. */
-const FRAMES_PER_BATCH = 128;
+/** A phone reads a batch synchronously, at up to a millisecond a frame on a USB drive. */
+const FRAMES_PER_BATCH = 32;
 const MAX_READS_PER_FRAME = 8;
 
 const NAL_HEADERS = {

@@ -25,7 +25,7 @@ export function buildNalUnit(header: number, payload: ArrayLike<number>) {
   const bytes = [header];
   let zeroCount = 0;
   for (let index = 0; index < payload.length; index += 1) {
-    const byte = payload[index];
+    const byte = payload[index]!;
     if (zeroCount === 2 && byte <= 3) {
       bytes.push(3);
       zeroCount = 0;
@@ -59,8 +59,12 @@ export function encodeParameterSets({ width, height }: Size) {
 /** BT.709, limited range. */
 function convertToYuv([red, green, blue]: Rgb) {
   const luma = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-  const chroma = [(blue - luma) / 1.8556, (red - luma) / 1.5748].map((value) => 128 + (value * 224) / 255);
-  return [16 + (luma * 219) / 255, ...chroma].map(Math.round);
+  const scaleChroma = (chroma: number) => Math.round(128 + (chroma * 224) / 255);
+  return [
+    Math.round(16 + (luma * 219) / 255),
+    scaleChroma((blue - luma) / 1.8556),
+    scaleChroma((red - luma) / 1.5748),
+  ] as const;
 }
 
 function getCellGrid({ width, height }: Size) {
@@ -127,7 +131,7 @@ export function encodePredictedFrame(
   const motionX: number[] = [];
   const motionY: number[] = [];
   const predictMotion = (motion: number[], index: number) =>
-    getMedian(motion[index - 1], motion[index - CODE_CELL_COUNT], motion[index - CODE_CELL_COUNT + 1]);
+    getMedian(motion[index - 1]!, motion[index - CODE_CELL_COUNT]!, motion[index - CODE_CELL_COUNT + 1]!);
   let nextAddress = 0;
 
   for (let index = 0; index < CODE_CELL_COUNT ** 2; index += 1) {
@@ -144,8 +148,8 @@ export function encodePredictedFrame(
 
     const address = (codeRow + row) * columnCount + codeColumn + column;
     writer.writeUnsigned(address - nextAddress).writeUnsigned(MACROBLOCK_TYPES.inter16x16);
-    writer.writeSigned((motionX[index] - predictMotion(motionX, index)) * QUARTER_PIXELS_PER_CELL);
-    writer.writeSigned((motionY[index] - predictMotion(motionY, index)) * QUARTER_PIXELS_PER_CELL);
+    writer.writeSigned((motionX[index]! - predictMotion(motionX, index)) * QUARTER_PIXELS_PER_CELL);
+    writer.writeSigned((motionY[index]! - predictMotion(motionY, index)) * QUARTER_PIXELS_PER_CELL);
     writer.writeUnsigned(0); // No coded block
     nextAddress = address + 1;
   }

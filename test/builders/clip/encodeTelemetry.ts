@@ -32,7 +32,7 @@ export function encodeTelemetryMessage(sample: TelemetrySample, frameCounter = 1
   writeDouble(15, sample.ay);
   writeDouble(16, sample.az);
   const message: number[] = [];
-  for (let index = 0; index < writer.pos; index += 1) message.push(messageBuffer[index]);
+  for (let index = 0; index < writer.pos; index += 1) message.push(messageBuffer[index]!);
   return message;
 }
 

@@ -54,9 +54,8 @@ function buildTableBox(type: string, entries: (number | number[])[]) {
 }
 
 function buildMatrix(rotationDeg: number) {
-  const [cosine, sine] = [Math.cos, Math.sin].map(
-    (wave) => Math.round(wave((rotationDeg * Math.PI) / 180)) << 16,
-  );
+  const cosine = Math.round(Math.cos((rotationDeg * Math.PI) / 180)) << 16;
+  const sine = Math.round(Math.sin((rotationDeg * Math.PI) / 180)) << 16;
   return [cosine, sine, 0, -sine, cosine, 0, 0, 0, 0x40000000];
 }
 
@@ -132,7 +131,7 @@ function buildAudioTrack(frames: Uint8Array[], durationMs: number, offset: numbe
       buildBox('stsd', encodeUint32(0, 1), mp4a),
       buildTableBox('stts', [[frames.length, AAC_FRAME_SAMPLE_COUNT]]),
       buildTableBox('stsc', [[1, frames.length, 1]]),
-      buildBox('stsz', encodeUint32(0, frames[0].length, frames.length)),
+      buildBox('stsz', encodeUint32(0, frames[0]!.length, frames.length)),
       buildTableBox('stco', [offset]),
     ]),
   );
