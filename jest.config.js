@@ -2,6 +2,7 @@ const ESM_PACKAGES = [
   'jotai',
   'jotai-family',
   'ky',
+  'cookie',
   'pbf',
   'pngjs',
   'kysely',
