@@ -22,19 +22,19 @@ const annotationRecordSchema = z.object({
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/),
 });
 
-// The server does not interpret an overlay, so a new widget needs no server release.
-const overlaySchema = z.record(
-  z.string(),
-  z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]),
-);
+// The server does not interpret a template's options or overlays, so a new one needs no server release.
+const optionSchema = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
+const overlayListSchema = z.array(z.record(z.string(), optionSchema)).max(MAX_OVERLAY_COUNT);
 
-const templateRecordSchema = z.object({
-  kind: z.literal('template'),
-  ...commonFields,
-  layoutId: z.int().min(1),
-  orientation: z.enum(['portrait', 'landscape']),
-  overlays: z.array(overlaySchema).max(MAX_OVERLAY_COUNT),
-});
+const templateRecordSchema = z
+  .object({
+    kind: z.literal('template'),
+    ...commonFields,
+    layoutId: z.int().min(1),
+    orientation: z.enum(['portrait', 'landscape']),
+    overlays: overlayListSchema,
+  })
+  .catchall(z.union([optionSchema, overlayListSchema]));
 
 export const syncRecordSchema = z
   .discriminatedUnion('kind', [annotationRecordSchema, templateRecordSchema])

@@ -57,8 +57,20 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     await database.destroy();
   });
 
+  closeConnectionsOnShutdown(app);
   registerApi(app, { database, mailer: options.mailer, getCurrentTime: options.getCurrentTime });
   return app;
+}
+
+/** Fastify closes only idle connections; one with a request in progress would be kept alive afterwards. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('connection', 'close');
+  });
 }
 
 function registerApi(app: FastifyInstance, context: ServerContext): void {

@@ -47,6 +47,14 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await runMaintenanceStatement(serverUrl, `CREATE DATABASE ${databaseName}`);
   return {
     databaseUrl: replaceDatabaseName(serverUrl, databaseName),
-    dropDatabase: () => runMaintenanceStatement(serverUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`),
+    async dropDatabase() {
+      // `WITH (FORCE)` would need the privilege to terminate an autovacuum worker.
+      await runMaintenanceStatement(
+        serverUrl,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = '${databaseName}' AND usename = current_user`,
+      );
+      await runMaintenanceStatement(serverUrl, `DROP DATABASE IF EXISTS ${databaseName}`);
+    },
   };
 }
