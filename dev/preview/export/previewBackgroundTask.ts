@@ -23,14 +23,14 @@ function createNotice(): {
 } {
   const notice = document.createElement('div');
   notice.ariaLabel = 'Lock screen activity';
-  notice.style.cssText = `position: fixed; top: 6px; left: 50%; translate: -50%; z-index: 1; display: flex;
-    gap: 8px; align-items: center; max-width: 70%; height: 28px; padding: 0 14px; border-radius: 14px;
-    border: 1px solid ${colors.surfaceRaised}; background: #000; color: ${colors.textPrimary};
+  notice.style.cssText = `position: fixed; top: 0; right: 48px; z-index: 1; display: flex;
+    gap: 8px; align-items: center; max-width: 70%; height: 18px; padding: 0 10px; border-radius: 0 0 9px 9px;
+    background: ${colors.surfaceRaised}; color: ${colors.textPrimary};
     font: 11px ${FONT_FAMILIES[2]}; white-space: nowrap; pointer-events: none`;
   const label = notice.appendChild(document.createElement('span'));
   label.style.cssText = 'overflow: hidden; text-overflow: ellipsis';
   const bar = notice.appendChild(document.createElement('span'));
-  bar.style.cssText = 'flex: none; width: 40px; height: 4px; border-radius: 2px';
+  bar.style.cssText = 'flex: none; width: 28px; height: 4px; border-radius: 2px';
   return {
     show(title, subtitle, progress) {
       label.textContent = title;

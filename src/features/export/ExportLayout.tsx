@@ -9,26 +9,29 @@ import { useWindowClass } from '../../ui/useWindowClass';
 type ExportLayoutProps = {
   header: ReactNode;
   orientation: Orientation;
-  /** Receives the largest size with the video's aspect ratio that fits. */
-  renderVideo: (size: Size) => ReactNode;
-  /** The space that `renderVideo` draws around that size. */
-  videoMargin?: number;
+  /** `size` is the largest one with the video's aspect ratio that fits. */
+  renderVideo: (size: Size, availableWidth: number) => ReactNode;
+  /** What `renderVideo` adds to `size`, for an outline or controls. */
+  reservedSize?: Partial<Size>;
   footer: ReactNode;
   children: ReactNode;
 };
 
 const ASPECT_RATIOS: Record<Orientation, number> = { landscape: 16 / 9, portrait: 9 / 16 };
 
-function VideoArea({ orientation, renderVideo, videoMargin = 0 }: ExportLayoutProps): ReactNode {
+function VideoArea({ orientation, renderVideo, reservedSize }: ExportLayoutProps): ReactNode {
   const [areaSize, setAreaSize] = useState<Size>({ width: 0, height: 0 });
   const aspectRatio = ASPECT_RATIOS[orientation];
   const width = Math.floor(
-    Math.min(areaSize.width - 2 * videoMargin, (areaSize.height - 2 * videoMargin) * aspectRatio),
+    Math.min(
+      areaSize.width - (reservedSize?.width ?? 0),
+      (areaSize.height - (reservedSize?.height ?? 0)) * aspectRatio,
+    ),
   );
   return (
     <View style={styles.videoArea} onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}>
       <View style={styles.videoCenter}>
-        {width > 0 && renderVideo({ width, height: Math.round(width / aspectRatio) })}
+        {width > 0 && renderVideo({ width, height: Math.round(width / aspectRatio) }, areaSize.width)}
       </View>
     </View>
   );

@@ -13,6 +13,7 @@ import { formatQuality } from '../../domain/export/exportQuality';
 import { getRequestOrientation } from '../../domain/export/exportRequest';
 import { formatByteSize } from '../../domain/format/formatMeasurement';
 import { formatDuration } from '../../domain/format/formatTime';
+import { clamp } from '../../domain/math/clamp';
 import { colors } from '../../domain/overlay/colors';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
@@ -23,9 +24,12 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { useRunAction } from '../../ui/toast';
-import { radius, spacing } from '../../ui/tokens';
+import { sizes, spacing } from '../../ui/tokens';
 import { ExportLayout } from './ExportLayout';
 import { useShareVideo } from './useShareVideo';
+
+const CONTROLS_HEIGHT = sizes.touchTarget + spacing.card;
+const MIN_CONTROLS_WIDTH = 280;
 
 function SaveToPhotosButton({ outputPath }: { outputPath: string }): ReactNode {
   const { device, photoLibrary } = useServices();
@@ -90,10 +94,15 @@ export function FinishedExport({ job, outputPath, sizeBytes }: FinishedExportPro
         />
       }
       orientation={getRequestOrientation(job.request)}
-      renderVideo={(size) => (
-        <View style={[styles.player, size]}>
-          <FilePlayer path={outputPath} />
-        </View>
+      reservedSize={{ height: CONTROLS_HEIGHT }}
+      renderVideo={({ width, height }, availableWidth) => (
+        <FilePlayer
+          path={outputPath}
+          style={{
+            width: clamp(MIN_CONTROLS_WIDTH, width, availableWidth),
+            height: height + CONTROLS_HEIGHT,
+          }}
+        />
       )}
       footer={
         <>
@@ -124,7 +133,6 @@ export function FinishedExport({ job, outputPath, sizeBytes }: FinishedExportPro
 }
 
 const styles = StyleSheet.create({
-  player: { borderRadius: radius.tool, overflow: 'hidden' },
   summary: { gap: 4, paddingBottom: spacing.card },
   saveButton: { marginTop: 4 },
 });

@@ -104,9 +104,9 @@ export function JobFailure({ state }: JobFailureProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'center', gap: 4 },
+  figures: { alignItems: 'center', gap: 2, paddingBottom: 4 },
   inlineFigures: { flexDirection: 'row', justifyContent: 'center', gap: spacing.row },
-  percentSign: { lineHeight: 64 },
+  percentSign: { lineHeight: 32 },
   statusText: { flexShrink: 1 },
   card: { gap: spacing.row },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },

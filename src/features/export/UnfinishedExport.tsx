@@ -59,7 +59,7 @@ export function UnfinishedExport({ job }: { job: ExportJob }): ReactNode {
         />
       }
       orientation={getRequestOrientation(job.request)}
-      videoMargin={PROGRESS_FRAME_MARGIN}
+      reservedSize={{ width: 2 * PROGRESS_FRAME_MARGIN, height: 2 * PROGRESS_FRAME_MARGIN }}
       renderVideo={(size) => <JobPreview job={job} size={size} />}
       footer={
         <>

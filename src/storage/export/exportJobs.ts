@@ -43,7 +43,8 @@ export const getJobProgressAtom = atomFamily((jobId: string) =>
   atom((get): JobProgress => {
     const progress = get(renderingProgressAtom);
     if (progress?.jobId === jobId) return progress;
-    return { progressFraction: get(getExportJobAtom(jobId))?.progressFraction ?? 0, remainingMs: null };
+    const job = get(getExportJobAtom(jobId));
+    return { progressFraction: job && isJobUnfinished(job) ? job.progressFraction : 0, remainingMs: null };
   }),
 );
 
