@@ -19,7 +19,9 @@ test('analysis and map of a drive', async ({ launch }) => {
   await openPanel(app, 'Analysis');
   await app.page.getByRole('button', { name: /^Peak G-force/ }).click();
   await captureScreen(app, 'analysis');
-  await app.page.getByRole('heading', { name: 'Driver assist' }).evaluate((heading) => heading.scrollIntoView());
+  await app.page
+    .getByRole('heading', { name: 'Driver assist' })
+    .evaluate((heading) => heading.scrollIntoView());
   await captureScreen(app, 'analysis-totals', ['phone']);
 
   await openPanel(app, 'Map');
@@ -39,8 +41,17 @@ test('analysis and map of a parked car', async ({ launch }) => {
 
 test('analysis and map with a gap in telemetry', async ({ launch, driveDirectory }) => {
   const app = await launch(SCREENSHOT_LAUNCH_OPTIONS);
-  const telemetry = (timeMs: number) => (timeMs < 4000 || (timeMs > 60_000 && timeMs < 80_000) ? null : getWindingDriveFields(timeMs));
-  writeDrive(driveDirectory, [{ kind: 'saved', cameras: FOUR_CAMERAS, segmentDurationsMs: [60_000, 60_000, 60_000], triggerEventTimeMs: 120_000, telemetry }]);
+  const telemetry = (timeMs: number) =>
+    timeMs < 4000 || (timeMs > 60_000 && timeMs < 80_000) ? null : getWindingDriveFields(timeMs);
+  writeDrive(driveDirectory, [
+    {
+      kind: 'saved',
+      cameras: FOUR_CAMERAS,
+      segmentDurationsMs: [60_000, 60_000, 60_000],
+      triggerEventTimeMs: 120_000,
+      telemetry,
+    },
+  ]);
   await importDrive(app, driveDirectory, 'link');
   await openEvent(app);
   await pausePlayer(app);

@@ -68,6 +68,10 @@ function readFieldValues(reader: PbfReader, endOffset: number): FieldValues | nu
   return reader.pos === endOffset ? (values as FieldValues) : null;
 }
 
+export function decodeFrameCounter(reader: PbfReader, endOffset: number): number | null {
+  return readFieldValues(reader, endOffset)?.[3] ?? null;
+}
+
 /** Decodes the protobuf message from `reader.pos` to `endOffset`. Returns null if it is corrupt. */
 export function decodeTelemetryMessage(
   reader: PbfReader,

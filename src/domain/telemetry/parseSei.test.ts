@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { buildSample } from '../../../test/builders/buildTelemetry';
 import { buildNalUnit } from '../../../test/builders/clip/encodeH264';
 import { buildTelemetryNalUnit, encodeTelemetryMessage } from '../../../test/builders/clip/encodeTelemetry';
-import { parseTelemetrySei } from './parseSei';
+import { parseFrameCounterSei, parseTelemetrySei } from './parseSei';
 import type { TelemetrySample } from './telemetrySample';
 
 const parseNalUnit = (nalUnit: number[]) => parseTelemetrySei(Uint8Array.from(nalUnit.slice(1)), 7);
@@ -44,6 +44,12 @@ test('decodes literal bytes in the layout of the published schema', () => {
     ay: 5,
     az: 0,
   });
+});
+
+test('reads a frame counter above 32 bits', () => {
+  const nalUnit = buildTelemetryNalUnit(encodeTelemetryMessage(buildSample(), 5_000_000_000));
+
+  expect(parseFrameCounterSei(Uint8Array.from(nalUnit.slice(1)))).toBe(5_000_000_000);
 });
 
 test('gives omitted fields their zero values', () => {

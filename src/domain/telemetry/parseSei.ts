@@ -1,5 +1,5 @@
 import { PbfReader } from 'pbf';
-import { decodeTelemetryMessage } from './decodeTelemetryMessage';
+import { decodeFrameCounter, decodeTelemetryMessage } from './decodeTelemetryMessage';
 import type { TelemetrySample } from './telemetrySample';
 
 /** The car's units are about 110 bytes long. */
@@ -28,11 +28,8 @@ function copyUnescaped(escapedBytes: Uint8Array): number {
   return escapedBytes.length - removedCount;
 }
 
-/**
- * Returns the telemetry in an SEI NAL unit, or null. `seiBody` follows the NAL header, and is at most
- * `MAX_SEI_BYTES` long.
- */
-export function parseTelemetrySei(seiBody: Uint8Array, eventTimeMs: number): TelemetrySample | null {
+/** Moves `reader` to the protobuf message of `seiBody` and returns its end offset, or null if there is none. */
+function locateMessage(seiBody: Uint8Array): number | null {
   // The last byte holds the trailing bits.
   const endOffset = copyUnescaped(seiBody) - 1;
   let offset = 0;
@@ -51,9 +48,24 @@ export function parseTelemetrySei(seiBody: Uint8Array, eventTimeMs: number): Tel
     if (payload[typeOffset] === USER_DATA_PAYLOAD_TYPE && hasMarker && markerEndOffset < endOffset) {
       // The message runs to the end of the unit, as in the maker's own reader, whatever `sizeBytes` says.
       reader.pos = markerEndOffset + 1;
-      return decodeTelemetryMessage(reader, endOffset, eventTimeMs);
+      return endOffset;
     }
     offset += sizeBytes;
   }
   return null;
+}
+
+/**
+ * Returns the telemetry in an SEI NAL unit, or null. `seiBody` follows the NAL header, and is at most
+ * `MAX_SEI_BYTES` long.
+ */
+export function parseTelemetrySei(seiBody: Uint8Array, eventTimeMs: number): TelemetrySample | null {
+  const endOffset = locateMessage(seiBody);
+  return endOffset === null ? null : decodeTelemetryMessage(reader, endOffset, eventTimeMs);
+}
+
+/** Like `parseTelemetrySei`, for the frame counter, which is comparable only within one camera. */
+export function parseFrameCounterSei(seiBody: Uint8Array): number | null {
+  const endOffset = locateMessage(seiBody);
+  return endOffset === null ? null : decodeFrameCounter(reader, endOffset);
 }
