@@ -13,7 +13,7 @@ const projectCollection = createRecordCollection({ name: 'project', schema: save
 /** Returns the event's saved project, or the default one if it was never edited. */
 export function getProject(get: Getter, timeline: EventTimeline): Project {
   return (
-    combineSavedProjects(get(projectCollection.allRecordsAtom), getSourceEventIds(timeline)) ??
+    combineSavedProjects(get(projectCollection.allRecordsAtom), timeline) ??
     createDefaultProject(timeline, get(settingsAtom).defaultHandles)
   );
 }

@@ -34,7 +34,7 @@ const ANCHORS: Record<Orientation, Partial<Record<OverlayType, Anchor>>> = {
     minimap: 'topRight',
     handle: 'bottomLeft',
     watermark: 'bottomRight',
-    infotainment: 'bottomRight',
+    infotainment: 'bottomLeft',
   },
   portrait: {
     timestamp: 'bottomRight',
@@ -68,6 +68,7 @@ export function arrangeOverlays<Style extends ProjectStyle>(style: Style): Style
   const frameSize = DESIGN_FRAME_SIZES[orientation];
   const isPortrait = orientation === 'portrait';
   const isInterior = layoutId === LAYOUT.interior;
+  const portraitEdgeAnchor = isInterior ? 'topCenter' : 'bottomCenter';
   const items = style.overlays.filter((item) => item.isAutoPositioned);
   const stripRect = getVehicleDataRect(orientation);
   const frameBottom =
@@ -97,10 +98,13 @@ export function arrangeOverlays<Style extends ProjectStyle>(style: Style): Style
     const { type } = item;
     const widgetRect = isTelemetryOverlayType(type) && cluster.rects[type];
     if (widgetRect && clusterRect) return mapRect(widgetRect, { ...cluster, x: 0, y: 0 }, clusterRect);
-    if (type === 'vehicleData') return isPortrait ? stackRect('topCenter', stripRect) : stripRect;
-    if (type === 'infotainment' && isInterior) return INTERIOR_SCREEN_RECTS[orientation];
+    if (type === 'vehicleData') return isPortrait ? stackRect(portraitEdgeAnchor, stripRect) : stripRect;
+    if (type === 'infotainment' && isInterior) {
+      const screenRect = INTERIOR_SCREEN_RECTS[orientation];
+      return { ...screenRect, y: screenRect.y + frameBottom - frameSize.height };
+    }
     if (isPortrait && isAppWatermark(item)) {
-      return stackRect(isInterior ? 'topCenter' : 'bottomCenter', getWidgetSize(item), 0.9);
+      return stackRect(portraitEdgeAnchor, getWidgetSize(item), 0.9);
     }
     const anchor = (isInterior && INTERIOR_ANCHORS[orientation][type]) || ANCHORS[orientation][type];
     return stackRect(

@@ -61,7 +61,7 @@ export function resolveMasks(project: Project, timeline: EventTimeline): Timelin
 }
 
 /** Returns the part of `storedRange` that lies in `timeline`, or null. */
-function locateRange(timeline: EventTimeline, storedRange: StoredRange): TimeRange | null {
+export function locateRange(timeline: EventTimeline, storedRange: StoredRange): TimeRange | null {
   const segmentStartMs = locateTime(timeline, { ...storedRange, atMs: 0 });
   const startMs = Math.max(segmentStartMs + storedRange.startMs, 0);
   const endMs = Math.min(segmentStartMs + storedRange.endMs, timeline.durationMs);

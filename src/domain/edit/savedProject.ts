@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import type { EventTimeline } from '../recording/eventTimeline';
+import type { StoredRange } from '../recording/storedTime';
+import { getSourceEventIds } from '../recording/timelineIds';
 import { projectSchema, type Project } from './project';
+import { locateRange } from './projectTimes';
 
 /** A project as it was last edited, with the source events that its event then consisted of. */
 export const savedProjectSchema = z.object({
@@ -39,41 +43,50 @@ export function createSavedProject(
 }
 
 /**
- * Returns the project of the event that consists of `sourceEventIds`, whatever was merged or split
- * since the last edit, or null if none of them was edited. The newest record gives the style. Each
- * source event keeps the masks, speed ranges and trim of the newest record that contains it.
+ * Returns the project of `timeline`, whatever was merged or split since the last edit, or null if none
+ * of its source events was edited. The newest record gives the style. Each source event keeps the
+ * masks, speed ranges and trim of its owner, which is the newest record that contains it.
  */
 export function combineSavedProjects(
   records: readonly SavedProject[],
-  sourceEventIds: readonly string[],
+  timeline: EventTimeline,
 ): Project | null {
+  const sourceEventIds = getSourceEventIds(timeline);
   const relatedRecords = findRelatedRecords(records, sourceEventIds);
-  const findOwner = (id: string | undefined): SavedProject | undefined =>
-    relatedRecords.find((record) => id !== undefined && record.sourceEventIds.includes(id));
-  const ownerSet = new Set(sourceEventIds.map(findOwner));
-  const owners = relatedRecords.filter((record) => ownerSet.has(record));
+  const ownersByIndex = sourceEventIds.map((id) =>
+    relatedRecords.find((record) => record.sourceEventIds.includes(id)),
+  );
+  const owners = relatedRecords.filter((record) => ownersByIndex.includes(record));
   const [newestRecord] = owners;
   if (!newestRecord) return null;
-  if (owners.length === 1 && !ownerSet.has(undefined)) return newestRecord.project;
 
-  function collectItems<Item extends { id: string; sourceEventId: string }>(
+  function isItemKept(item: StoredRange, record: SavedProject): boolean {
+    const index = sourceEventIds.indexOf(item.sourceEventId);
+    if (index >= 0 && record.sourceEventIds.includes(item.sourceEventId))
+      return ownersByIndex[index] === record;
+    // The item starts before a split, and applies if it reaches across it.
+    return locateRange(timeline, item) !== null;
+  }
+
+  function collectItems<Item extends StoredRange & { id: string }>(
     getItems: (project: Project) => Item[],
   ): Item[] {
     const items = owners.flatMap((record) =>
-      getItems(record.project).filter(
-        ({ sourceEventId }) => !sourceEventIds.includes(sourceEventId) || findOwner(sourceEventId) === record,
-      ),
+      getItems(record.project).filter((item) => isItemKept(item, record)),
     );
-    // A range that spanned a split can have been edited in both parts, and both versions apply.
-    return items.map((item, index) =>
-      items.findIndex(({ id }) => id === item.id) === index ? item : { ...item, id: `${item.id}-${index}` },
+    const distinctItems = [...new Map(items.map((item) => [JSON.stringify(item), item])).values()];
+    // An item that spans a split can have been edited in both parts, and both versions apply.
+    return distinctItems.map((item, index) =>
+      distinctItems.findIndex(({ id }) => id === item.id) === index
+        ? item
+        : { ...item, id: `${item.id}-${index}` },
     );
   }
 
   return {
     ...newestRecord.project,
-    trimStart: findOwner(sourceEventIds[0])?.project.trimStart ?? null,
-    trimEnd: findOwner(sourceEventIds.at(-1))?.project.trimEnd ?? null,
+    trimStart: ownersByIndex[0]?.project.trimStart ?? null,
+    trimEnd: ownersByIndex.at(-1)?.project.trimEnd ?? null,
     speedRanges: collectItems((project) => project.speedRanges),
     masks: collectItems((project) => project.masks),
     isSpeedAndLocationHidden: owners.some(({ project }) => project.isSpeedAndLocationHidden),

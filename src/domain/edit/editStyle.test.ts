@@ -1,0 +1,128 @@
+import { buildTimeline } from '../../../test/builders/buildTimeline';
+import { expandRect, getBoundingRect, intersectRects } from '../math/rect';
+import { createBuiltInTemplates } from './builtInTemplates';
+import { createDefaultProject, createOverlayItem } from './createProject';
+import {
+  addOverlay,
+  removeOverlays,
+  setLayout,
+  setOrientation,
+  setOverlayContent,
+  transformOverlays,
+} from './editStyle';
+import { LAYOUT, LAYOUT_IDS } from './layout';
+import { groupOverlays } from './overlayGroups';
+import { getOverlayRect } from './overlayItem';
+import type { ProjectStyle } from './projectStyle';
+
+const project = createDefaultProject(buildTimeline(), ['@owner']);
+
+function getRect(style: ProjectStyle, id: string) {
+  return getOverlayRect(style.overlays.find((item) => item.id === id)!);
+}
+
+function moveOverlay(id: string, x: number, y: number) {
+  return transformOverlays(project, [id], getRect(project, id), { ...getRect(project, id), x, y });
+}
+
+function listGroupIds(style: ProjectStyle) {
+  return groupOverlays(style.overlays).map((group) => group.map(({ id }) => id).join());
+}
+
+function listOverlaps({ overlays }: ProjectStyle) {
+  const groups = groupOverlays(overlays).map((group) => ({
+    id: group[0].id,
+    rect: expandRect(getBoundingRect(group.map(getOverlayRect)), -1e-6),
+  }));
+  return groups.flatMap((group, index) =>
+    groups
+      .slice(index + 1)
+      .filter(({ rect }) => intersectRects(rect, group.rect))
+      .map(({ id }) => `${group.id} and ${id}`),
+  );
+}
+
+const arrangements = LAYOUT_IDS.flatMap((layoutId) =>
+  (['landscape', 'portrait'] as const).map((orientation) => ({ layoutId, orientation })),
+);
+
+test.each(arrangements)(
+  'no overlay covers another in layout $layoutId, $orientation',
+  ({ layoutId, orientation }) => {
+    const styledProject = setOrientation(setLayout(project, layoutId), orientation);
+
+    const fullProject = (['minimap', 'versionBadge', 'vehicleData', 'infotainment'] as const)
+      .filter((type) => !styledProject.overlays.some((item) => item.type === type))
+      .reduce((current, type) => addOverlay(current, createOverlayItem(type, orientation)), styledProject);
+
+    expect(listOverlaps(styledProject)).toEqual([]);
+    expect(listOverlaps(fullProject)).toEqual([]);
+  },
+);
+
+test.each(createBuiltInTemplates(['@owner']))(
+  'no overlay covers another in the template $name',
+  ({ style }) => {
+    expect(listOverlaps(style)).toEqual([]);
+  },
+);
+
+test('a new project has the default handles', () => {
+  expect(project.overlays.filter(({ type }) => type === 'handle')).toMatchObject([{ text: '@owner' }]);
+});
+
+test('the cluster closes the gap of a removed item', () => {
+  expect(listGroupIds(removeOverlays(project, ['steering']))[0]).toBe(
+    'gear,pedals,signals,speed,gforce,assist',
+  );
+});
+
+test('an item that is dragged out of the cluster stands alone', () => {
+  expect(listGroupIds(moveOverlay('steering', 0.1, 0.5)).slice(0, 2)).toEqual([
+    'gear,pedals,signals,speed,gforce,assist',
+    'steering',
+  ]);
+});
+
+test('an overlay that the user moved stays there through a layout change', () => {
+  const changedProject = setLayout(moveOverlay('timestamp', 0.25, 0.5), LAYOUT.interior);
+
+  expect(getRect(changedProject, 'timestamp')).toMatchObject({ x: 0.25, y: 0.5 });
+});
+
+test('an overlay that the user moved keeps its size in pixels through an orientation change', () => {
+  const { width, height } = getRect(
+    setOrientation(moveOverlay('timestamp', 0.25, 0.5), 'portrait'),
+    'timestamp',
+  );
+
+  expect([width * 1080, height * 1920]).toEqual([expect.closeTo(288), expect.closeTo(105.6)]);
+});
+
+test('an overlay cannot leave the frame', () => {
+  expect(getRect(moveOverlay('timestamp', 2, -1), 'timestamp')).toMatchObject({ x: 0.85, y: 0 });
+});
+
+test('the interior exchanges the cluster for the center screen and keeps the handle', () => {
+  expect(listGroupIds(setLayout(project, LAYOUT.interior))).toEqual([
+    'timestamp',
+    'annotation',
+    'watermark',
+    'handle-0',
+    'infotainment',
+  ]);
+});
+
+test('a removed default overlay stays removed through a layout change', () => {
+  const changedProject = setLayout(removeOverlays(project, ['timestamp']), LAYOUT.sixGrid);
+
+  expect(listGroupIds(changedProject)).not.toContain('timestamp');
+});
+
+test('the longest text fits into a portrait frame', () => {
+  const changedProject = setOverlayContent(setOrientation(project, 'portrait'), 'handle-0', {
+    text: 'W'.repeat(60),
+  });
+
+  expect(getRect(changedProject, 'handle-0')).toMatchObject({ x: 0, width: 1 });
+});
