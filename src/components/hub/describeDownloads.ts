@@ -1,0 +1,51 @@
+import type { StorageErrorCode } from '../../domain/files/storageError';
+import { formatByteSize, formatCount } from '../../domain/format/formatMeasurement';
+import { formatRemainingTime } from '../../domain/format/formatTime';
+import type { DownloadQueue } from '../../storage/hub/downloadQueue';
+import type { DownloadProgress } from '../../storage/hub/runDownload';
+import { hasImportProblems } from '../import/describeImportJob';
+
+export type QueueDescription = { status: 'running' | 'paused' | 'failed' | 'completed'; title: string; message: string };
+
+const FAILURE_TEXTS: Partial<Record<StorageErrorCode, string>> = {
+  sourceUnavailable: "The hub isn't answering. Check your Wi-Fi.",
+  accessDenied: 'The hub refused the password. Change it in Settings.',
+  diskFull: 'This phone is full. Free up some space.',
+};
+
+export function describeDownloadFailure(errorCode: StorageErrorCode): string {
+  return FAILURE_TEXTS[errorCode] ?? "A file didn't arrive complete.";
+}
+
+export function describeDownloadProgress(progress: DownloadProgress | null): string {
+  if (!progress) return 'Connecting…';
+  const { transferredBytes, totalBytes, bytesPerSecond, remainingMs } = progress;
+  return [
+    `${formatByteSize(transferredBytes)} of ${formatByteSize(totalBytes)}`,
+    bytesPerSecond !== null && `${formatByteSize(bytesPerSecond)}/s`,
+    remainingMs !== null && formatRemainingTime(remainingMs),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function getDownloadFraction(progress: DownloadProgress | null): number {
+  return progress && progress.totalBytes > 0 ? progress.transferredBytes / progress.totalBytes : 0;
+}
+
+/** Returns null if there is nothing to report. */
+export function describeQueue({ downloads, isPaused, active, errorCodesById, outcome }: DownloadQueue): QueueDescription | null {
+  const countText = formatCount(downloads.length, 'event');
+  if (downloads.length === 0) {
+    if (!outcome) return null;
+    const title = `${formatCount(outcome.importedEventIds.length, 'event')} downloaded`;
+    const message = hasImportProblems(outcome) ? 'Some footage needs your attention.' : 'Ready to watch in your library.';
+    return { status: 'completed', title, message };
+  }
+  if (isPaused) return { status: 'paused', title: 'Downloads paused', message: `${countText} waiting` };
+  const errorCodes = downloads.flatMap(({ id }) => errorCodesById.get(id) ?? []);
+  if (errorCodes[0] && errorCodes.length === downloads.length) {
+    return { status: 'failed', title: `${countText} not downloaded`, message: describeDownloadFailure(errorCodes[0]) };
+  }
+  return { status: 'running', title: `Downloading ${countText}`, message: describeDownloadProgress(active?.progress ?? null) };
+}
