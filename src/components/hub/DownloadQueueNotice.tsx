@@ -5,7 +5,11 @@ import Download from 'lucide-react-native/icons/download';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { dismissDownloadOutcomeAtom, downloadQueueAtom, type DownloadQueue } from '../../storage/hub/downloadQueue';
+import {
+  dismissDownloadOutcomeAtom,
+  downloadQueueAtom,
+  type DownloadQueue,
+} from '../../storage/hub/downloadQueue';
 import { Notice } from '../../ui/Notice';
 import { hasImportProblems } from '../import/describeImportJob';
 import { describeQueue, getDownloadFraction, type QueueDescription } from './describeDownloads';
@@ -33,12 +37,19 @@ function QueueNotice({ queue, description, style }: QueueNoticeProps): ReactNode
         icon={STATUS_ICONS[status]}
         title={title}
         message={message}
-        progressFraction={status === 'running' ? getDownloadFraction(queue.active?.progress ?? null) : undefined}
+        progressFraction={
+          status === 'running' ? getDownloadFraction(queue.active?.progress ?? null) : undefined
+        }
         onPress={hasDetails ? () => setIsSheetVisible(true) : undefined}
         onDismiss={() => dismissOutcome()}
         style={style}
       />
-      <DownloadQueueSheet isVisible={isSheetVisible} queue={queue} description={description} onClose={() => setIsSheetVisible(false)} />
+      <DownloadQueueSheet
+        isVisible={isSheetVisible}
+        queue={queue}
+        description={description}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

@@ -38,14 +38,22 @@ type DownloadQueueSheetProps = {
   onClose: () => void;
 };
 
-function describeDownload({ id, sizeBytes }: QueuedDownload, { active, errorCodesById }: DownloadQueue): string {
+function describeDownload(
+  { id, sizeBytes }: QueuedDownload,
+  { active, errorCodesById }: DownloadQueue,
+): string {
   const errorCode = errorCodesById.get(id);
   if (errorCode) return describeDownloadFailure(errorCode);
   const statusText = active?.downloadId === id ? 'Downloading' : 'Waiting';
   return sizeBytes === null ? statusText : `${statusText} · ${formatByteSize(sizeBytes)}`;
 }
 
-export function DownloadQueueSheet({ isVisible, queue, description, onClose }: DownloadQueueSheetProps): ReactNode {
+export function DownloadQueueSheet({
+  isVisible,
+  queue,
+  description,
+  onClose,
+}: DownloadQueueSheetProps): ReactNode {
   const store = useStore();
   const runAction = useRunAction();
   const format = useAtomValue(displayFormatAtom);
@@ -55,7 +63,12 @@ export function DownloadQueueSheet({ isVisible, queue, description, onClose }: D
   const unlistedCount = downloads.length - MAX_LISTED_DOWNLOAD_COUNT;
 
   const cancelDownloads = (cancelled: readonly QueuedDownload[]): void =>
-    void runAction(() => store.set(cancelDownloadsAtom, cancelled.map(({ id }) => id)));
+    void runAction(() =>
+      store.set(
+        cancelDownloadsAtom,
+        cancelled.map(({ id }) => id),
+      ),
+    );
 
   const footer =
     status === 'completed' ? (
@@ -66,7 +79,10 @@ export function DownloadQueueSheet({ isVisible, queue, description, onClose }: D
         {status === 'running' ? (
           <Button label="Pause" onPress={() => void runAction(() => store.set(pauseDownloadsAtom))} />
         ) : (
-          <Button label={status === 'paused' ? 'Resume' : 'Retry'} onPress={() => void runAction(() => store.set(resumeDownloadsAtom))} />
+          <Button
+            label={status === 'paused' ? 'Resume' : 'Retry'}
+            onPress={() => void runAction(() => store.set(resumeDownloadsAtom))}
+          />
         )}
       </ButtonRow>
     );
@@ -76,7 +92,10 @@ export function DownloadQueueSheet({ isVisible, queue, description, onClose }: D
       <View style={styles.summary}>
         <AppText aria-live="polite">{title}</AppText>
         {status === 'running' && (
-          <ProgressBar accessibilityLabel="Download progress" fraction={getDownloadFraction(active?.progress ?? null)} />
+          <ProgressBar
+            accessibilityLabel="Download progress"
+            fraction={getDownloadFraction(active?.progress ?? null)}
+          />
         )}
         <AppText variant="footnote" color={colors.textSecondary} isTabular={status === 'running'}>
           {message}
@@ -92,7 +111,12 @@ export function DownloadQueueSheet({ isVisible, queue, description, onClose }: D
                 title={eventTitle}
                 subtitle={status === 'failed' ? undefined : describeDownload(download, queue)}
                 trailing={
-                  <IconButton icon={X} iconSize={18} accessibilityLabel={`Cancel ${eventTitle}`} onPress={() => cancelDownloads([download])} />
+                  <IconButton
+                    icon={X}
+                    iconSize={18}
+                    accessibilityLabel={`Cancel ${eventTitle}`}
+                    onPress={() => cancelDownloads([download])}
+                  />
                 }
               />
             );

@@ -5,7 +5,11 @@ import type { DownloadQueue } from '../../storage/hub/downloadQueue';
 import type { DownloadProgress } from '../../storage/hub/runDownload';
 import { hasImportProblems } from '../import/describeImportJob';
 
-export type QueueDescription = { status: 'running' | 'paused' | 'failed' | 'completed'; title: string; message: string };
+export type QueueDescription = {
+  status: 'running' | 'paused' | 'failed' | 'completed';
+  title: string;
+  message: string;
+};
 
 const FAILURE_TEXTS: Partial<Record<StorageErrorCode, string>> = {
   sourceUnavailable: "The hub isn't answering. Check your Wi-Fi.",
@@ -34,18 +38,34 @@ export function getDownloadFraction(progress: DownloadProgress | null): number {
 }
 
 /** Returns null if there is nothing to report. */
-export function describeQueue({ downloads, isPaused, active, errorCodesById, outcome }: DownloadQueue): QueueDescription | null {
+export function describeQueue({
+  downloads,
+  isPaused,
+  active,
+  errorCodesById,
+  outcome,
+}: DownloadQueue): QueueDescription | null {
   const countText = formatCount(downloads.length, 'event');
   if (downloads.length === 0) {
     if (!outcome) return null;
     const title = `${formatCount(outcome.importedEventIds.length, 'event')} downloaded`;
-    const message = hasImportProblems(outcome) ? 'Some footage needs your attention.' : 'Ready to watch in your library.';
+    const message = hasImportProblems(outcome)
+      ? 'Some footage needs your attention.'
+      : 'Ready to watch in your library.';
     return { status: 'completed', title, message };
   }
   if (isPaused) return { status: 'paused', title: 'Downloads paused', message: `${countText} waiting` };
   const errorCodes = downloads.flatMap(({ id }) => errorCodesById.get(id) ?? []);
   if (errorCodes[0] && errorCodes.length === downloads.length) {
-    return { status: 'failed', title: `${countText} not downloaded`, message: describeDownloadFailure(errorCodes[0]) };
+    return {
+      status: 'failed',
+      title: `${countText} not downloaded`,
+      message: describeDownloadFailure(errorCodes[0]),
+    };
   }
-  return { status: 'running', title: `Downloading ${countText}`, message: describeDownloadProgress(active?.progress ?? null) };
+  return {
+    status: 'running',
+    title: `Downloading ${countText}`,
+    message: describeDownloadProgress(active?.progress ?? null),
+  };
 }

@@ -1,14 +1,14 @@
 import { groupBy } from '../collections/groupBy';
 import { joinPath } from '../files/filePath';
 import { parseClipName } from '../recording/fileNames';
-import { MAX_MERGE_GAP_MS } from '../recording/mergeRules';
+import { MAX_MERGE_GAP_MS, NOMINAL_NAME_STEPS_MS } from '../recording/mergeRules';
 import { toLocalMs, type LocalTimestamp } from '../time/localTimestamp';
 import type { ListedClip, ListedDirectory } from './listing';
 
 const NOMINAL_SEGMENT_MS = 60_000;
 const MIN_SEGMENT_MS = 1_000;
 const MAX_SEGMENT_MS = 63_000;
-const NOMINAL_NAME_STEPS_MS = [60_000, 61_000];
+
 
 type NamedClip = Omit<ListedClip, 'estimatedDurationMs'>;
 

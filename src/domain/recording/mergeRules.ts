@@ -3,10 +3,15 @@ import type { EventSummary } from './eventSummary';
 
 export const MAX_MERGE_GAP_MS = 2_000;
 const MAX_MERGE_OVERLAP_MS = 3_000;
-const RECENT_NAME_STEPS_MS = [60_000, 61_000];
+/** The car starts a new segment at these intervals. */
+export const NOMINAL_NAME_STEPS_MS = [60_000, 61_000];
 
 function getNameStepMs(earlierEvent: EventSummary, laterEvent: EventSummary): number {
   return toLocalMs(laterEvent.startLocalTime) - toLocalMs(earlierEvent.lastSegmentLocalTime);
+}
+
+function hasNominalNameStep(earlierEvent: EventSummary, laterEvent: EventSummary): boolean {
+return NOMINAL_NAME_STEPS_MS.includes(getNameStepMs(earlierEvent, laterEvent));
 }
 
 function isAdjacent(earlierEvent: EventSummary, laterEvent: EventSummary): boolean {
@@ -37,10 +42,17 @@ export function canSplitEvent(summary: EventSummary): boolean {
 /** Whether an import merges the two events. */
 export function isRecentContinuation(earlierEvent: EventSummary, laterEvent: EventSummary): boolean {
   if (earlierEvent.kind !== 'recent' || laterEvent.kind !== 'recent') return false;
-  return (
-    isAdjacent(earlierEvent, laterEvent) ||
-    RECENT_NAME_STEPS_MS.includes(getNameStepMs(earlierEvent, laterEvent))
-  );
+  return isAdjacent(earlierEvent, laterEvent) || hasNominalNameStep(earlierEvent, laterEvent);
+}
+
+/**
+ * Returns the event that the new Recent segment `laterEvent` continues. With two cars or the repeated hour of
+ * a clock change there can be several: the nominal step decides, then the segment that was imported before it.
+ */
+export function findContinuedEvent(summaries: readonly EventSummary[], laterEvent: EventSummary, precedingSourceId: string | null): EventSummary | undefined {
+  const getRank = (summary: EventSummary): number =>
+    2 * Number(hasNominalNameStep(summary, laterEvent)) + Number(summary.mergedFrom.at(-1) === precedingSourceId);
+  return summaries.filter((summary) => isRecentContinuation(summary, laterEvent)).sort((first, second) => getRank(second) - getRank(first))[0];
 }
 
 /** Returns the events that a split gives. A source event without a readable clip stays with its neighbor. */

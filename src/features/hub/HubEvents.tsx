@@ -53,11 +53,19 @@ export function HubEvents({ hubId, scan, onOpenForm, onOpenHelp }: HubEventsProp
   }
   if (scan.status === 'scanning') {
     const message = `Asking “${scan.sourceName}” for its events.`;
-    return <StateView isLoading title="Looking for footage…" message={message} actions={[{ ...otherHubAction, variant: 'plain' }]} />;
+    return (
+      <StateView
+        isLoading
+        title="Looking for footage…"
+        message={message}
+        actions={[{ ...otherHubAction, variant: 'plain' }]}
+      />
+    );
   }
 
   const problem = getProblem(scan);
-  const enterPassword = (): void => onOpenForm({ hubId, url: hub?.url, name: hub?.name, failure: 'passwordRequired' });
+  const enterPassword = (): void =>
+    onOpenForm({ hubId, url: hub?.url, name: hub?.name, failure: 'passwordRequired' });
   const actions = [
     ...(problem === 'wrongPassword' ? [{ label: 'Enter password', onPress: enterPassword }] : []),
     { label: 'Retry', onPress: () => void rescan('hub') },

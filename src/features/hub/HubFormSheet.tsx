@@ -44,7 +44,12 @@ export function HubFormSheet({ target, title, onConnected, onClose }: HubFormShe
         onSubmitEditing={submit}
       />
       {target.hubId !== undefined && (
-        <TextField label="Name" maxLength={MAX_HUB_NAME_LENGTH} value={fields.name} onChangeText={(text) => setField('name', text)} />
+        <TextField
+          label="Name"
+          maxLength={MAX_HUB_NAME_LENGTH}
+          value={fields.name}
+          onChangeText={(text) => setField('name', text)}
+        />
       )}
       {form.isPasswordRequested && (
         <>

@@ -31,15 +31,36 @@ export function HubImportScreen(): ReactNode {
 
   const actions = scan.events.length > 0 && (
     <>
-      <IconButton icon={RefreshCw} iconSize={20} accessibilityLabel="Scan again" onPress={() => void store.set(rescanAtom, 'hub')} />
-      <IconButton icon={Router} iconSize={20} accessibilityLabel="Choose another hub" onPress={() => store.set(clearScanAtom, 'hub')} />
+      <IconButton
+        icon={RefreshCw}
+        iconSize={20}
+        accessibilityLabel="Scan again"
+        onPress={() => void store.set(rescanAtom, 'hub')}
+      />
+      <IconButton
+        icon={Router}
+        iconSize={20}
+        accessibilityLabel="Choose another hub"
+        onPress={() => store.set(clearScanAtom, 'hub')}
+      />
     </>
   );
 
   return (
     <ImportScreenFrame source="hub" actions={actions}>
-      {scan.rootId === null ? <HubPicker {...handlers} /> : <HubEvents hubId={scan.rootId} scan={scan} {...handlers} />}
-      {formTarget && <HubFormSheet title="Connect to a hub" target={formTarget} onConnected={showHub} onClose={() => setFormTarget(null)} />}
+      {scan.rootId === null ? (
+        <HubPicker {...handlers} />
+      ) : (
+        <HubEvents hubId={scan.rootId} scan={scan} {...handlers} />
+      )}
+      {formTarget && (
+        <HubFormSheet
+          title="Connect to a hub"
+          target={formTarget}
+          onConnected={showHub}
+          onClose={() => setFormTarget(null)}
+        />
+      )}
       <HubSetupHelp isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
     </ImportScreenFrame>
   );

@@ -63,12 +63,23 @@ export function HubPicker({ onOpenForm, onOpenHelp }: HubPickerProps): ReactNode
   const helpAction = { label: 'Setup help', onPress: onOpenHelp };
 
   if (discovery.status === 'permissionDenied') {
-    const openSettings = (): void => void runAction(() => device.openSystemSettings(), "Couldn't open Settings.");
-    return <HubProblemView problem="permissionDenied" actions={[{ label: 'Open Settings', onPress: openSettings }, retryAction, helpAction]} />;
+    const openSettings = (): void =>
+      void runAction(() => device.openSystemSettings(), "Couldn't open Settings.");
+    return (
+      <HubProblemView
+        problem="permissionDenied"
+        actions={[{ label: 'Open Settings', onPress: openSettings }, retryAction, helpAction]}
+      />
+    );
   }
   if (savedHubs.length + newHubs.length === 0) {
     return isSearching ? (
-      <StateView isLoading title="Looking for a hub…" message="Searching this Wi-Fi network." actions={[{ ...addressAction, variant: 'plain' }]} />
+      <StateView
+        isLoading
+        title="Looking for a hub…"
+        message="Searching this Wi-Fi network."
+        actions={[{ ...addressAction, variant: 'plain' }]}
+      />
     ) : (
       <HubProblemView problem="notFound" actions={[retryAction, addressAction, helpAction]} />
     );
@@ -83,7 +94,11 @@ export function HubPicker({ onOpenForm, onOpenHelp }: HubPickerProps): ReactNode
             key={id}
             icon={Router}
             title={name}
-            subtitle={discovery.hubs.some((hub) => hub.url === url) ? 'On this network' : formatLastSeen(lastSeenAt, format, currentLocalMs)}
+            subtitle={
+              discovery.hubs.some((hub) => hub.url === url)
+                ? 'On this network'
+                : formatLastSeen(lastSeenAt, format, currentLocalMs)
+            }
             onPress={() => void scanHub(id)}
           />
         ))}
@@ -100,7 +115,11 @@ export function HubPicker({ onOpenForm, onOpenHelp }: HubPickerProps): ReactNode
       </ListSection>
       <ListSection>
         {isSearching ? (
-          <ListRow icon={RefreshCw} title="Looking for hubs…" trailing={<ActivityIndicator color={colors.accent} aria-hidden />} />
+          <ListRow
+            icon={RefreshCw}
+            title="Looking for hubs…"
+            trailing={<ActivityIndicator color={colors.accent} aria-hidden />}
+          />
         ) : (
           <ListRow icon={RefreshCw} type="action" title="Search again" onPress={retryAction.onPress} />
         )}

@@ -65,8 +65,18 @@ export function HubSettingsScreen(): ReactNode {
       )}
       {hubs.map((hub) => (
         <ListSection key={hub.id}>
-          <ListRow icon={Router} title={hub.name} subtitle={formatLastSeen(hub.lastSeenAt, format, currentLocalMs)} onPress={() => openHubScreen(hub.id)} />
-          <ListRow icon={Keyboard} title="Name and address" subtitle={formatHubAddress(hub.url)} onPress={() => setFormTarget({ hubId: hub.id, url: hub.url, name: hub.name })} />
+          <ListRow
+            icon={Router}
+            title={hub.name}
+            subtitle={formatLastSeen(hub.lastSeenAt, format, currentLocalMs)}
+            onPress={() => openHubScreen(hub.id)}
+          />
+          <ListRow
+            icon={Keyboard}
+            title="Name and address"
+            subtitle={formatHubAddress(hub.url)}
+            onPress={() => setFormTarget({ hubId: hub.id, url: hub.url, name: hub.name })}
+          />
           <ListRow icon={Trash} type="destructive" title="Remove hub" onPress={() => setHubToRemove(hub)} />
         </ListSection>
       ))}
@@ -78,7 +88,12 @@ export function HubSettingsScreen(): ReactNode {
         </ListSection>
       )}
       {formTarget && (
-        <HubFormSheet title={formTarget.hubId ? 'Edit hub' : 'Add a hub'} target={formTarget} onConnected={() => setFormTarget(null)} onClose={() => setFormTarget(null)} />
+        <HubFormSheet
+          title={formTarget.hubId ? 'Edit hub' : 'Add a hub'}
+          target={formTarget}
+          onConnected={() => setFormTarget(null)}
+          onClose={() => setFormTarget(null)}
+        />
       )}
       <HubSetupHelp isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
       <ConfirmDialog

@@ -6,11 +6,15 @@ import { Sheet } from '../../ui/Sheet';
 
 const STEPS = [
   { title: 'Wake the car', subtitle: 'The hub takes its power from the car, and needs a minute to start.' },
-  { title: 'Join the same Wi-Fi', subtitle: "Use your home network, or the hub's own. It needs no internet." },
+  {
+    title: 'Join the same Wi-Fi',
+    subtitle: "Use your home network, or the hub's own. It needs no internet.",
+  },
   { title: 'Allow local network access', subtitle: "It's in this app's page in your phone's Settings." },
   {
     title: 'Enter the address if it stays hidden',
-    subtitle: "teslausb is at teslausb.local, or at 192.168.66.1 on its own Wi-Fi. Your router's device list shows others.",
+    subtitle:
+      "teslausb is at teslausb.local, or at 192.168.66.1 on its own Wi-Fi. Your router's device list shows others.",
   },
 ];
 

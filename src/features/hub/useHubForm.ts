@@ -55,10 +55,13 @@ export function useHubForm(target: HubFormTarget, onConnected: (hubId: string) =
     setFailure(url ? undefined : 'invalidAddress');
     if (!url || isConnecting) return;
     setIsConnecting(true);
-    void runAction(() => connect(url), "Couldn't save this hub. Try again.").then(() => setIsConnecting(false));
+    void runAction(() => connect(url), "Couldn't save this hub. Try again.").then(() =>
+      setIsConnecting(false),
+    );
   }
 
-  const failureText = failure === 'invalidAddress' ? INVALID_ADDRESS_TEXT : failure ? CONNECTION_FAILURE_TEXTS[failure] : null;
+  const failureText =
+    failure === 'invalidAddress' ? INVALID_ADDRESS_TEXT : failure ? CONNECTION_FAILURE_TEXTS[failure] : null;
   return {
     fields,
     setField(fieldName, text) {

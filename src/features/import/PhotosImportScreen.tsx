@@ -21,7 +21,9 @@ export function PhotosImportScreen(): ReactNode {
 
   function chooseVideos(): void {
     setIsPicking(true);
-    void runAction(importPhotos, "Couldn't get those videos from Photos. Try again.").then(() => setIsPicking(false));
+    void runAction(importPhotos, "Couldn't get those videos from Photos. Try again.").then(() =>
+      setIsPicking(false),
+    );
   }
 
   // The frame shows the link to Settings.

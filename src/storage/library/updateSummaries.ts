@@ -1,6 +1,6 @@
 import type { EventSummary } from '../../domain/recording/eventSummary';
 import type { Manifest } from '../../domain/recording/manifest';
-import { isRecentContinuation } from '../../domain/recording/mergeRules';
+import { findContinuedEvent, isRecentContinuation } from '../../domain/recording/mergeRules';
 import {
   combineSummaries,
   summarizeEvent,
@@ -37,7 +37,7 @@ export function refreshSummary({ get, set }: StoreAccess, summary: EventSummary)
 
 /**
  * Brings the library up to date with `manifest`. Only a new Recent segment is merged with its neighbors, so
- * importing again never undoes a split. `precedingSourceId` decides between the footage of two cars.
+ * importing again never undoes a split. 
  */
 export function updateSummaryFor(
   store: StoreAccess,
@@ -49,9 +49,7 @@ export function updateSummaryFor(
 
   const newSummary = summarizeSourceEvent(manifest);
   const neighbors = manifest.kind === 'recent' ? store.get(allSummariesAtom) : [];
-  const earlierEvents = neighbors.filter((summary) => isRecentContinuation(summary, newSummary));
-  const earlierEvent =
-    earlierEvents.find((summary) => summary.mergedFrom.at(-1) === precedingSourceId) ?? earlierEvents[0];
+  const earlierEvent = findContinuedEvent(neighbors, newSummary, precedingSourceId);
   const laterEvent = neighbors.find((summary) => isRecentContinuation(newSummary, summary));
   saveCombinedSummary(
     store,

@@ -1,0 +1,181 @@
+import { importDrive } from '../../../test/importDrive';
+import {
+  createDrive,
+  createLibraryServices,
+  describeLibrary,
+  getContainerDirectory,
+  launchLibrary,
+  listContainerFiles,
+  listReferencedFiles,
+  readClips,
+  recordFileReads,
+} from '../../../test/libraryFixture';
+import { splitEventAtom } from '../library/editLibrary';
+import { unplayableSummariesAtom } from '../library/eventSummaries';
+import { requireOpenedEventAtom } from '../library/openedEvent';
+import { libraryUsageAtom } from '../library/storageUsage';
+import { importJobAtom } from './importJob';
+
+const EVENT_ID = 'event-2026-11-15_09-00-05';
+const damageBack = (camera: string) => (camera === 'back' ? ({ damage: 'noMoov' } as const) : undefined);
+const SECOND_CAR = { getClipOverrides: () => ({ paddingBytesPerFrame: 8 }) };
+const recentAt = (time: string, options = {}) => ({ kind: 'recent', startLocalTime: `2026-11-15T${time}`, ...options }) as const;
+
+describe('a first import', () => {
+  test('copies every byte and stores what the library shows', async () => {
+    const store = await launchLibrary();
+    const drive = createDrive({});
+
+    const summaries = await importDrive(store, drive);
+
+    expect(summaries).toMatchObject([{ id: EVENT_ID, kind: 'sentry', durationMs: 4000, storageKind: 'device', city: 'Oakland', cameraCount: 2 }]);
+    expect(readClips(getContainerDirectory(store))).toEqual(readClips(drive));
+    expect(store.get(libraryUsageAtom)).toEqual({ copiedBytes: summaries[0].sizeBytes, copiedEventCount: 1, linkedEventCount: 0 });
+  });
+
+  test('links without reading a clip', async () => {
+    const { services, readFileNames } = recordFileReads(createLibraryServices());
+
+    const summaries = await importDrive(await launchLibrary(services), createDrive({}), 'link');
+
+    expect(summaries).toMatchObject([{ storageKind: 'drive', isDurationEstimated: true, copiedBytes: 0 }]);
+    expect(new Set(readFileNames)).toEqual(new Set(['event.json', 'thumb.png']));
+  });
+
+  test('copies a damaged clip and reports it', async () => {
+    const store = await launchLibrary();
+    const drive = createDrive({ getClipOverrides: damageBack });
+
+    await importDrive(store, drive);
+
+    expect(store.get(importJobAtom)).toMatchObject({ importedEventIds: [EVENT_ID], damagedClipCount: 1 });
+    expect(readClips(getContainerDirectory(store))).toEqual(readClips(drive));
+  });
+
+  test.each([
+    ['noMoov', 'damaged', EVENT_ID],
+    ['empty', 'empty', null],
+    ['encrypted', 'encrypted', null],
+  ] as const)('skips a directory whose clips are all %s', async (damage, reason, repairableEventId) => {
+    const store = await launchLibrary();
+
+    expect(await importDrive(store, createDrive({ getClipOverrides: () => ({ damage }) }))).toEqual([]);
+
+    expect(store.get(importJobAtom)?.skippedEvents).toMatchObject([{ reason, repairableEventId }]);
+    expect(store.get(unplayableSummariesAtom)[0]?.id ?? null).toBe(repairableEventId);
+    expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
+  });
+});
+
+describe('importing again', () => {
+  test('copies no clip and duplicates nothing', async () => {
+    const { services, readFileNames } = recordFileReads(createLibraryServices());
+    const store = await launchLibrary(services);
+    const drive = createDrive({});
+    await importDrive(store, drive);
+    readFileNames.length = 0;
+
+    await importDrive(store, drive);
+
+    expect(describeLibrary(store)).toEqual([`${EVENT_ID} 4000`]);
+    expect(readFileNames).toEqual(['event.json']);
+  });
+
+  test('adds a missing clip and event.json', async () => {
+    const store = await launchLibrary();
+    await importDrive(store, createDrive({ cameras: ['front'], eventJson: '{"city":' }));
+
+    expect(await importDrive(store, createDrive({}))).toMatchObject([{ id: EVENT_ID, cameraCount: 2, city: 'Oakland' }]);
+    expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
+  });
+
+  test.each([
+    ['damaged', 'readable'],
+    ['readable', 'damaged'],
+  ])('keeps the readable clip if a %s one is followed by a %s one', async (...order) => {
+    const store = await launchLibrary();
+    const drives = { damaged: createDrive({ getClipOverrides: damageBack }), readable: createDrive({}) };
+
+    for (const name of order) await importDrive(store, drives[name]);
+
+    expect(describeLibrary(store)).toEqual([`${EVENT_ID} 4000`]);
+    expect(readClips(getContainerDirectory(store))).toEqual(readClips(drives.readable));
+    expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
+  });
+
+  test('does not turn a copy into a link', async () => {
+    const store = await launchLibrary();
+    await importDrive(store, createDrive({}));
+
+    expect(await importDrive(store, createDrive({}), 'link')).toMatchObject([{ storageKind: 'device' }]);
+  });
+
+  test.each(['copy', 'link'] as const)("gives a second car's recording its own event in %s mode, once", async (mode) => {
+    const store = await launchLibrary();
+    const [firstDrive, secondDrive] = [createDrive({}), createDrive(SECOND_CAR)];
+    const [firstSummary] = await importDrive(store, firstDrive, mode);
+
+    for (const drive of [secondDrive, firstDrive]) await importDrive(store, drive, mode);
+    const summaries = await importDrive(store, secondDrive, mode);
+
+    expect(summaries).toEqual([firstSummary, expect.objectContaining({ id: expect.stringMatching(/^event-2026-11-15_09-00-05\.\d+$/) })]);
+  });
+});
+
+describe('Recent segments', () => {
+  test('merge if they are adjacent or named a minute apart', async () => {
+    const store = await launchLibrary();
+
+    await importDrive(store, createDrive(recentAt('09:00:00'), recentAt('09:00:06'), recentAt('09:01:07'), recentAt('09:01:14')));
+
+    expect(describeLibrary(store)).toEqual(['recent-2026-11-15_09-01-14 4000', 'recent-2026-11-15_09-00-00 12000']);
+  });
+
+  test('join two stored events when a later import fills the gap', async () => {
+    const store = await launchLibrary();
+    await importDrive(store, createDrive(recentAt('09:00:00'), recentAt('09:02:00')));
+
+    await importDrive(store, createDrive(recentAt('09:01:00')));
+
+    expect(describeLibrary(store)).toEqual(['recent-2026-11-15_09-00-00 12000']);
+  });
+
+  test('stay split when they are imported again', async () => {
+    const store = await launchLibrary();
+    const drive = createDrive(recentAt('09:00:00'), recentAt('09:01:00'));
+    const [{ id }] = await importDrive(store, drive, 'link');
+    await store.set(splitEventAtom, id);
+
+    expect(await importDrive(store, drive)).toHaveLength(2);
+  });
+
+  test('keep a damaged last minute with the preceding one', async () => {
+    const store = await launchLibrary();
+    const damagedMinute = recentAt('09:01:00', { getClipOverrides: () => ({ damage: 'noMoov' }) });
+
+    const [{ id }] = await importDrive(store, createDrive(recentAt('09:00:00'), damagedMinute));
+
+    const { timeline } = await store.set(requireOpenedEventAtom, id);
+    expect(timeline.segments.map((segment) => segment.durationMs)).toEqual([4000, 0]);
+  });
+
+  test('of two cars with the same names form two drives', async () => {
+    const store = await launchLibrary();
+    await importDrive(store, createDrive(recentAt('09:00:00')));
+
+    const summaries = await importDrive(store, createDrive(recentAt('09:00:00', SECOND_CAR), recentAt('09:01:00', SECOND_CAR)));
+
+    expect(summaries.map((summary) => summary.durationMs)).toEqual([4000, 8000]);
+  });
+
+  test.each(['copy', 'link'] as const)('of the repeated hour of a clock change form two drives in %s mode', async (mode) => {
+    const drive = createDrive(...['01:00:10', '01:00:40', '01:01:10', '01:01:40'].map((time) => recentAt(time)));
+
+    const summaries = await importDrive(await launchLibrary(), drive, mode);
+
+    expect(summaries.map(({ mergedFrom }) => mergedFrom.map((id) => id.slice(-8)))).toEqual([
+      ['01-00-40', '01-01-40'],
+      ['01-00-10', '01-01-10'],
+    ]);
+  });
+});

@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { importDrive } from '../../../test/importDrive';
+import { createDrive, createLibraryServices, launchLibrary, listContainerFiles, listReferencedFiles, readClips, recordFileReads } from '../../../test/libraryFixture';
+import { StorageError } from '../../domain/files/storageError';
+import { getCurrentEventAtom } from './eventAccess';
+import { resolveMediaAtom } from './mediaAccess';
+import { openEventAtom, requireOpenedEventAtom } from './openedEvent';
+import { getSegmentFetchAtom, prepareEventAtom, prepareSegmentsAtom } from './segmentPreparation';
+
+const { signal } = new AbortController();
+
+/** Four segments of 12 s in a cloud directory, with the trigger in the third. */
+async function linkCloudEvent() {
+  const { services, readFileNames } = recordFileReads(createLibraryServices());
+  const store = await launchLibrary(services);
+  const drive = createDrive({ cameras: ['front'], segmentDurationsMs: [12_000, 12_000, 12_000, 12_000], triggerEventTimeMs: 25_000 });
+  const [{ id }] = await importDrive(store, drive, 'link', 'cloud');
+  const listStatuses = () => store.get(getCurrentEventAtom(id))!.timeline.segments.map(({ clips }) => clips.front!.status);
+  const countReadClips = () => new Set(readFileNames.filter((name) => name.endsWith('.mp4'))).size;
+  return { services, store, drive, id, listStatuses, countReadClips };
+}
+
+test('opening fetches only the segment 10 s before the trigger', async () => {
+  const { store, id, listStatuses, countReadClips } = await linkCloudEvent();
+  expect(countReadClips()).toBe(0);
+
+  await store.set(openEventAtom, id);
+
+  expect(listStatuses()).toEqual(['unprobed', 'ok', 'unprobed', 'unprobed']);
+  expect(countReadClips()).toBe(1);
+});
+
+test('fetches the watched segment and the next, with progress', async () => {
+  const { store, id, listStatuses } = await linkCloudEvent();
+  const fetches: unknown[] = [];
+  store.sub(getSegmentFetchAtom(id), () => fetches.push(store.get(getSegmentFetchAtom(id))));
+
+  await store.set(prepareSegmentsAtom, id, 0, signal);
+
+  expect(listStatuses()).toEqual(['ok', 'ok', 'unprobed', 'unprobed']);
+  expect(fetches.slice(-2)).toEqual([{ status: 'fetching', segmentTimestamp: '2026-11-15T09:00:12', progressFraction: 1 }, null]);
+});
+
+test('reports a failed fetch, and marks no clip as damaged', async () => {
+  const { services, store, id, listStatuses } = await linkCloudEvent();
+  services.externalStorage.copyFile = () => Promise.reject(new StorageError('sourceUnavailable', 'offline'));
+
+  await store.set(prepareSegmentsAtom, id, 0, signal);
+
+  expect(store.get(getSegmentFetchAtom(id))).toEqual({ status: 'failed', errorCode: 'sourceUnavailable' });
+  expect(new Set(listStatuses())).toEqual(new Set(['unprobed']));
+});
+
+test('makes the timeline exact for an export', async () => {
+  const { store, id } = await linkCloudEvent();
+
+  const { summary, timeline } = await store.set(prepareEventAtom, id, { signal, onProgress: () => undefined });
+
+  expect([timeline.durationMs, summary.isDurationEstimated]).toEqual([48_000, false]);
+});
+
+test('plays a fetched copy, which the next launch deletes', async () => {
+  const { services, store, drive, id } = await linkCloudEvent();
+  const { timeline } = await store.set(requireOpenedEventAtom, id);
+
+  const { uri } = await store.set(resolveMediaAtom, timeline.segments[1].clips.front!.location);
+
+  expect(readFileSync(fileURLToPath(uri), 'base64')).toBe(readClips(drive)['2026-11-15_09-00-12-front.mp4']);
+  await launchLibrary(services);
+  expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
+});
