@@ -52,7 +52,10 @@ export function listFiles(directory: string) {
 export function readClips(directory: string) {
   const clipPaths = listFiles(directory).filter((filePath) => filePath.endsWith('.mp4'));
   return Object.fromEntries(
-    clipPaths.map((filePath) => [path.basename(filePath), readFileSync(path.join(directory, filePath), 'base64')]),
+    clipPaths.map((filePath) => [
+      path.basename(filePath),
+      readFileSync(path.join(directory, filePath), 'base64'),
+    ]),
   );
 }
 

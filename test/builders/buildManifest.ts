@@ -16,7 +16,10 @@ export function buildProbe(overrides: Partial<ReadableProbe> = {}): ReadableProb
 }
 
 /** `durationMs` is that of the default probe. */
-export function buildStoredClip({ durationMs = 60_000, ...overrides }: Partial<StoredClip> & { durationMs?: number } = {}): StoredClip {
+export function buildStoredClip({
+  durationMs = 60_000,
+  ...overrides
+}: Partial<StoredClip> & { durationMs?: number } = {}): StoredClip {
   return {
     segmentTimestamp: '2026-11-15T09:00:00',
     camera: 'front',
@@ -30,7 +33,15 @@ export function buildStoredClip({ durationMs = 60_000, ...overrides }: Partial<S
 }
 
 export function buildManifest(clips: StoredClip[], info?: Partial<EventInfo>, id = 'source-event'): Manifest {
-  const emptyInfo = { triggerLocalTime: null, city: null, street: null, lat: null, lon: null, reason: null, camera: null };
+  const emptyInfo = {
+    triggerLocalTime: null,
+    city: null,
+    street: null,
+    lat: null,
+    lon: null,
+    reason: null,
+    camera: null,
+  };
   return {
     id,
     kind: 'saved',

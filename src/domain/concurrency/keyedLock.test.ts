@@ -17,7 +17,10 @@ test('runs tasks with one key in order, and others meanwhile', async () => {
 test('runs the next task after one that failed', async () => {
   const runExclusive = createKeyedLock();
 
-  const results = await Promise.allSettled([runExclusive('a', () => Promise.reject(new Error('failed'))), runExclusive('a', async () => 1)]);
+  const results = await Promise.allSettled([
+    runExclusive('a', () => Promise.reject(new Error('failed'))),
+    runExclusive('a', async () => 1),
+  ]);
 
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });

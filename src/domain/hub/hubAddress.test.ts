@@ -18,6 +18,16 @@ test.each([
   expect(parseHubAddress(text)).toBe(url);
 });
 
-test.each(['', '192.0.2', '192.0.2.256', 'my hub', 'hub:0', 'hub:65536', 'ftp://hub.example', 'http://', 'hub.0x7f'])('rejects %j', (text) => {
+test.each([
+  '',
+  '192.0.2',
+  '192.0.2.256',
+  'my hub',
+  'hub:0',
+  'hub:65536',
+  'ftp://hub.example',
+  'http://',
+  'hub.0x7f',
+])('rejects %j', (text) => {
   expect(parseHubAddress(text)).toBeNull();
 });

@@ -4,9 +4,16 @@ import { createAuthorizationHeaders } from './hubHttp';
 import { HUB_PROTOCOLS, type HubProtocolName } from './hubProtocols';
 
 const CLIP_NAME = '2026-11-15_09-00-00-front.mp4';
-const ENTRY = { id: 'a1', kind: 'sentry', startAt: '2026-11-15T09:00:00Z', sizeBytes: 5, files: [{ name: CLIP_NAME, sizeBytes: 5 }] };
+const ENTRY = {
+  id: 'a1',
+  kind: 'sentry',
+  startAt: '2026-11-15T09:00:00Z',
+  sizeBytes: 5,
+  files: [{ name: CLIP_NAME, sizeBytes: 5 }],
+};
 
-const parseListing = (protocol: HubProtocolName, text: string) => HUB_PROTOCOLS[protocol].parseListing(text).map((parseEntry) => parseEntry());
+const parseListing = (protocol: HubProtocolName, text: string) =>
+  HUB_PROTOCOLS[protocol].parseListing(text).map((parseEntry) => parseEntry());
 const parseEntries = (...entries: unknown[]) => parseListing('events', JSON.stringify(entries));
 
 function listClipPaths(directories: ReturnType<typeof parseListing>) {
@@ -16,16 +23,25 @@ function listClipPaths(directories: ReturnType<typeof parseListing>) {
 }
 
 test('reads an entry of GET /events', () => {
-  expect(parseEntries(ENTRY)).toEqual([{ directoryPath: 'events/a1', lineage: ['SentryClips', 'a1'], files: [{ name: CLIP_NAME, sizeBytes: 5 }] }]);
+  expect(parseEntries(ENTRY)).toEqual([
+    {
+      directoryPath: 'events/a1',
+      lineage: ['SentryClips', 'a1'],
+      files: [{ name: CLIP_NAME, sizeBytes: 5 }],
+    },
+  ]);
 });
 
 test('keeps an id inside one path segment', () => {
   expect(parseEntries({ ...ENTRY, id: '../x?y#z' })[0]?.directoryPath).toBe('events/..%2Fx%3Fy%23z');
 });
 
-test.each([{ id: '..' }, { id: '' }, { files: undefined }, { files: [{ name: CLIP_NAME, sizeBytes: -1 }] }])('skips an entry with %j and keeps the next', (overrides) => {
-  expect(parseEntries({ ...ENTRY, ...overrides }, ENTRY).map(Boolean)).toEqual([false, true]);
-});
+test.each([{ id: '..' }, { id: '' }, { files: undefined }, { files: [{ name: CLIP_NAME, sizeBytes: -1 }] }])(
+  'skips an entry with %j and keeps the next',
+  (overrides) => {
+    expect(parseEntries({ ...ENTRY, ...overrides }, ENTRY).map(Boolean)).toEqual([false, true]);
+  },
+);
 
 test('drops a file name that is a path', () => {
   const files = [`../${CLIP_NAME}`, `..\\${CLIP_NAME}`, '..'].map((name) => ({ name, sizeBytes: 5 }));
@@ -37,7 +53,7 @@ test('rejects a listing that is not an array', () => {
   expect(() => parseListing('events', '<html>')).toThrow('not a JSON array');
 });
 
-test("lists a teslausb clip once although it appears again under RecentClips", () => {
+test('lists a teslausb clip once although it appears again under RecentClips', () => {
   const lines = [
     `RecentClips/2026-11-15/${CLIP_NAME}`,
     'RecentClips/2026-11-15/2026-11-15_12-00-00-front.mp4',
@@ -61,11 +77,16 @@ test.each([
 });
 
 test('encodes credentials as UTF-8', () => {
-  expect(createAuthorizationHeaders({ username: 'test', password: '123£' })).toEqual({ Authorization: 'Basic dGVzdDoxMjPCow==' });
+  expect(createAuthorizationHeaders({ username: 'test', password: '123£' })).toEqual({
+    Authorization: 'Basic dGVzdDoxMjPCow==',
+  });
 });
 
 describe('no listing names a file outside its directory', () => {
-  const segment = fc.oneof(fc.constantFrom('..', '.', '', '%2e%2e', 'SavedClips', CLIP_NAME, 'a?b', '\\', '\ud800'), fc.string({ unit: 'binary' }));
+  const segment = fc.oneof(
+    fc.constantFrom('..', '.', '', '%2e%2e', 'SavedClips', CLIP_NAME, 'a?b', '\\', '\ud800'),
+    fc.string({ unit: 'binary' }),
+  );
   const pathText = fc.array(segment, { maxLength: 5 }).map((segments) => segments.join('/'));
   const staysBelow = (prefix: string) => (filePath: string) =>
     new URL(filePath, 'http://127.0.0.1').pathname === `/${filePath}` && filePath.startsWith(prefix);
@@ -84,7 +105,9 @@ describe('no listing names a file outside its directory', () => {
     const file = fc.record({ name: fc.oneof(pathText, fc.constant(CLIP_NAME)), sizeBytes: fc.nat() });
     const entry = fc.oneof(fc.jsonValue(), fc.record({ id: pathText, kind: segment, files: fc.array(file) }));
     fc.assert(
-      fc.property(fc.array(entry), (entries) => listClipPaths(parseEntries(...entries)).every(staysBelow('events/'))),
+      fc.property(fc.array(entry), (entries) =>
+        listClipPaths(parseEntries(...entries)).every(staysBelow('events/')),
+      ),
       { seed: 1, numRuns: 500 },
     );
   });

@@ -22,13 +22,17 @@ test.each([
   ['SentryClips/old/SavedClips/2026-11-15_09-00-20', 'saved'],
   ['2026-11-15_09-00-20', null],
 ])('gives %s the same id and the category %s', (directory, category) => {
-  expect(findEvents({ [directory]: nameClips('09-00-00') }).events).toMatchObject([[{ id: 'event-2026-11-15_09-00-20', category }]]);
+  expect(findEvents({ [directory]: nameClips('09-00-00') }).events).toMatchObject([
+    [{ id: 'event-2026-11-15_09-00-20', category }],
+  ]);
 });
 
 test('treats a renamed directory with an event.json as one event', () => {
   const { events } = findEvents({ 'backup/Accident': [...nameClips('09-00-00', '09-05-00'), 'EVENT.JSON'] });
 
-  expect(events).toMatchObject([[{ id: 'event-2026-11-15_09-00-00', eventJson: { filePath: 'Accident/EVENT.JSON' } }]]);
+  expect(events).toMatchObject([
+    [{ id: 'event-2026-11-15_09-00-00', eventJson: { filePath: 'Accident/EVENT.JSON' } }],
+  ]);
 });
 
 test('makes one event per run of the clips that lie directly in a category directory', () => {
@@ -40,7 +44,10 @@ test('makes one event per run of the clips that lie directly in a category direc
 test('groups loose clips into Recent drives where the names are at most 62 s apart', () => {
   const { events } = findEvents({ Downloads: nameClips('09-00-00', '09-01-02', '09-02-05') });
 
-  expect(listIds(events)).toEqual([['recent-2026-11-15_09-02-05'], ['recent-2026-11-15_09-00-00', 'recent-2026-11-15_09-01-02']]);
+  expect(listIds(events)).toEqual([
+    ['recent-2026-11-15_09-02-05'],
+    ['recent-2026-11-15_09-00-00', 'recent-2026-11-15_09-01-02'],
+  ]);
 });
 
 test('joins a drive that crosses midnight, and reports a later drive without waiting', () => {
@@ -63,20 +70,33 @@ test('keeps the Recent clips of two backups apart', () => {
 });
 
 test('estimates the last segment from the save time, and a segment before a gap as a minute', () => {
-  const { events } = findEvents({ 'SavedClips/2026-11-15_09-05-20': nameClips('09-00-00', '09-01-01', '09-05-00') });
+  const { events } = findEvents({
+    'SavedClips/2026-11-15_09-05-20': nameClips('09-00-00', '09-01-01', '09-05-00'),
+  });
 
   expect(events[0][0].clips.map((clip) => clip.estimatedDurationMs)).toEqual([61_000, 60_000, 20_000]);
-  expect(measureListedEvent(events[0])).toEqual({ startLocalTime: '2026-11-15T09:00:00', durationMs: 141_000, sizeBytes: 3000 });
+  expect(measureListedEvent(events[0])).toEqual({
+    startLocalTime: '2026-11-15T09:00:00',
+    durationMs: 141_000,
+    sizeBytes: 3000,
+  });
 });
 
 test('lists one clip for two name forms of the same camera', () => {
-  const { events } = findEvents({ RecentClips: ['2019-05-05_17-41-back.mp4', '2019-05-05_17-41-00-rear_view.mp4'] });
+  const { events } = findEvents({
+    RecentClips: ['2019-05-05_17-41-back.mp4', '2019-05-05_17-41-00-rear_view.mp4'],
+  });
 
   expect(events[0][0].clips).toHaveLength(1);
 });
 
 test('counts the clips under EncryptedClips and lists no event for them', () => {
-  const { findings } = findEvents({ 'TeslaCam/EncryptedClips/SavedClips/2026-11-15_09-01-20': [...nameClips('09-00-00', '09-01-00'), 'event.json'] });
+  const { findings } = findEvents({
+    'TeslaCam/EncryptedClips/SavedClips/2026-11-15_09-01-20': [
+      ...nameClips('09-00-00', '09-01-00'),
+      'event.json',
+    ],
+  });
 
   expect(findings).toEqual([{ events: [], encryptedClipCount: 2, emptyDirectoryCount: 0 }]);
 });

@@ -9,7 +9,6 @@ const NOMINAL_SEGMENT_MS = 60_000;
 const MIN_SEGMENT_MS = 1_000;
 const MAX_SEGMENT_MS = 63_000;
 
-
 type NamedClip = Omit<ListedClip, 'estimatedDurationMs'>;
 
 export type ListedSegment = { timestamp: LocalTimestamp; localMs: number; clips: NamedClip[] };

@@ -27,26 +27,41 @@ test.each([
   [59_300, 700],
   [59_299, 0],
 ])('starts a clip of %d ms at %d ms of a 60 s segment', (durationMs, startMs) => {
-  const timeline = createTimeline([buildManifest([buildStoredClip(), buildStoredClip({ camera: 'back', durationMs })])]);
+  const timeline = createTimeline([
+    buildManifest([buildStoredClip(), buildStoredClip({ camera: 'back', durationMs })]),
+  ]);
 
   expect(timeline.segments[0].clips.back).toMatchObject({ startMs, durationMs });
 });
 
 test('keeps a segment without a readable clip, with duration 0', () => {
-  const timeline = createTimeline([buildManifest([buildStoredClip(), buildStoredClip({ segmentTimestamp: SECOND_MINUTE, probe: DAMAGED })])]);
+  const timeline = createTimeline([
+    buildManifest([buildStoredClip(), buildStoredClip({ segmentTimestamp: SECOND_MINUTE, probe: DAMAGED })]),
+  ]);
 
   expect(timeline.segments[1]).toMatchObject({ durationMs: 0, clips: { front: { status: 'damaged' } } });
 });
 
 test('uses the estimate for an unprobed segment', () => {
-  const timeline = createTimeline([buildManifest([buildStoredClip({ probe: null, estimatedDurationMs: 21_000 })])]);
+  const timeline = createTimeline([
+    buildManifest([buildStoredClip({ probe: null, estimatedDurationMs: 21_000 })]),
+  ]);
 
-  expect(timeline.segments[0]).toMatchObject({ durationMs: 21_000, clips: { front: { status: 'unprobed' } } });
+  expect(timeline.segments[0]).toMatchObject({
+    durationMs: 21_000,
+    clips: { front: { status: 'unprobed' } },
+  });
 });
 
 test('plays the repaired copy of a damaged clip from the start of its segment', () => {
-  const repairedCopy = { filePath: 'repaired.mp4', sizeBytes: 900, probe: buildProbe({ durationMs: 59_500 }) };
-  const timeline = createTimeline([buildManifest([buildStoredClip(), buildStoredClip({ camera: 'back', probe: DAMAGED, repairedCopy })])]);
+  const repairedCopy = {
+    filePath: 'repaired.mp4',
+    sizeBytes: 900,
+    probe: buildProbe({ durationMs: 59_500 }),
+  };
+  const timeline = createTimeline([
+    buildManifest([buildStoredClip(), buildStoredClip({ camera: 'back', probe: DAMAGED, repairedCopy })]),
+  ]);
 
   expect(timeline.segments[0].clips.back).toMatchObject({
     status: 'ok',
@@ -64,15 +79,24 @@ test.each([
   ['2026-11-15T09:05:00', 79_000],
   [null, null],
 ])('locates the trigger %s at %s ms', (triggerLocalTime, triggerEventTimeMs) => {
-  const clips = [buildStoredClip({ durationMs: 59_000 }), buildStoredClip({ segmentTimestamp: SECOND_MINUTE, durationMs: 20_000 })];
+  const clips = [
+    buildStoredClip({ durationMs: 59_000 }),
+    buildStoredClip({ segmentTimestamp: SECOND_MINUTE, durationMs: 20_000 }),
+  ];
 
-  expect(createTimeline([buildManifest(clips, { triggerLocalTime })]).triggerEventTimeMs).toBe(triggerEventTimeMs);
+  expect(createTimeline([buildManifest(clips, { triggerLocalTime })]).triggerEventTimeMs).toBe(
+    triggerEventTimeMs,
+  );
 });
 
 test('takes the trigger of a merged event from its first event.json', () => {
   const timeline = createTimeline([
     buildManifest([buildStoredClip()], undefined, 'first'),
-    buildManifest([buildStoredClip({ segmentTimestamp: SECOND_MINUTE })], { triggerLocalTime: '2026-11-15T09:01:11' }, 'second'),
+    buildManifest(
+      [buildStoredClip({ segmentTimestamp: SECOND_MINUTE })],
+      { triggerLocalTime: '2026-11-15T09:01:11' },
+      'second',
+    ),
   ]);
 
   expect(timeline.triggerEventTimeMs).toBe(70_000);

@@ -43,7 +43,10 @@ test.each([
   [{ est_lat: '37,3382' }, {}],
   [{ est_lat: '' }, { lat: null, lon: null }],
   [{ est_lat: '91' }, { lat: null, lon: null }],
-  [{ est_lat: '0', est_lon: '0' }, { lat: null, lon: null }],
+  [
+    { est_lat: '0', est_lon: '0' },
+    { lat: null, lon: null },
+  ],
   [{ est_lon: '0' }, { lon: 0 }],
   [{ camera: '' }, { camera: null }],
   [{ camera: '8' }, { camera: null }],
@@ -54,7 +57,16 @@ test.each([
 test('maps every camera number', () => {
   const cameras = [0, 1, 2, 3, 4, 5, 6, 7].map((camera) => parseFields({ camera })?.camera);
 
-  expect(cameras).toEqual(['front', 'front', 'front', 'leftPillar', 'rightPillar', 'leftRepeater', 'rightRepeater', 'back']);
+  expect(cameras).toEqual([
+    'front',
+    'front',
+    'front',
+    'leftPillar',
+    'rightPillar',
+    'leftRepeater',
+    'rightRepeater',
+    'back',
+  ]);
 });
 
 test.each(['', '{"timestamp":"2026-02-01T11:0', '[]', 'null'])('counts the text %j as missing', (text) => {
@@ -62,7 +74,10 @@ test.each(['', '{"timestamp":"2026-02-01T11:0', '[]', 'null'])('counts the text 
 });
 
 test('gives a storable result for any field values', () => {
-  const fields = fc.dictionary(fc.constantFrom(...Object.keys(FIELDS)), fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' })));
+  const fields = fc.dictionary(
+    fc.constantFrom(...Object.keys(FIELDS)),
+    fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' })),
+  );
   fc.assert(
     fc.property(fields, (overrides) => eventInfoSchema.safeParse(parseFields(overrides)).success),
     { seed: 1, numRuns: 1000 },
@@ -72,8 +87,11 @@ test('gives a storable result for any field values', () => {
 test('gives no result or a storable one for a file with corrupted bytes', () => {
   const bytes = new TextEncoder().encode(JSON.stringify(FIELDS));
   fc.assert(
-    fc.property(fc.nat(bytes.length - 1), fc.nat(255), (offset, byte) =>
-      eventInfoSchema.nullable().safeParse(parseEventJson(bytes.with(offset, byte))).success,
+    fc.property(
+      fc.nat(bytes.length - 1),
+      fc.nat(255),
+      (offset, byte) =>
+        eventInfoSchema.nullable().safeParse(parseEventJson(bytes.with(offset, byte))).success,
     ),
     { seed: 1, numRuns: 1000 },
   );

@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 import { toLocalMs } from '../time/localTimestamp';
-import { formatFileTimestamp, isIgnoredDirectory, parseCategory, parseClipName, parseDirectoryTimestamp } from './fileNames';
+import {
+  formatFileTimestamp,
+  isIgnoredDirectory,
+  parseCategory,
+  parseClipName,
+  parseDirectoryTimestamp,
+} from './fileNames';
 
 test.each([
   ['2026-11-15_09-00-07-front.mp4', '2026-11-15T09:00:07', 'front'],
@@ -36,7 +42,12 @@ test.each([
 });
 
 test('recognizes a category in any letter case', () => {
-  expect(['SentryClips', 'savedclips', 'RECENTCLIPS', 'Clips'].map(parseCategory)).toEqual(['sentry', 'saved', 'recent', null]);
+  expect(['SentryClips', 'savedclips', 'RECENTCLIPS', 'Clips'].map(parseCategory)).toEqual([
+    'sentry',
+    'saved',
+    'recent',
+    null,
+  ]);
 });
 
 test('ignores hidden, short-name and non-dashcam directories', () => {
@@ -52,7 +63,11 @@ test('gives a name with one character changed either no result or a time that it
     fc.property(fc.nat(fileName.length), character, (index, text) => {
       const changedName = fileName.slice(0, index) + text + fileName.slice(index + 1);
       const clipName = parseClipName(changedName);
-      return clipName === null || (Number.isFinite(toLocalMs(clipName.timestamp)) && changedName.startsWith(formatFileTimestamp(clipName.timestamp)));
+      return (
+        clipName === null ||
+        (Number.isFinite(toLocalMs(clipName.timestamp)) &&
+          changedName.startsWith(formatFileTimestamp(clipName.timestamp)))
+      );
     }),
     { seed: 1, numRuns: 3000 },
   );

@@ -48,7 +48,13 @@ test.each([
 });
 
 test('a split leaves a source event without a readable clip with its neighbor', () => {
-  const summaries = [0, 5, 5, 0, 5].map((durationMs, index) => buildEventSummary({ id: String(index), durationMs }));
+  const summaries = [0, 5, 5, 0, 5].map((durationMs, index) =>
+    buildEventSummary({ id: String(index), durationMs }),
+  );
 
-  expect(groupSplitParts(summaries).map((part) => part.map(({ id }) => id))).toEqual([['0', '1'], ['2', '3'], ['4']]);
+  expect(groupSplitParts(summaries).map((part) => part.map(({ id }) => id))).toEqual([
+    ['0', '1'],
+    ['2', '3'],
+    ['4'],
+  ]);
 });

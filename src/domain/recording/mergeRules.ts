@@ -11,7 +11,7 @@ function getNameStepMs(earlierEvent: EventSummary, laterEvent: EventSummary): nu
 }
 
 function hasNominalNameStep(earlierEvent: EventSummary, laterEvent: EventSummary): boolean {
-return NOMINAL_NAME_STEPS_MS.includes(getNameStepMs(earlierEvent, laterEvent));
+  return NOMINAL_NAME_STEPS_MS.includes(getNameStepMs(earlierEvent, laterEvent));
 }
 
 function isAdjacent(earlierEvent: EventSummary, laterEvent: EventSummary): boolean {
@@ -49,10 +49,17 @@ export function isRecentContinuation(earlierEvent: EventSummary, laterEvent: Eve
  * Returns the event that the new Recent segment `laterEvent` continues. With two cars or the repeated hour of
  * a clock change there can be several: the nominal step decides, then the segment that was imported before it.
  */
-export function findContinuedEvent(summaries: readonly EventSummary[], laterEvent: EventSummary, precedingSourceId: string | null): EventSummary | undefined {
+export function findContinuedEvent(
+  summaries: readonly EventSummary[],
+  laterEvent: EventSummary,
+  precedingSourceId: string | null,
+): EventSummary | undefined {
   const getRank = (summary: EventSummary): number =>
-    2 * Number(hasNominalNameStep(summary, laterEvent)) + Number(summary.mergedFrom.at(-1) === precedingSourceId);
-  return summaries.filter((summary) => isRecentContinuation(summary, laterEvent)).sort((first, second) => getRank(second) - getRank(first))[0];
+    2 * Number(hasNominalNameStep(summary, laterEvent)) +
+    Number(summary.mergedFrom.at(-1) === precedingSourceId);
+  return summaries
+    .filter((summary) => isRecentContinuation(summary, laterEvent))
+    .sort((first, second) => getRank(second) - getRank(first))[0];
 }
 
 /** Returns the events that a split gives. A source event without a readable clip stays with its neighbor. */

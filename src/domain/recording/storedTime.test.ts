@@ -2,10 +2,17 @@ import { buildTimeline } from '../../../test/builders/buildTimeline';
 import { toEventRange, toEventTimeMs, toStoredRange, toStoredTime } from './storedTime';
 
 const timeline = buildTimeline({ segmentDurationsMs: [60_000, 60_000] });
-const extendedTimeline = buildTimeline({ startLocalTime: '2026-11-15T08:59:00', segmentDurationsMs: [60_000, 60_000, 60_000] });
+const extendedTimeline = buildTimeline({
+  startLocalTime: '2026-11-15T08:59:00',
+  segmentDurationsMs: [60_000, 60_000, 60_000],
+});
 
 test('counts a stored time from the start of its segment', () => {
-  expect(toStoredTime(timeline, 65_000)).toEqual({ sourceEventId: 'source-event', segmentTimestamp: '2026-11-15T09:01:00', atMs: 5000 });
+  expect(toStoredTime(timeline, 65_000)).toEqual({
+    sourceEventId: 'source-event',
+    segmentTimestamp: '2026-11-15T09:01:00',
+    atMs: 5000,
+  });
 });
 
 test('keeps a time on its frame when an earlier segment is added', () => {

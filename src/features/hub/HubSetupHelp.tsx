@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StepList } from '../../components/import/StepList';
+import { StepList } from '../../ui/StepList';
 import { colors } from '../../domain/overlay/colors';
 import { AppText } from '../../ui/AppText';
 import { Sheet } from '../../ui/Sheet';

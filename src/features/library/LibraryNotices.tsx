@@ -3,6 +3,7 @@ import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActiveExportNotice } from '../../components/export/ActiveExportNotice';
+import { DownloadQueueNotice } from '../../components/hub/DownloadQueueNotice';
 import { ImportJobNotice } from '../../components/import/ImportJobNotice';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { summaryRecords } from '../../storage/library/eventSummaries';
@@ -14,6 +15,7 @@ export function LibraryNotices(): ReactNode {
   return (
     <>
       <ImportJobNotice style={styles.notice} />
+      <DownloadQueueNotice style={styles.notice} />
       <ActiveExportNotice style={styles.notice} />
       <CorruptRecordsNotice />
     </>

@@ -18,7 +18,14 @@ import {
 } from '../../../test/libraryFixture';
 import type { HubProtocolName } from '../../domain/hub/hubProtocols';
 import { createAppStore } from '../appStore';
-import { cancelDownloadsAtom, downloadQueueAtom, enqueueDownloadsAtom, pauseDownloadsAtom, resumeDownloadsAtom, retryDownloadsAtom } from './downloadQueue';
+import {
+  cancelDownloadsAtom,
+  downloadQueueAtom,
+  enqueueDownloadsAtom,
+  pauseDownloadsAtom,
+  resumeDownloadsAtom,
+  retryDownloadsAtom,
+} from './downloadQueue';
 import { savedHubsAtom } from './savedHubs';
 import { startDownloadQueue } from './startDownloadQueue';
 
@@ -28,24 +35,38 @@ const COMPLETE_LIBRARY = ['event-2026-11-15_09-00-05 4000', 'event-2026-11-15_07
 /** `onSecondClip` is called when the hub is asked for the second of the four clips. */
 async function setUpQueue(onSecondClip: () => FileFault | undefined, protocol: HubProtocolName = 'events') {
   const hub = await startTestHub({ driveDirectory, protocol });
-  hub.faults.beforeFile = (urlPath) => (urlPath.endsWith('.mp4') && listClipRequests(hub).length === 2 ? onSecondClip() : undefined);
+  hub.faults.beforeFile = (urlPath) =>
+    urlPath.endsWith('.mp4') && listClipRequests(hub).length === 2 ? onSecondClip() : undefined;
   const device = createFakeDevice();
   const services = createLibraryServices({ device });
   const store = await launchLibrary(services);
   const { events } = await scanHub(store, hub);
-  return { hub, device, services, store, events, listErrorCodes: () => [...store.get(downloadQueueAtom).errorCodesById.values()] };
+  return {
+    hub,
+    device,
+    services,
+    store,
+    events,
+    listErrorCodes: () => [...store.get(downloadQueueAtom).errorCodesById.values()],
+  };
 }
 
-test.each(['events', 'teslausb'] as const)('a dropped connection repeats only the current file with the protocol %s', async (protocol) => {
-  const { hub, store, events } = await setUpQueue(() => 'drop', protocol);
+test.each(['events', 'teslausb'] as const)(
+  'a dropped connection repeats only the current file with the protocol %s',
+  async (protocol) => {
+    const { hub, store, events } = await setUpQueue(() => 'drop', protocol);
 
-  await store.set(enqueueDownloadsAtom, events);
+    await store.set(enqueueDownloadsAtom, events);
 
-  expect(listClipRequests(hub)).toHaveLength(5);
-  expect(readClips(getContainerDirectory(store))).toEqual(readClips(driveDirectory));
-  expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
-  expect(store.get(downloadQueueAtom)).toMatchObject({ downloads: [], outcome: { importedEventIds: { length: 2 } } });
-});
+    expect(listClipRequests(hub)).toHaveLength(5);
+    expect(readClips(getContainerDirectory(store))).toEqual(readClips(driveDirectory));
+    expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
+    expect(store.get(downloadQueueAtom)).toMatchObject({
+      downloads: [],
+      outcome: { importedEventIds: { length: 2 } },
+    });
+  },
+);
 
 test('a pause survives a relaunch, and resuming repeats only the current file', async () => {
   const { hub, services, store, events } = await setUpQueue(() => {
@@ -86,7 +107,9 @@ test('a hub that goes away fails all its downloads, which continue when the phon
   expect(listErrorCodes()).toEqual(['sourceUnavailable', 'sourceUnavailable']);
 
   hub.faults.isOffline = false;
-  const completion = new Promise((resolve) => store.sub(downloadQueueAtom, () => store.get(downloadQueueAtom).downloads.length === 0 && resolve(null)));
+  const completion = new Promise((resolve) =>
+    store.sub(downloadQueueAtom, () => store.get(downloadQueueAtom).downloads.length === 0 && resolve(null)),
+  );
   device.setConnected(true);
   await completion;
   stopQueue();
@@ -94,49 +117,64 @@ test('a hub that goes away fails all its downloads, which continue when the phon
   expect([describeLibrary(store), listClipRequests(hub).length]).toEqual([COMPLETE_LIBRARY, 5]);
 });
 
-test.each(['oversize', 'serverError'] as const)('the fault %s fails one download, and a retry completes it', async (fault) => {
-  const { store, events, listErrorCodes } = await setUpQueue(() => fault);
+test.each(['oversize', 'serverError'] as const)(
+  'the fault %s fails one download, and a retry completes it',
+  async (fault) => {
+    const { store, events, listErrorCodes } = await setUpQueue(() => fault);
 
-  await store.set(enqueueDownloadsAtom, events);
-  expect([describeLibrary(store), listErrorCodes()]).toEqual([[COMPLETE_LIBRARY[1]], ['inputOutput']]);
+    await store.set(enqueueDownloadsAtom, events);
+    expect([describeLibrary(store), listErrorCodes()]).toEqual([[COMPLETE_LIBRARY[1]], ['inputOutput']]);
 
-  await store.set(retryDownloadsAtom);
-  expect(readClips(getContainerDirectory(store))).toEqual(readClips(driveDirectory));
-});
+    await store.set(retryDownloadsAtom);
+    expect(readClips(getContainerDirectory(store))).toEqual(readClips(driveDirectory));
+  },
+);
 
 test('leaves out a file that has vanished and reports it', async () => {
   const { store, events } = await setUpQueue(() => 'notFound', 'teslausb');
 
   await store.set(enqueueDownloadsAtom, events);
 
-  expect([describeLibrary(store), store.get(downloadQueueAtom).outcome?.unreadableClipCount]).toEqual([COMPLETE_LIBRARY, 1]);
+  expect([describeLibrary(store), store.get(downloadQueueAtom).outcome?.unreadableClipCount]).toEqual([
+    COMPLETE_LIBRARY,
+    1,
+  ]);
 });
 
-test.each(['kill', 'diskFull'] as const)('after %s at any step, the next launch completes the download', async (fault) => {
-  const hub = await startTestHub({ driveDirectory, protocol: 'events' });
+test.each(['kill', 'diskFull'] as const)(
+  'after %s at any step, the next launch completes the download',
+  async (fault) => {
+    const hub = await startTestHub({ driveDirectory, protocol: 'events' });
 
-  const stepCount = await runForEachStep(async (stepIndex) => {
-    const services = createLibraryServices();
-    const { events } = await scanHub(createAppStore(services), hub);
-    hub.requests.length = 0;
-    // The first step stores the queue, and its failure is shown to the user.
-    const faulty = injectFault(services, fault, stepIndex + 1);
-    await createAppStore(faulty.services).set(enqueueDownloadsAtom, events.slice(0, 1));
+    const stepCount = await runForEachStep(async (stepIndex) => {
+      const services = createLibraryServices();
+      const { events } = await scanHub(createAppStore(services), hub);
+      hub.requests.length = 0;
+      // The first step stores the queue, and its failure is shown to the user.
+      const faulty = injectFault(services, fault, stepIndex + 1);
+      await createAppStore(faulty.services).set(enqueueDownloadsAtom, events.slice(0, 1));
 
-    const store = await launchLibrary(services);
-    await store.set(retryDownloadsAtom);
-    expect([describeLibrary(store), store.get(downloadQueueAtom).downloads]).toEqual([[COMPLETE_LIBRARY[0]], []]);
-    expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
-    return faulty.hasOccurred();
-  });
+      const store = await launchLibrary(services);
+      await store.set(retryDownloadsAtom);
+      expect([describeLibrary(store), store.get(downloadQueueAtom).downloads]).toEqual([
+        [COMPLETE_LIBRARY[0]],
+        [],
+      ]);
+      expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
+      return faulty.hasOccurred();
+    });
 
-  expect(stepCount).toBeGreaterThan(20);
-});
+    expect(stepCount).toBeGreaterThan(20);
+  },
+);
 
 test('opens the records of version 1', () => {
   const keyValueStore = createMemoryKeyValueStore({ ...hubFixture, ...downloadFixture, ...pausedFixture });
   const store = createAppStore(createLibraryServices({ keyValueStore }));
 
   expect(store.get(savedHubsAtom)).toMatchObject([{ id: 'hub-1', name: 'Garage', protocol: 'teslausb' }]);
-  expect(store.get(downloadQueueAtom)).toMatchObject({ isPaused: true, downloads: [{ rootId: 'hub-1', listedEvent: [{ category: 'sentry' }] }] });
+  expect(store.get(downloadQueueAtom)).toMatchObject({
+    isPaused: true,
+    downloads: [{ rootId: 'hub-1', listedEvent: [{ category: 'sentry' }] }],
+  });
 });

@@ -21,8 +21,13 @@ describe.each(['events', 'teslausb'] as const)('a hub with the protocol %s', (pr
     const { events } = await scanHub(store, hub);
 
     expect(store.get(savedHubsAtom)).toMatchObject([{ url: hub.url, protocol }]);
-    expect(events.map(({ kind, startLocalTime }) => `${kind} ${startLocalTime}`)).toEqual(['sentry 2026-11-15T09:00:00', 'recent 2026-11-15T07:00:00']);
-    expect(hub.requests.filter((request) => !/ \/(events|cgi-bin\/(config|videolist)\.sh)$/.test(request))).toEqual([]);
+    expect(events.map(({ kind, startLocalTime }) => `${kind} ${startLocalTime}`)).toEqual([
+      'sentry 2026-11-15T09:00:00',
+      'recent 2026-11-15T07:00:00',
+    ]);
+    expect(
+      hub.requests.filter((request) => !/ \/(events|cgi-bin\/(config|videolist)\.sh)$/.test(request)),
+    ).toEqual([]);
   });
 
   test('gives a preview without a clip request', async () => {
@@ -32,7 +37,10 @@ describe.each(['events', 'teslausb'] as const)('a hub with the protocol %s', (pr
 
     const preview = await store.set(loadScanPreviewAtom, events[0], new AbortController().signal);
 
-    expect(preview).toMatchObject({ info: { city: 'Oakland' }, thumbnailUri: expect.stringContaining('thumb.png') });
+    expect(preview).toMatchObject({
+      info: { city: 'Oakland' },
+      thumbnailUri: expect.stringContaining('thumb.png'),
+    });
     expect(listClipRequests(hub)).toEqual([]);
   });
 
@@ -51,10 +59,16 @@ describe.each(['events', 'teslausb'] as const)('a hub with the protocol %s', (pr
     const { events } = await scanHub(store, hub, 'pässword');
 
     const eventId = (await store.set(linkScannedEventAtom, events[0]))!;
-    expect(await store.set(openEventAtom, eventId)).toMatchObject({ status: 'ready', event: { summary: { storageKind: 'hub', durationMs: 4000 } } });
+    expect(await store.set(openEventAtom, eventId)).toMatchObject({
+      status: 'ready',
+      event: { summary: { storageKind: 'hub', durationMs: 4000 } },
+    });
 
     hub.faults.isOffline = true;
-    expect(await store.set(openEventAtom, eventId)).toMatchObject({ status: 'sourceAbsent', sourceKind: 'hub' });
+    expect(await store.set(openEventAtom, eventId)).toMatchObject({
+      status: 'sourceAbsent',
+      sourceKind: 'hub',
+    });
   });
 });
 
@@ -63,10 +77,22 @@ test('asks for the password, refuses a wrong one, and keeps the right one out of
   const services = createLibraryServices();
   const store = await launchLibrary(services);
   const connect = async (password?: string) =>
-    (await store.set(connectHubAtom, { url, credentials: password ? { username: FAKE_HUB_USERNAME, password } : undefined })).status;
+    (
+      await store.set(connectHubAtom, {
+        url,
+        credentials: password ? { username: FAKE_HUB_USERNAME, password } : undefined,
+      })
+    ).status;
 
-  expect([await connect(), await connect('wrong'), await connect('secret'), await connect()]).toEqual(['passwordRequired', 'wrongPassword', 'connected', 'connected']);
-  expect(services.keyValueStore.listKeys().map(services.keyValueStore.getString).join()).not.toContain('secret');
+  expect([await connect(), await connect('wrong'), await connect('secret'), await connect()]).toEqual([
+    'passwordRequired',
+    'wrongPassword',
+    'connected',
+    'connected',
+  ]);
+  expect(services.keyValueStore.listKeys().map(services.keyValueStore.getString).join()).not.toContain(
+    'secret',
+  );
 });
 
 test('does not send the saved password to a new address', async () => {
@@ -74,7 +100,10 @@ test('does not send the saved password to a new address', async () => {
   const store = await launchLibrary();
   const { rootId } = await scanHub(store, await startTestHub(options), 'secret');
 
-  const connection = await store.set(connectHubAtom, { hubId: rootId!, url: (await startTestHub(options)).url });
+  const connection = await store.set(connectHubAtom, {
+    hubId: rootId!,
+    url: (await startTestHub(options)).url,
+  });
 
   expect(connection.status).toBe('passwordRequired');
 });
@@ -109,7 +138,10 @@ test('removes a hub with its password, and its links work again once it is added
   const eventId = (await store.set(linkScannedEventAtom, events[0]))!;
 
   await store.set(removeHubAtom, rootId!);
-  expect([store.get(savedHubsAtom), await services.secureStorage.getSecret(`hubCredentials.${rootId}`)]).toEqual([[], null]);
+  expect([
+    store.get(savedHubsAtom),
+    await services.secureStorage.getSecret(`hubCredentials.${rootId}`),
+  ]).toEqual([[], null]);
 
   await scanHub(store, hub, 'secret');
   expect(await store.set(openEventAtom, eventId)).toMatchObject({ status: 'ready' });
@@ -118,7 +150,10 @@ test('removes a hub with its password, and its links work again once it is added
 describe('discovery', () => {
   async function discoverHubs(urls: string[], isPermitted: boolean) {
     const services = createLibraryServices();
-    const store = await launchLibrary({ ...services, hubNetwork: createLoopbackHubNetwork(services.files, urls, isPermitted) });
+    const store = await launchLibrary({
+      ...services,
+      hubNetwork: createLoopbackHubNetwork(services.files, urls, isPermitted),
+    });
     await store.set(discoverHubsAtom);
     return store.get(hubDiscoveryAtom);
   }
@@ -128,7 +163,10 @@ describe('discovery', () => {
     const otherServer = await startTestHub({ driveDirectory, protocol: 'events' });
     otherServer.faults.listingText = 'Printer';
 
-    expect(await discoverHubs([hub.url, hub.url, otherServer.url], true)).toEqual({ status: 'completed', hubs: [{ url: hub.url, name: 'Dashcam hub' }] });
+    expect(await discoverHubs([hub.url, hub.url, otherServer.url], true)).toEqual({
+      status: 'completed',
+      hubs: [{ url: hub.url, name: 'Dashcam hub' }],
+    });
   });
 
   test('sends no request without the permission', async () => {

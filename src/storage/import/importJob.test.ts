@@ -19,7 +19,10 @@ import { eventSummariesAtom } from '../library/eventSummaries';
 import { cancelImportAtom, importJobAtom, retryImportAtom } from './importJob';
 import { importScannedEventsAtom } from './startImport';
 
-const EVENTS = [{ startLocalTime: '2026-11-15T12:00:00' }, { kind: 'recent', segmentDurationsMs: [2000, 2000] }] as const;
+const EVENTS = [
+  { startLocalTime: '2026-11-15T12:00:00' },
+  { kind: 'recent', segmentDurationsMs: [2000, 2000] },
+] as const;
 const COMPLETE_LIBRARY = ['event-2026-11-15_12-00-05 4000', 'recent-2026-11-15_09-00-00 4000'];
 
 /** Returns a store whose copies first call `beforeCopy` with the file's name. */
@@ -40,7 +43,11 @@ test('a cancel keeps the finished event, and a retry continues after it', async 
   });
 
   await importDrive(store, createDrive(...EVENTS));
-  expect(store.get(importJobAtom)).toMatchObject({ status: 'cancelled', finishedEventCount: 1, eventCount: 2 });
+  expect(store.get(importJobAtom)).toMatchObject({
+    status: 'cancelled',
+    finishedEventCount: 1,
+    eventCount: 2,
+  });
   expect(describeLibrary(store)).toEqual([COMPLETE_LIBRARY[0]]);
   expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
 
@@ -54,11 +61,17 @@ test('a cancel keeps the finished event, and a retry continues after it', async 
 test('estimates the remaining time from the bytes copied so far', async () => {
   let monotonicMs = 0;
   const { services } = await launchWithCopyHook(() => (monotonicMs += 10_000));
-  const store = await launchLibrary({ ...services, clock: { getEpochMs: () => 0, getMonotonicMs: () => monotonicMs } });
+  const store = await launchLibrary({
+    ...services,
+    clock: { getEpochMs: () => 0, getMonotonicMs: () => monotonicMs },
+  });
   const estimatesMs: number[] = [];
   store.sub(importJobAtom, () => estimatesMs.push(store.get(importJobAtom)?.remainingMs ?? 0));
 
-  await importDrive(store, createDrive({ kind: 'recent', cameras: ['front'], segmentDurationsMs: [4000, 4000, 4000] }));
+  await importDrive(
+    store,
+    createDrive({ kind: 'recent', cameras: ['front'], segmentDurationsMs: [4000, 4000, 4000] }),
+  );
 
   expect([...new Set(estimatesMs.map((estimateMs) => Math.round(estimateMs / 10_000)))]).toEqual([0, 2, 1]);
 });
@@ -106,36 +119,45 @@ test('refuses a second import while one is running', async () => {
   await firstImport;
 });
 
-test.each(['kill', 'diskFull', 'unplug'] as const)('%s at any step leaves only complete events and no orphan', async (faultName) => {
-  const drive = createDrive(...EVENTS);
-  const unpluggedPath = path.join(createTemporaryDirectory(), 'unplugged');
-  const fault = faultName === 'unplug' ? { action: () => renameSync(drive, unpluggedPath) } : faultName;
+test.each(['kill', 'diskFull', 'unplug'] as const)(
+  '%s at any step leaves only complete events and no orphan',
+  async (faultName) => {
+    const drive = createDrive(...EVENTS);
+    const unpluggedPath = path.join(createTemporaryDirectory(), 'unplugged');
+    const fault = faultName === 'unplug' ? { action: () => renameSync(drive, unpluggedPath) } : faultName;
 
-  const stepCount = await runForEachStep(async (stepIndex) => {
-    const services = createLibraryServices();
-    const { events } = await scanDirectory(createAppStore(services), drive);
-    const faulty = injectFault(services, fault, stepIndex);
-    const faultyStore = createAppStore(faulty.services);
-    await faultyStore.set(importScannedEventsAtom, events, 'copy');
-    if (faultName === 'unplug' && faulty.hasOccurred()) renameSync(unpluggedPath, drive);
+    const stepCount = await runForEachStep(async (stepIndex) => {
+      const services = createLibraryServices();
+      const { events } = await scanDirectory(createAppStore(services), drive);
+      const faulty = injectFault(services, fault, stepIndex);
+      const faultyStore = createAppStore(faulty.services);
+      await faultyStore.set(importScannedEventsAtom, events, 'copy');
+      if (faultName === 'unplug' && faulty.hasOccurred()) renameSync(unpluggedPath, drive);
 
-    const store = await launchLibrary(services);
-    const summaries = store.get(eventSummariesAtom);
-    expect(summaries.map(({ id }) => id)).toEqual(expect.arrayContaining(faultyStore.get(importJobAtom)!.importedEventIds));
-    expect(summaries.filter(({ kind, cameraCount, city }) => cameraCount !== 2 || (kind === 'sentry' && !city))).toEqual([]);
-    expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
+      const store = await launchLibrary(services);
+      const summaries = store.get(eventSummariesAtom);
+      expect(summaries.map(({ id }) => id)).toEqual(
+        expect.arrayContaining(faultyStore.get(importJobAtom)!.importedEventIds),
+      );
+      expect(
+        summaries.filter(({ kind, cameraCount, city }) => cameraCount !== 2 || (kind === 'sentry' && !city)),
+      ).toEqual([]);
+      expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
 
-    await importDrive(store, drive);
-    expect(describeLibrary(store)).toEqual(COMPLETE_LIBRARY);
-    expect(readClips(getContainerDirectory(store))).toEqual(readClips(drive));
-    return faulty.hasOccurred();
-  });
+      await importDrive(store, drive);
+      expect(describeLibrary(store)).toEqual(COMPLETE_LIBRARY);
+      expect(readClips(getContainerDirectory(store))).toEqual(readClips(drive));
+      return faulty.hasOccurred();
+    });
 
-  expect(stepCount).toBeGreaterThan(40);
-});
+    expect(stepCount).toBeGreaterThan(40);
+  },
+);
 
 test('a kill at any step of replacing a damaged clip keeps one of the two files', async () => {
-  const damagedDrive = createDrive({ getClipOverrides: (camera) => (camera === 'back' ? { damage: 'noMoov' } : undefined) });
+  const damagedDrive = createDrive({
+    getClipOverrides: (camera) => (camera === 'back' ? { damage: 'noMoov' } : undefined),
+  });
   const drive = createDrive({});
 
   await runForEachStep(async (stepIndex) => {
@@ -146,7 +168,9 @@ test('a kill at any step of replacing a damaged clip keeps one of the two files'
     await createAppStore(faulty.services).set(importScannedEventsAtom, events, 'copy');
 
     const store = await launchLibrary(services);
-    expect([readClips(damagedDrive), readClips(drive)]).toContainEqual(readClips(getContainerDirectory(store)));
+    expect([readClips(damagedDrive), readClips(drive)]).toContainEqual(
+      readClips(getContainerDirectory(store)),
+    );
     expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
     return faulty.hasOccurred();
   });

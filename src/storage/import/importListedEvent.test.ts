@@ -19,7 +19,8 @@ import { importJobAtom } from './importJob';
 const EVENT_ID = 'event-2026-11-15_09-00-05';
 const damageBack = (camera: string) => (camera === 'back' ? ({ damage: 'noMoov' } as const) : undefined);
 const SECOND_CAR = { getClipOverrides: () => ({ paddingBytesPerFrame: 8 }) };
-const recentAt = (time: string, options = {}) => ({ kind: 'recent', startLocalTime: `2026-11-15T${time}`, ...options }) as const;
+const recentAt = (time: string, options = {}) =>
+  ({ kind: 'recent', startLocalTime: `2026-11-15T${time}`, ...options }) as const;
 
 describe('a first import', () => {
   test('copies every byte and stores what the library shows', async () => {
@@ -28,9 +29,22 @@ describe('a first import', () => {
 
     const summaries = await importDrive(store, drive);
 
-    expect(summaries).toMatchObject([{ id: EVENT_ID, kind: 'sentry', durationMs: 4000, storageKind: 'device', city: 'Oakland', cameraCount: 2 }]);
+    expect(summaries).toMatchObject([
+      {
+        id: EVENT_ID,
+        kind: 'sentry',
+        durationMs: 4000,
+        storageKind: 'device',
+        city: 'Oakland',
+        cameraCount: 2,
+      },
+    ]);
     expect(readClips(getContainerDirectory(store))).toEqual(readClips(drive));
-    expect(store.get(libraryUsageAtom)).toEqual({ copiedBytes: summaries[0].sizeBytes, copiedEventCount: 1, linkedEventCount: 0 });
+    expect(store.get(libraryUsageAtom)).toEqual({
+      copiedBytes: summaries[0].sizeBytes,
+      copiedEventCount: 1,
+      linkedEventCount: 0,
+    });
   });
 
   test('links without reading a clip', async () => {
@@ -85,7 +99,9 @@ describe('importing again', () => {
     const store = await launchLibrary();
     await importDrive(store, createDrive({ cameras: ['front'], eventJson: '{"city":' }));
 
-    expect(await importDrive(store, createDrive({}))).toMatchObject([{ id: EVENT_ID, cameraCount: 2, city: 'Oakland' }]);
+    expect(await importDrive(store, createDrive({}))).toMatchObject([
+      { id: EVENT_ID, cameraCount: 2, city: 'Oakland' },
+    ]);
     expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
   });
 
@@ -110,25 +126,37 @@ describe('importing again', () => {
     expect(await importDrive(store, createDrive({}), 'link')).toMatchObject([{ storageKind: 'device' }]);
   });
 
-  test.each(['copy', 'link'] as const)("gives a second car's recording its own event in %s mode, once", async (mode) => {
-    const store = await launchLibrary();
-    const [firstDrive, secondDrive] = [createDrive({}), createDrive(SECOND_CAR)];
-    const [firstSummary] = await importDrive(store, firstDrive, mode);
+  test.each(['copy', 'link'] as const)(
+    "gives a second car's recording its own event in %s mode, once",
+    async (mode) => {
+      const store = await launchLibrary();
+      const [firstDrive, secondDrive] = [createDrive({}), createDrive(SECOND_CAR)];
+      const [firstSummary] = await importDrive(store, firstDrive, mode);
 
-    for (const drive of [secondDrive, firstDrive]) await importDrive(store, drive, mode);
-    const summaries = await importDrive(store, secondDrive, mode);
+      for (const drive of [secondDrive, firstDrive]) await importDrive(store, drive, mode);
+      const summaries = await importDrive(store, secondDrive, mode);
 
-    expect(summaries).toEqual([firstSummary, expect.objectContaining({ id: expect.stringMatching(/^event-2026-11-15_09-00-05\.\d+$/) })]);
-  });
+      expect(summaries).toEqual([
+        firstSummary,
+        expect.objectContaining({ id: expect.stringMatching(/^event-2026-11-15_09-00-05\.\d+$/) }),
+      ]);
+    },
+  );
 });
 
 describe('Recent segments', () => {
   test('merge if they are adjacent or named a minute apart', async () => {
     const store = await launchLibrary();
 
-    await importDrive(store, createDrive(recentAt('09:00:00'), recentAt('09:00:06'), recentAt('09:01:07'), recentAt('09:01:14')));
+    await importDrive(
+      store,
+      createDrive(recentAt('09:00:00'), recentAt('09:00:06'), recentAt('09:01:07'), recentAt('09:01:14')),
+    );
 
-    expect(describeLibrary(store)).toEqual(['recent-2026-11-15_09-01-14 4000', 'recent-2026-11-15_09-00-00 12000']);
+    expect(describeLibrary(store)).toEqual([
+      'recent-2026-11-15_09-01-14 4000',
+      'recent-2026-11-15_09-00-00 12000',
+    ]);
   });
 
   test('join two stored events when a later import fills the gap', async () => {
@@ -163,19 +191,27 @@ describe('Recent segments', () => {
     const store = await launchLibrary();
     await importDrive(store, createDrive(recentAt('09:00:00')));
 
-    const summaries = await importDrive(store, createDrive(recentAt('09:00:00', SECOND_CAR), recentAt('09:01:00', SECOND_CAR)));
+    const summaries = await importDrive(
+      store,
+      createDrive(recentAt('09:00:00', SECOND_CAR), recentAt('09:01:00', SECOND_CAR)),
+    );
 
     expect(summaries.map((summary) => summary.durationMs)).toEqual([4000, 8000]);
   });
 
-  test.each(['copy', 'link'] as const)('of the repeated hour of a clock change form two drives in %s mode', async (mode) => {
-    const drive = createDrive(...['01:00:10', '01:00:40', '01:01:10', '01:01:40'].map((time) => recentAt(time)));
+  test.each(['copy', 'link'] as const)(
+    'of the repeated hour of a clock change form two drives in %s mode',
+    async (mode) => {
+      const drive = createDrive(
+        ...['01:00:10', '01:00:40', '01:01:10', '01:01:40'].map((time) => recentAt(time)),
+      );
 
-    const summaries = await importDrive(await launchLibrary(), drive, mode);
+      const summaries = await importDrive(await launchLibrary(), drive, mode);
 
-    expect(summaries.map(({ mergedFrom }) => mergedFrom.map((id) => id.slice(-8)))).toEqual([
-      ['01-00-40', '01-01-40'],
-      ['01-00-10', '01-01-10'],
-    ]);
-  });
+      expect(summaries.map(({ mergedFrom }) => mergedFrom.map((id) => id.slice(-8)))).toEqual([
+        ['01-00-40', '01-01-40'],
+        ['01-00-10', '01-01-10'],
+      ]);
+    },
+  );
 });

@@ -2,7 +2,12 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { buildClip } from '../../../test/builders/buildClip';
-import { createLibraryServices, launchLibrary, listContainerFiles, listReferencedFiles } from '../../../test/libraryFixture';
+import {
+  createLibraryServices,
+  launchLibrary,
+  listContainerFiles,
+  listReferencedFiles,
+} from '../../../test/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import type { PhotoLibrary } from '../../services/photoLibrary';
 import { eventSummariesAtom } from '../library/eventSummaries';
@@ -25,10 +30,14 @@ async function importVideos(...picks: Record<string, Uint8Array>[]) {
 }
 
 test('imports a rotated video with sound', async () => {
-  const { store, summaries } = await importVideos({ 'IMG_0001.MOV': buildClip({ rotationDeg: 90, hasAudio: true }) });
+  const { store, summaries } = await importVideos({
+    'IMG_0001.MOV': buildClip({ rotationDeg: 90, hasAudio: true }),
+  });
 
   const { timeline } = await store.set(requireOpenedEventAtom, summaries[0].id);
-  expect(summaries).toMatchObject([{ kind: 'imported', durationMs: 2000, id: expect.stringMatching(/^video-[\da-f]{32}$/) }]);
+  expect(summaries).toMatchObject([
+    { kind: 'imported', durationMs: 2000, id: expect.stringMatching(/^video-[\da-f]{32}$/) },
+  ]);
   expect(timeline.segments[0].clips.front).toMatchObject({ width: 240, height: 368, hasAudio: true });
 });
 
@@ -39,7 +48,10 @@ test("takes the time from a dashcam clip's name", async () => {
 });
 
 test('stores the same content once, whatever its name', async () => {
-  const { store, summaries } = await importVideos({ 'first.mp4': buildClip({}) }, { '2026-11-15_09-00-00-front.mp4': buildClip({}) });
+  const { store, summaries } = await importVideos(
+    { 'first.mp4': buildClip({}) },
+    { '2026-11-15_09-00-00-front.mp4': buildClip({}) },
+  );
 
   expect(summaries).toMatchObject([{ durationMs: 2000 }]);
   expect(listContainerFiles(store)).toHaveLength(1);
@@ -52,10 +64,16 @@ test("keeps a file name inside the event's directory", async () => {
 });
 
 test('skips a file that is no video and imports the next', async () => {
-  const { store, summaries } = await importVideos({ 'notes.mp4': Buffer.from('not a video'), 'video.mp4': buildClip({}) });
+  const { store, summaries } = await importVideos({
+    'notes.mp4': Buffer.from('not a video'),
+    'video.mp4': buildClip({}),
+  });
 
   expect(summaries).toHaveLength(1);
-  expect(store.get(importJobAtom)).toMatchObject({ status: 'completed', skippedEvents: [{ reason: 'unreadable' }] });
+  expect(store.get(importJobAtom)).toMatchObject({
+    status: 'completed',
+    skippedEvents: [{ reason: 'unreadable' }],
+  });
   expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));
 });
 

@@ -4,7 +4,13 @@ import { createNodeExternalStorage } from '../../../dev/node/nodeExternalStorage
 import { buildEncryptedFile } from '../../../test/builders/buildClip';
 import { writeEvent } from '../../../test/builders/writeDrive';
 import { importDrive, scanDirectory } from '../../../test/importDrive';
-import { createDrive, createLibraryServices, launchLibrary, recordFileReads, TWO_CAMERAS } from '../../../test/libraryFixture';
+import {
+  createDrive,
+  createLibraryServices,
+  launchLibrary,
+  recordFileReads,
+  TWO_CAMERAS,
+} from '../../../test/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import { StorageError } from '../../domain/files/storageError';
 import { deleteEventsAtom } from '../library/editLibrary';
@@ -32,7 +38,9 @@ test('lists a cloud directory without reading a file, and a preview fetches no c
   const { events } = await scanDirectory(store, createDrive({}, { kind: 'recent' }), 'cloud');
   expect(readFileNames).toEqual([]);
 
-  const previews = await Promise.all(events.map((event) => store.set(loadScanPreviewAtom, event, new AbortController().signal)));
+  const previews = await Promise.all(
+    events.map((event) => store.set(loadScanPreviewAtom, event, new AbortController().signal)),
+  );
   expect(previews.map(({ info }) => info?.city)).toEqual(['Oakland', undefined]);
   expect(new Set(readFileNames)).toEqual(new Set(['event.json', 'thumb.png']));
 });
@@ -54,24 +62,39 @@ test.each([
   ['sentry_aware_object_detection', 'sentry'],
   ['user_interaction_honk', 'saved'],
 ])('a picked event directory with the reason %s is %s', async (reason, kind) => {
-  const { directory } = writeEvent(createTemporaryDirectory(), { cameras: TWO_CAMERAS, eventJson: { reason } });
+  const { directory } = writeEvent(createTemporaryDirectory(), {
+    cameras: TWO_CAMERAS,
+    eventJson: { reason },
+  });
 
   expect((await scanDirectory(await launchLibrary(), directory)).events).toMatchObject([{ kind }]);
 });
 
 test('counts encrypted clips outside EncryptedClips and lists no event for them', async () => {
   const drive = createTemporaryDirectory();
-  const { directory } = writeEvent(drive, { cameras: TWO_CAMERAS, getClipOverrides: () => ({ damage: 'encrypted' }) });
+  const { directory } = writeEvent(drive, {
+    cameras: TWO_CAMERAS,
+    getClipOverrides: () => ({ damage: 'encrypted' }),
+  });
   writeFileSync(path.join(directory, 'event.json'), buildEncryptedFile());
 
-  expect(await scanDirectory(await launchLibrary(), drive)).toMatchObject({ events: [], encryptedClipCount: 2 });
+  expect(await scanDirectory(await launchLibrary(), drive)).toMatchObject({
+    events: [],
+    encryptedClipCount: 2,
+  });
 });
 
 test('lists decrypted clips beside an encrypted event.json', async () => {
   const drive = createTemporaryDirectory();
-  writeFileSync(path.join(writeEvent(drive, { cameras: TWO_CAMERAS }).directory, 'event.json'), buildEncryptedFile());
+  writeFileSync(
+    path.join(writeEvent(drive, { cameras: TWO_CAMERAS }).directory, 'event.json'),
+    buildEncryptedFile(),
+  );
 
-  expect(await scanDirectory(await launchLibrary(), drive)).toMatchObject({ events: [{ info: null }], encryptedClipCount: 0 });
+  expect(await scanDirectory(await launchLibrary(), drive)).toMatchObject({
+    events: [{ info: null }],
+    encryptedClipCount: 0,
+  });
 });
 
 test('lists an event once if a backup holds it twice', async () => {
@@ -85,17 +108,29 @@ test('ends in a cycle of symbolic links', async () => {
   const drive = createDrive({});
   symlinkSync(drive, path.join(drive, 'cycle'));
 
-  expect(await scanDirectory(await launchLibrary(), drive)).toMatchObject({ status: 'completed', events: [{ kind: 'sentry' }] });
+  expect(await scanDirectory(await launchLibrary(), drive)).toMatchObject({
+    status: 'completed',
+    events: [{ kind: 'sentry' }],
+  });
 });
 
 test('counts an unreadable directory and lists the rest', async () => {
   const drive = createDrive({});
   mkdirSync(path.join(drive, 'private'));
   const nodeStorage = createNodeExternalStorage(() => drive);
-  const listDirectory = (uri: string) => (uri.endsWith('/private') ? Promise.reject(new StorageError('accessDenied', uri)) : nodeStorage.listDirectory(uri));
-  const store = await launchLibrary(createLibraryServices({ externalStorage: { ...nodeStorage, listDirectory } }));
+  const listDirectory = (uri: string) =>
+    uri.endsWith('/private')
+      ? Promise.reject(new StorageError('accessDenied', uri))
+      : nodeStorage.listDirectory(uri);
+  const store = await launchLibrary(
+    createLibraryServices({ externalStorage: { ...nodeStorage, listDirectory } }),
+  );
 
-  expect(await scanDirectory(store, drive)).toMatchObject({ status: 'completed', unreadableDirectoryCount: 1, events: [{ kind: 'sentry' }] });
+  expect(await scanDirectory(store, drive)).toMatchObject({
+    status: 'completed',
+    unreadableDirectoryCount: 1,
+    events: [{ kind: 'sentry' }],
+  });
 });
 
 test('fails a rescan after the drive is unplugged', async () => {

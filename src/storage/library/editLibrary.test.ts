@@ -18,7 +18,8 @@ const IDS = ['event-2026-11-15_09-00-05', 'event-2026-11-15_09-00-10', 'event-20
 const SEPARATE_LIBRARY = IDS.map((id) => `${id} 4000`).reverse();
 const MERGED_LIBRARY = [`${IDS[0]} 12000`];
 
-const createAdjacentEvents = () => createDrive(...['00', '05', '10'].map((seconds) => ({ startLocalTime: `2026-11-15T09:00:${seconds}` })));
+const createAdjacentEvents = () =>
+  createDrive(...['00', '05', '10'].map((seconds) => ({ startLocalTime: `2026-11-15T09:00:${seconds}` })));
 
 test('a merge copies no file, and the event opens by the id of any part', async () => {
   const store = await launchLibrary();
@@ -70,7 +71,10 @@ test("a deletion removes the footage and caches, and keeps other records and the
   await store.set(deleteEventsAtom, [IDS[0]]);
 
   expect(listContainerFiles(store)).toEqual([]);
-  expect(services.keyValueStore.listKeys().map((key) => key.split('/')[0])).toEqual(['directoryRoot', 'annotation']);
+  expect(services.keyValueStore.listKeys().map((key) => key.split('/')[0])).toEqual([
+    'directoryRoot',
+    'annotation',
+  ]);
   expect(listFiles(drive)).toHaveLength(4);
 });
 
@@ -93,7 +97,8 @@ describe.each(['kill', 'diskFull'] as const)('%s at any step', (fault) => {
       const [{ status }] = await Promise.allSettled([runChange(createAppStore(faulty.services))]);
 
       const store = await launchLibrary(services);
-      const allowedLibraries = status === 'fulfilled' ? [changedLibrary] : [changedLibrary, describeLibrary(initialStore)];
+      const allowedLibraries =
+        status === 'fulfilled' ? [changedLibrary] : [changedLibrary, describeLibrary(initialStore)];
       expect(allowedLibraries).toContainEqual(describeLibrary(store));
       expect(store.get(summaryRecords.allRecordsAtom)).toHaveLength(describeLibrary(store).length);
       expect(listContainerFiles(store)).toEqual(listReferencedFiles(store));

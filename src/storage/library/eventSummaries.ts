@@ -59,6 +59,3 @@ export const unplayableSummariesAtom = atom((get) =>
 export const getEventSummaryAtom: (id: string) => Atom<EventSummary | null> = atomFamily((id: string) =>
   atom((get) => get(summariesBySourceIdAtom).get(id) ?? null),
 );
-
-/** Events whose record cannot be read. Their footage stays, and importing them again restores them. */
-export const corruptEventCountAtom = atom((get) => get(summaryRecords.corruptIdsAtom).length);

@@ -73,7 +73,9 @@ test('names the absent drive, stays listed, and opens once the drive is back', a
 
 test('reconnects when the drive is picked again at another path and level', async () => {
   let pickedPath: string | null = null;
-  const store = await launchLibrary(createLibraryServices({ externalStorage: createNodeExternalStorage(() => pickedPath) }));
+  const store = await launchLibrary(
+    createLibraryServices({ externalStorage: createNodeExternalStorage(() => pickedPath) }),
+  );
   const drive = createDrive({});
   await importDrive(store, drive, 'link');
   pickedPath = path.join(moveDrive(drive), 'TeslaCam');
@@ -91,19 +93,25 @@ test('shows a clip that vanished from the drive as damaged, and an event that va
   expect(timeline.segments[0].clips).toMatchObject({ front: { status: 'ok' }, back: { status: 'damaged' } });
 
   rmSync(path.join(drive, EVENT_PATH), { recursive: true });
-  expect(await store.set(openEventAtom, EVENT_ID)).toMatchObject({ status: 'sourceAbsent', errorCode: 'notFound' });
+  expect(await store.set(openEventAtom, EVENT_ID)).toMatchObject({
+    status: 'sourceAbsent',
+    errorCode: 'notFound',
+  });
 });
 
 test.each([
   ['encrypted', 'encrypted'],
   ['noMoov', 'noReadableClip'],
-] as const)('takes a linked event out of the library if its clips turn out to be %s', async (damage, reason) => {
-  const store = await launchLibrary();
-  await importDrive(store, createDrive({ getClipOverrides: () => ({ damage }) }), 'link');
+] as const)(
+  'takes a linked event out of the library if its clips turn out to be %s',
+  async (damage, reason) => {
+    const store = await launchLibrary();
+    await importDrive(store, createDrive({ getClipOverrides: () => ({ damage }) }), 'link');
 
-  expect(await store.set(openEventAtom, EVENT_ID)).toEqual({ status: 'failed', reason });
-  expect(describeLibrary(store)).toEqual([]);
-});
+    expect(await store.set(openEventAtom, EVENT_ID)).toEqual({ status: 'failed', reason });
+    expect(describeLibrary(store)).toEqual([]);
+  },
+);
 
 test('a linked event that is copied later plays without its drive', async () => {
   const store = await launchLibrary();
@@ -113,7 +121,10 @@ test('a linked event that is copied later plays without its drive', async () => 
   await store.set(copyLinkedEventsAtom, [EVENT_ID]);
 
   expect(readClips(getContainerDirectory(store))).toEqual(readClips(moveDrive(drive)));
-  expect(await store.set(openEventAtom, EVENT_ID)).toMatchObject({ status: 'ready', event: { summary: { storageKind: 'device', city: 'Oakland' } } });
+  expect(await store.set(openEventAtom, EVENT_ID)).toMatchObject({
+    status: 'ready',
+    event: { summary: { storageKind: 'device', city: 'Oakland' } },
+  });
 });
 
 test('a restored phone says that the footage is missing, and importing again brings it back', async () => {
@@ -140,7 +151,11 @@ test('a repaired clip brings a directory of damaged clips into the library, and 
   await sink.writeBytes(0, buildClip({ durationMs: 3000 }));
   await sink.close();
 
-  const reference = { sourceEventId: EVENT_ID, segmentTimestamp: '2026-11-15T09:00:00', camera: 'back' } as const;
+  const reference = {
+    sourceEventId: EVENT_ID,
+    segmentTimestamp: '2026-11-15T09:00:00',
+    camera: 'back',
+  } as const;
   await store.set(attachRepairedClipAtom, reference, 'temporary/repaired.mp4');
   await importDrive(store, drive);
 

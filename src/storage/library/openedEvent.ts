@@ -2,6 +2,7 @@ import { atom, type Atom, type PrimitiveAtom } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import { StorageError, type StorageErrorCode } from '../../domain/files/storageError';
 import { getStorageErrorCode } from '../../domain/files/transfer';
+import { getOpeningTimeMs } from '../../domain/playback/openingPosition';
 import type { SourceKind } from '../../domain/recording/eventSummary';
 import { findSegmentAt, type EventTimeline } from '../../domain/recording/eventTimeline';
 import { isClipCopied, type StoredClip } from '../../domain/recording/manifest';
@@ -43,9 +44,6 @@ export type OpenedEventState = UnavailableState | { status: 'ready'; event: Open
 
 type AccessState = UnavailableState | { status: 'accessible' };
 
-/** The player opens this long before the trigger. */
-const TRIGGER_LEAD_MS = 10_000;
-
 const getAccessStateAtom: (eventId: string) => PrimitiveAtom<AccessState> = atomFamily(() =>
   atom<AccessState>({ status: 'loading', progressFraction: null }),
 );
@@ -73,7 +71,7 @@ export const getOpenedEventStateAtom: (eventId: string) => Atom<OpenedEventState
 /** Returns every unprobed clip on a drive, and the remote clips of the segment that the player opens on. */
 function listClipsToPrepare(timeline: EventTimeline): LinkedClip[] {
   const isOnDrive = (clip: LinkedClip): boolean => getRootKind(clip.location.rootId) === 'drive';
-  const firstSegment = findSegmentAt(timeline, (timeline.triggerEventTimeMs ?? 0) - TRIGGER_LEAD_MS);
+  const firstSegment = findSegmentAt(timeline, getOpeningTimeMs(timeline));
   return [
     ...listLinkedClips(timeline.segments).filter((clip) => isOnDrive(clip) && !clip.isProbed),
     ...listLinkedClips([firstSegment]).filter((clip) => !isOnDrive(clip)),

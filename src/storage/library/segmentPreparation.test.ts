@@ -1,7 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { importDrive } from '../../../test/importDrive';
-import { createDrive, createLibraryServices, launchLibrary, listContainerFiles, listReferencedFiles, readClips, recordFileReads } from '../../../test/libraryFixture';
+import {
+  createDrive,
+  createLibraryServices,
+  launchLibrary,
+  listContainerFiles,
+  listReferencedFiles,
+  readClips,
+  recordFileReads,
+} from '../../../test/libraryFixture';
 import { StorageError } from '../../domain/files/storageError';
 import { getCurrentEventAtom } from './eventAccess';
 import { resolveMediaAtom } from './mediaAccess';
@@ -14,9 +22,14 @@ const { signal } = new AbortController();
 async function linkCloudEvent() {
   const { services, readFileNames } = recordFileReads(createLibraryServices());
   const store = await launchLibrary(services);
-  const drive = createDrive({ cameras: ['front'], segmentDurationsMs: [12_000, 12_000, 12_000, 12_000], triggerEventTimeMs: 25_000 });
+  const drive = createDrive({
+    cameras: ['front'],
+    segmentDurationsMs: [12_000, 12_000, 12_000, 12_000],
+    triggerEventTimeMs: 25_000,
+  });
   const [{ id }] = await importDrive(store, drive, 'link', 'cloud');
-  const listStatuses = () => store.get(getCurrentEventAtom(id))!.timeline.segments.map(({ clips }) => clips.front!.status);
+  const listStatuses = () =>
+    store.get(getCurrentEventAtom(id))!.timeline.segments.map(({ clips }) => clips.front!.status);
   const countReadClips = () => new Set(readFileNames.filter((name) => name.endsWith('.mp4'))).size;
   return { services, store, drive, id, listStatuses, countReadClips };
 }
@@ -39,7 +52,10 @@ test('fetches the watched segment and the next, with progress', async () => {
   await store.set(prepareSegmentsAtom, id, 0, signal);
 
   expect(listStatuses()).toEqual(['ok', 'ok', 'unprobed', 'unprobed']);
-  expect(fetches.slice(-2)).toEqual([{ status: 'fetching', segmentTimestamp: '2026-11-15T09:00:12', progressFraction: 1 }, null]);
+  expect(fetches.slice(-2)).toEqual([
+    { status: 'fetching', segmentTimestamp: '2026-11-15T09:00:12', progressFraction: 1 },
+    null,
+  ]);
 });
 
 test('reports a failed fetch, and marks no clip as damaged', async () => {
@@ -55,7 +71,10 @@ test('reports a failed fetch, and marks no clip as damaged', async () => {
 test('makes the timeline exact for an export', async () => {
   const { store, id } = await linkCloudEvent();
 
-  const { summary, timeline } = await store.set(prepareEventAtom, id, { signal, onProgress: () => undefined });
+  const { summary, timeline } = await store.set(prepareEventAtom, id, {
+    signal,
+    onProgress: () => undefined,
+  });
 
   expect([timeline.durationMs, summary.isDurationEstimated]).toEqual([48_000, false]);
 });

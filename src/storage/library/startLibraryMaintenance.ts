@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../../services/device';
 import { getServices } from '../../services/services';
 import type { AppStore } from '../appStore';
 import type { StoreAccess } from '../storeAccess';
-import { IMPORT_STAGING_DIRECTORY, SHARED_FILES_DIRECTORY, STREAM_CACHE_DIRECTORY } from './containerPaths';
+import { DIRECTORIES_DELETED_AT_LAUNCH } from './containerPaths';
 import { runWithLibraryLock } from './libraryLock';
 import { completePendingChanges } from './pendingChanges';
 import { deleteSupersededSummaries } from './updateSummaries';
@@ -11,9 +11,7 @@ import { deleteSupersededSummaries } from './updateSummaries';
 export function recoverLibrary(store: StoreAccess): Promise<void> {
   const { files } = getServices(store.get);
   return runWithLibraryLock(store, async () => {
-    for (const directory of [IMPORT_STAGING_DIRECTORY, STREAM_CACHE_DIRECTORY, SHARED_FILES_DIRECTORY]) {
-      await files.deletePath(directory);
-    }
+    for (const directory of DIRECTORIES_DELETED_AT_LAUNCH) await files.deletePath(directory);
     deleteSupersededSummaries(store);
     await completePendingChanges(store);
   });

@@ -10,12 +10,15 @@ async function createCache() {
   const services = createLibraryServices();
   services.files.getFileSize = async () => FILE_BYTES;
   services.files.getCapacity = async () => ({ availableBytes: 64e9, totalBytes: 64e9 });
-  const copyFile = jest.fn((_filePath: string, destinationPath: string) => services.files.writeText(destinationPath, ''));
+  const copyFile = jest.fn((_filePath: string, destinationPath: string) =>
+    services.files.writeText(destinationPath, ''),
+  );
   const source = { rootId: 'cloud-1', copyFile } as unknown as FootageSource;
   const store = await launchLibrary(services);
   return {
     copyFile,
-    fetchFile: (filePath: string) => fetchToCache(store, source, filePath, FILE_BYTES, createSilentTransfer()),
+    fetchFile: (filePath: string) =>
+      fetchToCache(store, source, filePath, FILE_BYTES, createSilentTransfer()),
     isCached: (filePath: string) => findCachedPath(store, source, filePath) !== null,
   };
 }

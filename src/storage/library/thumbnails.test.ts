@@ -1,6 +1,11 @@
 import path from 'node:path';
 import { importDrive } from '../../../test/importDrive';
-import { createDrive, createLibraryServices, launchLibrary, listContainerFiles } from '../../../test/libraryFixture';
+import {
+  createDrive,
+  createLibraryServices,
+  launchLibrary,
+  listContainerFiles,
+} from '../../../test/libraryFixture';
 import type { FrameRequest } from '../../services/frameExtractor';
 import { deleteEventsAtom } from './editLibrary';
 import { requireOpenedEventAtom } from './openedEvent';
@@ -9,7 +14,9 @@ import { loadThumbnailAtom } from './thumbnails';
 
 async function importEvent(mode: 'copy' | 'link' = 'copy', sourceKind: 'drive' | 'cloud' = 'drive') {
   const services = createLibraryServices();
-  const extractFrame = jest.fn(({ outputPath }: FrameRequest) => services.files.writeText(outputPath, 'jpeg'));
+  const extractFrame = jest.fn(({ outputPath }: FrameRequest) =>
+    services.files.writeText(outputPath, 'jpeg'),
+  );
   const store = await launchLibrary({ ...services, frameExtractor: { extractFrame } });
   const [summary] = await importDrive(store, createDrive({ eventJson: { camera: '7' } }), mode, sourceKind);
 
@@ -21,14 +28,19 @@ async function importEvent(mode: 'copy' | 'link' = 'copy', sourceKind: 'drive' |
   return { services, store, summary, extractFrame, loadFileNames };
 }
 
-test.each(['copy', 'link'] as const)("shows thumb.png, then the trigger camera's frame at the trigger, in %s mode", async (mode) => {
-  const { extractFrame, loadFileNames } = await importEvent(mode);
-  expect(extractFrame).not.toHaveBeenCalled();
+test.each(['copy', 'link'] as const)(
+  "shows thumb.png, then the trigger camera's frame at the trigger, in %s mode",
+  async (mode) => {
+    const { extractFrame, loadFileNames } = await importEvent(mode);
+    expect(extractFrame).not.toHaveBeenCalled();
 
-  expect(await loadFileNames()).toEqual(['thumb.png', 'cover20261115090002.jpg']);
-  expect(await loadFileNames()).toEqual(['cover20261115090002.jpg']);
-  expect(extractFrame.mock.calls).toMatchObject([[{ media: { uri: expect.stringContaining('back.mp4') }, clipTimeMs: 2000 }]]);
-});
+    expect(await loadFileNames()).toEqual(['thumb.png', 'cover20261115090002.jpg']);
+    expect(await loadFileNames()).toEqual(['cover20261115090002.jpg']);
+    expect(extractFrame.mock.calls).toMatchObject([
+      [{ media: { uri: expect.stringContaining('back.mp4') }, clipTimeMs: 2000 }],
+    ]);
+  },
+);
 
 test('downloads no cloud clip for a thumbnail', async () => {
   const { store, loadFileNames } = await importEvent('link', 'cloud');
@@ -69,7 +81,11 @@ test('extracts a still once per clip time', async () => {
   const { timeline } = await store.set(requireOpenedEventAtom, summary.id);
   const request = { sourceEventId: summary.id, clip: timeline.segments[0].clips.front!, maxWidth: 100 };
 
-  const uris = await Promise.all([0, 1000, 0].map((clipTimeMs) => store.set(loadStillAtom, { ...request, clipTimeMs }, new AbortController().signal)));
+  const uris = await Promise.all(
+    [0, 1000, 0].map((clipTimeMs) =>
+      store.set(loadStillAtom, { ...request, clipTimeMs }, new AbortController().signal),
+    ),
+  );
 
   expect([new Set(uris).size, extractFrame.mock.calls.length]).toEqual([2, 2]);
 });

@@ -37,7 +37,7 @@ export function refreshSummary({ get, set }: StoreAccess, summary: EventSummary)
 
 /**
  * Brings the library up to date with `manifest`. Only a new Recent segment is merged with its neighbors, so
- * importing again never undoes a split. 
+ * importing again never undoes a split.
  */
 export function updateSummaryFor(
   store: StoreAccess,
