@@ -4,6 +4,8 @@ import { createBuiltInTemplates } from './builtInTemplates';
 import { createDefaultProject, createOverlayItem } from './createProject';
 import {
   addOverlay,
+  applyTemplate,
+  setSpeedAndLocationHidden,
   removeOverlays,
   setLayout,
   setOrientation,
@@ -13,7 +15,7 @@ import {
 import { LAYOUT, LAYOUT_IDS } from './layout';
 import { groupOverlays } from './overlayGroups';
 import { getOverlayRect } from './overlayItem';
-import type { ProjectStyle } from './projectStyle';
+import { extractStyle, type ProjectStyle } from './projectStyle';
 
 const project = createDefaultProject(buildTimeline(), ['@owner']);
 
@@ -125,4 +127,14 @@ test('the longest text fits into a portrait frame', () => {
   });
 
   expect(getRect(changedProject, 'handle-0')).toMatchObject({ x: 0, width: 1 });
+});
+
+test('the turn signals close the gap of the hidden speed', () => {
+  expect(getRect(setSpeedAndLocationHidden(project, true), 'signals').width * 1200).toBeCloseTo(60);
+});
+
+test('a template that was saved with the speed hidden has room for it in another project', () => {
+  const style = extractStyle(setSpeedAndLocationHidden(project, true));
+
+  expect(applyTemplate(project, style)).toEqual(project);
 });

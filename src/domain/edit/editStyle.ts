@@ -15,6 +15,7 @@ import { REFERENCE_FRAME_SIZES, type LayoutId, type Orientation } from './layout
 import { groupOverlays } from './overlayGroups';
 import { getOverlayRect, MAX_OVERLAY_COUNT, setOverlayRect, type OverlayItem } from './overlayItem';
 import type { Project } from './project';
+import { extractStyle, type ProjectStyle } from './projectStyle';
 
 function setOverlays(project: Project, overlays: OverlayItem[]): Project {
   return arrangeOverlays({ ...project, overlays });
@@ -64,6 +65,15 @@ export function setOrientation(project: Project, orientation: Orientation): Proj
     { ...project, orientation, areCameraLabelsShown: orientation === 'landscape' },
     overlays,
   );
+}
+
+/** The cluster and the stacks close the gaps that the hidden items leave. */
+export function setSpeedAndLocationHidden(project: Project, isSpeedAndLocationHidden: boolean): Project {
+  return arrangeOverlays({ ...project, isSpeedAndLocationHidden });
+}
+
+export function applyTemplate(project: Project, style: ProjectStyle): Project {
+  return arrangeOverlays({ ...project, ...extractStyle(style) });
 }
 
 function mapOverlay(item: OverlayItem, sourceRect: Rect, targetRect: Rect): OverlayItem {

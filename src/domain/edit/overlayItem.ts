@@ -68,6 +68,10 @@ export function isTelemetryOverlayType(type: OverlayType): type is TelemetryOver
   return (TELEMETRY_OVERLAY_TYPES as readonly OverlayType[]).includes(type);
 }
 
+export function showsOnlySpeedOrLocation(type: OverlayType): boolean {
+  return type === 'speed' || type === 'minimap';
+}
+
 export function isAppWatermark(item: OverlayItem): boolean {
   return item.type === 'watermark' && item.text === undefined;
 }

@@ -1,6 +1,7 @@
 import { buildEventData, composeReferenceFrame, listFrameTexts } from '../../../test/builders/buildEventData';
 import { buildTrack } from '../../../test/builders/buildTelemetry';
 import { buildTimeline } from '../../../test/builders/buildTimeline';
+import type { PathCommand } from '../overlay/drawCommand';
 import { createFrameComposer } from './composeFrame';
 import { createDefaultProject, createOverlayItem, createStyle } from './createProject';
 import { setLayout, setOverlayContent } from './editStyle';
@@ -175,3 +176,21 @@ test('turns the steering wheel of the interior by the recorded angle', () => {
   const [spokes] = layers.find(({ id }) => id === 'interior-wheel')!.commands;
   expect(spokes).toMatchObject({ matrix: [0, 1, -1, 0, 272, 272] });
 });
+
+test.each(['overlay-minimap-content', 'overlay-infotainment-route'])(
+  'the marker of %s moves north inside its layer',
+  (layerId) => {
+    const [start, end] = [0, 19_975].map((eventTimeMs) => {
+      const { bounds, commands } = composeReferenceFrame(project, eventData, eventTimeMs).layers.find(
+        ({ id }) => id === layerId,
+      )!;
+      const { matrix } = commands.at(-1) as PathCommand;
+      return { x: matrix[4] / bounds.width, y: matrix[5] / bounds.height };
+    });
+
+    expect([start, end]).toEqual([
+      { x: expect.closeTo(0.5, 1), y: expect.closeTo(0.85, 1) },
+      { x: expect.closeTo(0.5, 1), y: expect.closeTo(0.15, 1) },
+    ]);
+  },
+);

@@ -12,11 +12,11 @@ const SLOT_GAP = 4;
 const INSET_RECTS: Partial<Record<LayoutId, Record<Orientation, Rect[]>>> = {
   [LAYOUT.backInset]: {
     landscape: [{ x: 1368, y: 40, width: 512, height: 332 }],
-    portrait: [{ x: 300, y: 1160, width: 480, height: 312 }],
+    portrait: [{ x: 300, y: 1440, width: 480, height: 312 }],
   },
   [LAYOUT.repeaterInsets]: {
     landscape: [40, 1368].map((x) => ({ x, y: 708, width: 512, height: 332 })),
-    portrait: [44, 560].map((x) => ({ x, y: 1164, width: 476, height: 308 })),
+    portrait: [44, 560].map((x) => ({ x, y: 1444, width: 476, height: 308 })),
   },
   [LAYOUT.interior]: {
     landscape: [{ x: 790, y: 94, width: 340, height: 92 }],

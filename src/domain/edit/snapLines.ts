@@ -1,5 +1,5 @@
 import type { Rect, Size } from '../math/geometry';
-import { DESIGN_FRAME_SIZES, MARGINS } from './arrangeOverlays';
+import { DESIGN_FRAME_SIZES, MARGINS } from './overlayAnchors';
 import type { SnapLines } from './dragRect';
 import type { Orientation } from './layout';
 

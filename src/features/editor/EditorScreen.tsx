@@ -1,5 +1,4 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationBar } from '../../ui/NavigationBar';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
@@ -21,6 +19,7 @@ import { SidePanel } from './panels/SidePanel';
 import { TemplatesPanel } from './panels/TemplatesPanel';
 import { ToolInspector } from './panels/ToolInspector';
 import { EditorTimeline } from './timeline/EditorTimeline';
+import { UnsavedChangesNotice } from './UnsavedChangesNotice';
 import { useEditor } from './useEditor';
 import { useEditorShortcuts } from './useEditorShortcuts';
 
@@ -44,7 +43,7 @@ function EventEditor({ event }: { event: OpenedEvent }): ReactNode {
   const isWide = windowClass === 'wide';
   const isPanelOpen = tool === 'layout' || tool === 'templates';
   const isCoveredByPanel = isPanelOpen && !isWide;
-  const hasSideActions = isWide || project.orientation === 'portrait';
+  const hasSideActions = project.orientation === 'portrait';
   const actions = !isCoveredByPanel && (
     <EditorActions
       editor={editor}
@@ -82,14 +81,7 @@ function EventEditor({ event }: { event: OpenedEvent }): ReactNode {
             </>
           }
         />
-        {editor.hasUnsavedChanges && (
-          <Notice
-            icon={TriangleAlert}
-            title="Your changes aren't saved"
-            action={{ label: 'Try again', onPress: () => void editor.saveProject() }}
-            style={styles.notice}
-          />
-        )}
+        <UnsavedChangesNotice editor={editor} />
         <EditorStage
           editor={editor}
           areGuidesShown={areGuidesShown}
@@ -119,9 +111,8 @@ function EventEditor({ event }: { event: OpenedEvent }): ReactNode {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.card },
   stageColumn: { flex: 1 },
-  stageAbovePanel: { flex: 34 },
-  bottomPanel: { flex: 66 },
+  stageAbovePanel: { flex: 35 },
+  bottomPanel: { flex: 65 },
   sideColumn: { width: 372, maxWidth: '58%', paddingTop: spacing.card, justifyContent: 'flex-end' },
   wideSideColumn: { width: 392, paddingRight: spacing.card, gap: spacing.card },
-  notice: { marginHorizontal: spacing.row, marginBottom: spacing.card },
 });

@@ -13,8 +13,10 @@ import type { Project } from '../../domain/edit/project';
 import { getProjectTimeMapping, resolveTrimRange } from '../../domain/edit/projectTimes';
 import { applyEntitlement } from '../../domain/export/applyEntitlement';
 import { isOverlayDrawn } from '../../domain/overlay/widgets/createWidgetParts';
+import { getOpeningTimeMs } from '../../domain/playback/openingPosition';
 import type { Camera } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import { isTimeInRange } from '../../domain/time/timeRange';
 import { isProAtom } from '../../storage/entitlement';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
 import { useProjectHistory, type ProjectHistory } from './useProjectHistory';
@@ -70,7 +72,10 @@ export function useEditor(event: OpenedEvent): Editor {
       })),
     [committedProject, timeline],
   );
-  const playback = usePlayback({ timeline, range: resolveTrimRange(committedProject, timeline), rateRanges });
+  const range = resolveTrimRange(committedProject, timeline);
+  const openingTimeMs = getOpeningTimeMs(timeline);
+  const initialEventTimeMs = isTimeInRange(openingTimeMs, range) ? openingTimeMs : range.startMs;
+  const playback = usePlayback({ timeline, range, rateRanges, initialEventTimeMs });
 
   // The overlays keep their identity through a drag of a crop or a range, so their layers are reused.
   const { overlays, orientation } = project;

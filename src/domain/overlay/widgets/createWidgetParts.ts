@@ -2,6 +2,7 @@ import type { TimelineAnnotation } from '../../edit/annotation';
 import type { EventData } from '../../edit/eventData';
 import {
   isTelemetryOverlayType,
+  showsOnlySpeedOrLocation,
   VEHICLE_DATA_FIELDS,
   type OverlayItem,
   type OverlayType,
@@ -40,7 +41,7 @@ export function isOverlayDrawn(
   eventData: EventData,
   isSpeedAndLocationHidden: boolean,
 ): boolean {
-  if (isSpeedAndLocationHidden && (type === 'speed' || type === 'minimap')) return false;
+  if (isSpeedAndLocationHidden && showsOnlySpeedOrLocation(type)) return false;
   if (type === 'minimap') return getTrackRoute(eventData.track).length > 0;
   if (type === 'annotation') return eventData.annotations.length > 0;
   if (type === 'versionBadge') {

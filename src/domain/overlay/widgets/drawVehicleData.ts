@@ -6,7 +6,16 @@ import type { VehicleDataSnapshot } from '../../vehicleData/vehicleDataSnapshot'
 import { colors } from '../colors';
 import type { DrawCommand } from '../drawCommand';
 import { fitFontSize, measureText } from '../measureText';
-import { createMatrix, drawText, FONT, getCenteredBaseline, strokePath, transformCommands } from '../shapes';
+import {
+  createMatrix,
+  createRectPath,
+  drawText,
+  fillPath,
+  FONT,
+  getCenteredBaseline,
+  strokePath,
+  transformCommands,
+} from '../shapes';
 import { VEHICLE_DATA_ICONS } from '../symbols';
 import { drawPanel, formatAssistVersion } from './drawLabels';
 
@@ -95,7 +104,7 @@ function drawStrip(rect: Rect, values: readonly FieldValue[]): DrawCommand[] {
     const x = STRIP_PADDING + (index + 0.5) * cellWidth - (width * scale) / 2;
     return transformCommands(commands, scale, x, rect.height / 2);
   });
-  return [drawPanel(rect, 0), ...fieldCommands];
+  return [fillPath(createRectPath(rect), colors.background), ...fieldCommands];
 }
 
 function drawGrid(rect: Rect, values: readonly FieldValue[]): DrawCommand[] {

@@ -58,7 +58,7 @@ export function createRouteMap(track: TelemetryTrack, routeRect: Rect): RouteMap
   const { projectCoordinate } = fitProjection(routePoints, routeRect, 0);
   const project = (coordinate: Coordinate): Point => {
     const { x, y } = projectCoordinate(coordinate);
-    return { x: roundToStep(routeRect.x + x), y: roundToStep(routeRect.y + y) };
+    return { x: roundToStep(x), y: roundToStep(y) };
   };
   const segments = route.flatMap((line) =>
     line.map(project).map(({ x, y }, index): PathSegment => [index === 0 ? 'M' : 'L', x, y]),

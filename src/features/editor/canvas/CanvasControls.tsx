@@ -6,8 +6,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { moveRect, resizeRect } from '../../../domain/edit/dragRect';
 import { adjustCrop } from '../../../domain/edit/editCrop';
 import type { Point, Size } from '../../../domain/math/geometry';
+import { colors } from '../../../domain/overlay/colors';
 import { isProAtom } from '../../../storage/entitlement';
-import { Badge } from '../../../ui/Badge';
 import { isProOverlayType } from '../overlayCatalog';
 import type { Editor } from '../useEditor';
 import { getRectStyle, type CanvasTarget, type DragValue } from './canvasDrag';
@@ -97,7 +97,11 @@ export function CanvasControls({
               }
               style={[styles.target, getRectStyle(target.rect)]}
             >
-              {isLocked(target) && <Badge label="Pro" icon={Lock} variant="accent" style={styles.proBadge} />}
+              {isLocked(target) && (
+                <View style={styles.proBadge}>
+                  <Lock size={10} strokeWidth={3} color={colors.onAccent} />
+                </View>
+              )}
             </View>
           );
         })}
@@ -112,5 +116,12 @@ export function CanvasControls({
 
 const styles = StyleSheet.create({
   target: { position: 'absolute' },
-  proBadge: { position: 'absolute', right: 4, top: -16 },
+  proBadge: {
+    position: 'absolute',
+    right: 2,
+    top: -6,
+    padding: 4,
+    borderRadius: 9,
+    backgroundColor: colors.accent,
+  },
 });

@@ -19,7 +19,7 @@ const HANDLE_POSITIONS = [
 type SelectionFrameProps = { target: CanvasTarget; dragValue: DragValue; revision: number };
 
 export function SelectionFrame({ target, dragValue, revision }: SelectionFrameProps): ReactNode {
-  const { rect, selection } = target;
+  const { rect, selection, paddingRatio = 0 } = target;
   const positionStyle = useAnimatedStyle(() =>
     getRectStyle(getCurrentDrag(dragValue, revision)?.rect ?? rect),
   );
@@ -28,7 +28,10 @@ export function SelectionFrame({ target, dragValue, revision }: SelectionFramePr
       <View
         style={[
           styles.frame,
-          selection.type === 'overlays' && styles.outset,
+          selection.type === 'overlays' && [
+            styles.outset,
+            { marginHorizontal: -OVERLAY_OUTSET - paddingRatio * rect.height },
+          ],
           selection.type === 'mask' && styles.mask,
         ]}
       >
@@ -42,7 +45,7 @@ export function SelectionFrame({ target, dragValue, revision }: SelectionFramePr
 const styles = StyleSheet.create({
   position: { position: 'absolute', pointerEvents: 'none' },
   frame: { flex: 1, borderWidth: BORDER_WIDTH, borderColor: colors.accent },
-  outset: { margin: -OVERLAY_OUTSET },
+  outset: { marginVertical: -OVERLAY_OUTSET },
   mask: { backgroundColor: applyOpacity(colors.surface, 0.35) },
   handle: {
     position: 'absolute',

@@ -11,6 +11,8 @@ export type CanvasTarget = {
   limits: Rect;
   label: string;
   isResizable: boolean;
+  /** The width of a background that reaches beyond `rect` on the left and right, per point of height. */
+  paddingRatio?: number;
   snapLines: SnapLines;
 };
 

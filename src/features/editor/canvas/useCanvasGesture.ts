@@ -16,7 +16,7 @@ import {
   resizeRect,
 } from '../../../domain/edit/dragRect';
 import { adjustCrop } from '../../../domain/edit/editCrop';
-import type { Point } from '../../../domain/math/geometry';
+import type { Point, Rect } from '../../../domain/math/geometry';
 import { useServices } from '../../../services/services';
 import type { Editor } from '../useEditor';
 import { getCurrentDrag, type CanvasTarget, type DragValue } from './canvasDrag';
@@ -43,6 +43,12 @@ function findTargetAt(targets: readonly CanvasTarget[], point: Point): CanvasTar
       )
     ]
   );
+}
+
+function getPaddedRect({ rect, paddingRatio = 0 }: CanvasTarget): Rect {
+  'worklet';
+  const padding = paddingRatio * rect.height;
+  return { ...rect, x: rect.x - padding, width: rect.width + 2 * padding };
 }
 
 export function selectTarget(editor: Editor, { selection }: CanvasTarget): void {
@@ -100,7 +106,7 @@ export function useCanvasGesture(
     onBegin: ({ x, y }) => startPoint.set({ x, y }),
     onActivate: () => {
       const point = startPoint.get();
-      const corner = selectedTarget?.isResizable ? findCornerAt(selectedTarget.rect, point) : null;
+      const corner = selectedTarget?.isResizable ? findCornerAt(getPaddedRect(selectedTarget), point) : null;
       const isOnSelection =
         selectedTarget !== null && (corner !== null || getDistanceToRect(point, selectedTarget.rect) === 0);
       const target = isOnSelection ? selectedTarget : findTargetAt(targets, point);

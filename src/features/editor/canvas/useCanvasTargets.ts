@@ -21,6 +21,7 @@ import {
   scaleRect,
   UNIT_RECT,
 } from '../../../domain/math/rect';
+import { CLUSTER_PADDING, getWidgetSize } from '../../../domain/overlay/widgetSizes';
 import { CAMERA_LABELS } from '../../../domain/recording/camera';
 import { getOverlayName } from '../overlayCatalog';
 import type { Editor } from '../useEditor';
@@ -98,6 +99,8 @@ export function useCanvasTargets(editor: Editor, canvasSize: Size, areGuidesShow
   }
 
   function createOverlayTarget(items: readonly OverlayItem[]): CanvasTarget {
+    const [firstItem] = items;
+    const isCluster = firstItem !== undefined && items.length > 1;
     const otherRects = groupOverlays(visibleOverlays.filter((item) => !items.includes(item))).map(
       getItemsRect,
     );
@@ -108,6 +111,7 @@ export function useCanvasTargets(editor: Editor, canvasSize: Size, areGuidesShow
       limits: canvasRect,
       label: getOverlayName(items),
       isResizable: !items.some(isAppWatermark),
+      paddingRatio: isCluster ? CLUSTER_PADDING / getWidgetSize(firstItem).height : 0,
       snapLines: createSnapLines(project.orientation, canvasSize, [...guideRects, ...otherRects]),
     };
   }

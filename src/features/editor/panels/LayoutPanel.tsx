@@ -98,7 +98,7 @@ function LayoutOption({ editor, layoutId }: { editor: Editor; layoutId: LayoutId
 const styles = StyleSheet.create({
   orientation: { flexShrink: 1 },
   grid: { marginHorizontal: -5, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.row },
-  option: { width: '33.33%', alignItems: 'center', gap: 2 },
+  option: { width: '33.33%', paddingHorizontal: 1, alignItems: 'center', gap: 2 },
   outline: {
     width: '100%',
     maxWidth: 200,
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.tool,
   },
-  portraitOutline: { width: 56 },
+  portraitOutline: { width: 48 },
   selectedOutline: { borderColor: colors.accent },
   checkmark: { position: 'absolute', top: -8, right: -8 },
 });

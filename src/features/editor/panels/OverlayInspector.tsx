@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -12,12 +13,13 @@ import {
 } from '../../../domain/edit/overlayItem';
 import { colors } from '../../../domain/overlay/colors';
 import { useAppNavigation } from '../../../navigation/routes';
+import { isProAtom } from '../../../storage/entitlement';
 import { AppText } from '../../../ui/AppText';
 import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
 import { Slider } from '../../../ui/Slider';
 import { maxFontScales, spacing } from '../../../ui/tokens';
-import { OVERLAY_ICONS, OVERLAY_NAMES } from '../overlayCatalog';
+import { isProOverlayType, OVERLAY_ICONS, OVERLAY_NAMES } from '../overlayCatalog';
 import type { Editor } from '../useEditor';
 import type { ProjectUpdate } from '../useProjectHistory';
 import { InspectorRow, InspectorValue } from './InspectorRow';
@@ -29,6 +31,7 @@ export function OverlayInspector({ editor }: { editor: Editor }): ReactNode {
   const { selectedOverlays } = editor;
   const item = selectedOverlays[0] as OverlayItem;
   const navigation = useAppNavigation();
+  const isLocked = !useAtomValue(isProAtom) && isProOverlayType(item.type);
   const [openSheet, setOpenSheet] = useState<'text' | 'fields' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -60,7 +63,18 @@ export function OverlayInspector({ editor }: { editor: Editor }): ReactNode {
       );
   return (
     <InspectorRow>
-      <ItemIcon size={20} color={colors.toolLabel} />
+      {isLocked ? (
+        <IconButton
+          icon={Lock}
+          iconSize={20}
+          isActive
+          accessibilityLabel="Export this overlay with Pro"
+          onPress={() => navigation.navigate('Pro')}
+          style={styles.lockButton}
+        />
+      ) : (
+        <ItemIcon size={20} color={colors.toolLabel} />
+      )}
       <AppText variant="label" maxFontSizeMultiplier={maxFontScales.control}>
         Opacity
       </AppText>
@@ -112,4 +126,8 @@ export function OverlayInspector({ editor }: { editor: Editor }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, button: { marginRight: -spacing.card } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  lockButton: { marginHorizontal: -spacing.row },
+  button: { marginRight: -spacing.card },
+});

@@ -4,6 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEventTimeSelector } from '../../../components/playback/useEventTimeSelector';
 import { KEYFRAME_TOLERANCE_MS, removeMaskKeyframe, setMaskKeyframe } from '../../../domain/edit/editMasks';
+import { setSpeedAndLocationHidden } from '../../../domain/edit/editStyle';
 import { getMaskRectAt } from '../../../domain/edit/privacyMasks';
 import { resolveMasks, type TimelineMask } from '../../../domain/edit/projectTimes';
 import { CAMERA_LABELS } from '../../../domain/recording/camera';
@@ -32,13 +33,15 @@ export function PrivacyInspector({ editor }: { editor: Editor }): ReactNode {
         <Switch
           accessibilityLabel={SWITCH_LABEL}
           isOn={project.isSpeedAndLocationHidden}
-          onChange={(isSpeedAndLocationHidden) =>
-            editor.commitEdit((current) => ({ ...current, isSpeedAndLocationHidden }))
+          onChange={(isHidden) =>
+            editor.commitEdit((current) => setSpeedAndLocationHidden(current, isHidden))
           }
         />
       </InspectorRow>
       {masks.length === 0 ? (
-        <InspectorHint text="Tap Add to cover a plate or a face. Drag the mask at other times, and it follows." />
+        <InspectorHint
+          text={'Tap Add to cover a plate or a face.\nDrag the mask at other times to make it follow.'}
+        />
       ) : (
         <InspectorChipRow>
           <RangePicker
@@ -46,7 +49,7 @@ export function PrivacyInspector({ editor }: { editor: Editor }): ReactNode {
             type="mask"
             items={masks.map((item) => ({ ...item, detail: CAMERA_LABELS[item.camera] }))}
           />
-          {mask && <RangeEdgeChips editor={editor} />}
+          {mask && <RangeEdgeChips editor={editor} hasIcons={false} />}
           {mask && <KeyframeButton editor={editor} mask={mask} />}
         </InspectorChipRow>
       )}

@@ -5,11 +5,25 @@ import { Chip } from '../../../ui/Chip';
 import { setEdgeAtPlayhead } from '../editableRange';
 import type { Editor } from '../useEditor';
 
-export function RangeEdgeChips({ editor }: { editor: Editor }): ReactNode {
+export function RangeEdgeChips({
+  editor,
+  hasIcons = true,
+}: {
+  editor: Editor;
+  hasIcons?: boolean;
+}): ReactNode {
   return (
     <>
-      <Chip icon={ArrowLeftToLine} label="Start here" onPress={() => setEdgeAtPlayhead(editor, 'startMs')} />
-      <Chip icon={ArrowRightToLine} label="End here" onPress={() => setEdgeAtPlayhead(editor, 'endMs')} />
+      <Chip
+        icon={hasIcons ? ArrowLeftToLine : undefined}
+        label="Start here"
+        onPress={() => setEdgeAtPlayhead(editor, 'startMs')}
+      />
+      <Chip
+        icon={hasIcons ? ArrowRightToLine : undefined}
+        label="End here"
+        onPress={() => setEdgeAtPlayhead(editor, 'endMs')}
+      />
     </>
   );
 }

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { putSpeedRange } from '../../../domain/edit/editRanges';
 import { HYPERLAPSE_SPEEDS, SLOW_MOTION_SPEEDS } from '../../../domain/edit/project';
 import { resolveSpeedRanges } from '../../../domain/edit/projectTimes';
-import { Chip } from '../../../ui/Chip';
+import { colors } from '../../../domain/overlay/colors';
+import { AppPressable } from '../../../ui/AppPressable';
+import { AppText } from '../../../ui/AppText';
+import { maxFontScales, sizes, spacing } from '../../../ui/tokens';
 import { findSelectedSpeedRange } from '../editableRange';
 import type { Editor } from '../useEditor';
 import { InspectorChipRow, InspectorHint } from './InspectorRow';
@@ -31,18 +35,12 @@ export function SpeedInspector({ editor }: { editor: Editor }): ReactNode {
   return (
     <>
       {range ? (
-        <InspectorChipRow>
-          {[...SLOW_MOTION_SPEEDS, ...HYPERLAPSE_SPEEDS].map((speed) => (
-            <Chip
-              key={speed}
-              label={`${speed}×`}
-              isSelected={speed === range.speed}
-              onPress={() =>
-                editor.commitEdit((current) => putSpeedRange(current, timeline, { ...range, speed }))
-              }
-            />
-          ))}
-        </InspectorChipRow>
+        <SpeedPicker
+          value={range.speed}
+          onChange={(speed) =>
+            editor.commitEdit((current) => putSpeedRange(current, timeline, { ...range, speed }))
+          }
+        />
       ) : (
         <InspectorHint text="Tap a range to change it, or add another." />
       )}
@@ -53,3 +51,40 @@ export function SpeedInspector({ editor }: { editor: Editor }): ReactNode {
     </>
   );
 }
+
+/** Seven equal options, which a segmented control cannot fit on a small phone. */
+function SpeedPicker({ value, onChange }: { value: number; onChange: (speed: number) => void }): ReactNode {
+  return (
+    <View role="radiogroup" aria-label="Speed" style={styles.picker}>
+      {[...SLOW_MOTION_SPEEDS, ...HYPERLAPSE_SPEEDS].map((speed) => (
+        <AppPressable
+          key={speed}
+          role="radio"
+          aria-checked={speed === value}
+          accessibilityLabel={`${speed}×`}
+          onPress={() => onChange(speed)}
+          style={styles.option}
+        >
+          <View style={[styles.pill, speed === value && styles.selectedPill]}>
+            <AppText
+              variant="label"
+              color={speed === value ? colors.onAccent : colors.textPrimary}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScales.control}
+            >
+              {speed}×
+            </AppText>
+          </View>
+        </AppPressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: 'row', paddingHorizontal: spacing.card },
+  option: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
+  pill: { height: sizes.chip, borderRadius: sizes.chip / 2, alignItems: 'center', justifyContent: 'center' },
+  selectedPill: { backgroundColor: colors.accent },
+});

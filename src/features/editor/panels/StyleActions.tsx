@@ -34,7 +34,7 @@ export function StyleActions({ editor }: { editor: Editor }): ReactNode {
         maxLength={MAX_TEMPLATE_NAME_LENGTH}
         onSave={(name) => {
           createTemplate(name, editor.project);
-          showToast({ message: `Saved "${name}" to your templates` });
+          showToast({ message: 'Template saved' });
         }}
         onClose={() => setIsNaming(false)}
       />

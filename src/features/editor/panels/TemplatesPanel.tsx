@@ -5,8 +5,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createBuiltInTemplates } from '../../../domain/edit/builtInTemplates';
+import { applyTemplate } from '../../../domain/edit/editStyle';
 import { getLayoutName, resolveSlotCameras } from '../../../domain/edit/layout';
-import { extractStyle, type ProjectStyle } from '../../../domain/edit/projectStyle';
+import type { ProjectStyle } from '../../../domain/edit/projectStyle';
 import { MAX_TEMPLATE_NAME_LENGTH, type Template } from '../../../domain/edit/template';
 import { deleteTemplateAtom, renameTemplateAtom, savedTemplatesAtom } from '../../../storage/templates';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
@@ -118,7 +119,7 @@ function TemplateRow({ editor, name, description, style }: TemplateRowProps): Re
       type="radio"
       title={name}
       subtitle={description}
-      isChecked={JSON.stringify(extractStyle(style)) === JSON.stringify(extractStyle(editor.project))}
+      isChecked={JSON.stringify(applyTemplate(editor.project, style)) === JSON.stringify(editor.project)}
       leading={
         <View style={styles.diagram}>
           <View style={orientation === 'portrait' ? styles.portraitDiagram : styles.landscapeDiagram}>
@@ -130,7 +131,7 @@ function TemplateRow({ editor, name, description, style }: TemplateRowProps): Re
           </View>
         </View>
       }
-      onPress={() => editor.commitEdit((project) => ({ ...project, ...extractStyle(style) }))}
+      onPress={() => editor.commitEdit((project) => applyTemplate(project, style))}
     />
   );
 }

@@ -25,7 +25,7 @@ function renderControls(editor: Editor): ReactNode {
     ({ camera }) => selection?.type === 'slot' && selection.camera === camera,
   );
   if (source) return <SlotInspector editor={editor} source={source} />;
-  return <InspectorHint text="Drag an overlay to move it. Tap a camera to change or crop it." />;
+  return <InspectorHint text={'Drag an overlay to move it.\nTap a camera to change or crop it.'} />;
 }
 
 const styles = StyleSheet.create({

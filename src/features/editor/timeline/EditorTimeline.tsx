@@ -13,7 +13,7 @@ import { sizes, spacing } from '../../../ui/tokens';
 import { useLayoutSize } from '../../../ui/useLayoutSize';
 import type { Editor } from '../useEditor';
 import { FilmstripTrack, TRACK_HEIGHT } from './FilmstripTrack';
-import { HANDLE_WIDTH } from './RangeHandle';
+import { HANDLE_WIDTH } from '../../../components/timeline/RangeHandle';
 
 export function EditorTimeline({ editor }: { editor: Editor }): ReactNode {
   const { project, timeline, playback } = editor;

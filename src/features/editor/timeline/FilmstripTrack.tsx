@@ -12,8 +12,8 @@ import { convertTimeToX, convertXToTime } from '../../../domain/playback/timeSca
 import { isTimeInRange, type TimeRange } from '../../../domain/time/timeRange';
 import { findSelectedMask, getEditableRange } from '../editableRange';
 import type { Editor } from '../useEditor';
-import { Filmstrip, FILMSTRIP_HEIGHT } from './Filmstrip';
-import { RangeHandle } from './RangeHandle';
+import { Filmstrip, FILMSTRIP_HEIGHT } from '../../../components/timeline/Filmstrip';
+import { RangeHandle } from '../../../components/timeline/RangeHandle';
 import { TrackLabels } from './TrackLabels';
 import { TrackMarks } from './TrackMarks';
 
@@ -67,8 +67,19 @@ export function FilmstripTrack({ editor, width }: { editor: Editor; width: numbe
       </GestureDetector>
       {editableRange && (
         <View style={styles.handles}>
-          <RangeHandle editor={editor} editableRange={editableRange} edge="startMs" scale={scale} />
-          <RangeHandle editor={editor} editableRange={editableRange} edge="endMs" scale={scale} />
+          {(['startMs', 'endMs'] as const).map((edge) => (
+            <RangeHandle
+              key={edge}
+              {...editableRange}
+              playback={playback}
+              edge={edge}
+              scale={scale}
+              onPreview={(movedRange) => editor.previewEdit(editableRange.createUpdate(movedRange))}
+              onCommit={(movedRange) =>
+                editor.commitEdit(movedRange && editableRange.createUpdate(movedRange))
+              }
+            />
+          ))}
         </View>
       )}
       <Playhead playback={playback} scale={scale} style={styles.playhead} />

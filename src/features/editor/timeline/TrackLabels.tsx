@@ -8,7 +8,7 @@ import type { TimeScale } from '../../../domain/playback/timeScale';
 import type { TimeRange } from '../../../domain/time/timeRange';
 import { AppText } from '../../../ui/AppText';
 import type { Editor } from '../useEditor';
-import { getSpanStyle } from './getSpanStyle';
+import { getSpanStyle } from '../../../components/timeline/getSpanStyle';
 
 const TIME_LABEL_WIDTH = 48;
 const SPEED_LABEL_WIDTH = 84;

@@ -7,18 +7,20 @@ import { convertTimeToX, type TimeScale } from '../../../domain/playback/timeSca
 import { AppText } from '../../../ui/AppText';
 import { findSelectedMask, getEditableRange } from '../editableRange';
 import type { Editor } from '../useEditor';
-import { getSpanStyle } from './getSpanStyle';
+import { getSpanStyle } from '../../../components/timeline/getSpanStyle';
 
 const MIN_LABEL_WIDTH = 26;
 const MIN_ICON_WIDTH = 56;
 const KEYFRAME_SIZE = 10;
 
-/** Dims what the trim or the selected mask leaves out, and marks speed ranges and mask keyframes. */
+/** Dims what the trim or the selected mask leaves out, and marks the trigger, speed ranges and keyframes. */
 export function TrackMarks({ editor, scale }: { editor: Editor; scale: TimeScale }): ReactNode {
   const { project, timeline } = editor;
   const mask = findSelectedMask(editor);
   const keptSpan = getSpanStyle(scale, mask ?? resolveTrimRange(project, timeline));
   const editableRange = getEditableRange(editor);
+  const triggerX =
+    timeline.triggerEventTimeMs === null ? -1 : convertTimeToX(scale, timeline.triggerEventTimeMs);
   const keyframeXs = (mask?.keyframes ?? []).map(({ eventTimeMs }) => convertTimeToX(scale, eventTimeMs));
   return (
     <View style={styles.marks}>
@@ -51,6 +53,9 @@ export function TrackMarks({ editor, scale }: { editor: Editor; scale: TimeScale
           ]}
         />
       )}
+      {triggerX >= 0 && triggerX <= scale.width && (
+        <View testID="trigger-mark" style={[styles.trigger, { left: triggerX }]} />
+      )}
       {keyframeXs.map(
         (x) =>
           x >= 0 &&
@@ -74,6 +79,15 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderColor: colors.textPrimary,
     backgroundColor: applyOpacity(colors.background, 0.68),
+  },
+  trigger: {
+    position: 'absolute',
+    top: -9,
+    width: 5,
+    height: 5,
+    marginLeft: -2.5,
+    borderRadius: 2.5,
+    backgroundColor: colors.textPrimary,
   },
   keyframe: {
     position: 'absolute',

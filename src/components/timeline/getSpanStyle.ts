@@ -1,6 +1,6 @@
-import { clamp } from '../../../domain/math/clamp';
-import { convertTimeToX, type TimeScale } from '../../../domain/playback/timeScale';
-import type { TimeRange } from '../../../domain/time/timeRange';
+import { clamp } from '../../domain/math/clamp';
+import { convertTimeToX, type TimeScale } from '../../domain/playback/timeScale';
+import type { TimeRange } from '../../domain/time/timeRange';
 
 /** Returns the part of `range` that `scale` shows, in points. */
 export function getSpanStyle(scale: TimeScale, range: TimeRange): { left: number; width: number } {

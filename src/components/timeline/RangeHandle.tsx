@@ -5,25 +5,37 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { moveRangeEdge, snapHandleTime, type RangeEdge } from '../../../domain/edit/editRanges';
-import { formatDuration } from '../../../domain/format/formatTime';
-import { clamp } from '../../../domain/math/clamp';
-import { colors } from '../../../domain/overlay/colors';
-import { convertTimeToX, convertXToTime, type TimeScale } from '../../../domain/playback/timeScale';
-import { radius, sizes } from '../../../ui/tokens';
-import type { EditableRange } from '../editableRange';
-import type { Editor } from '../useEditor';
+import { moveRangeEdge, snapHandleTime, type RangeEdge } from '../../domain/edit/editRanges';
+import { formatDuration } from '../../domain/format/formatTime';
+import { clamp } from '../../domain/math/clamp';
+import { colors } from '../../domain/overlay/colors';
+import { convertTimeToX, convertXToTime, type TimeScale } from '../../domain/playback/timeScale';
+import type { TimeRange } from '../../domain/time/timeRange';
+import { radius, sizes } from '../../ui/tokens';
+import type { Playback } from '../playback/playback';
 
 export const HANDLE_WIDTH = 14;
 
 const ACCESSIBILITY_STEP_MS = 1000;
 
-type RangeHandleProps = { editor: Editor; editableRange: EditableRange; edge: RangeEdge; scale: TimeScale };
+type RangeHandleProps = {
+  playback: Playback;
+  /** Names the range for screen readers. */
+  name: string;
+  color: string;
+  range: TimeRange;
+  limits: TimeRange;
+  edge: RangeEdge;
+  scale: TimeScale;
+  /** Called for each step of a drag. */
+  onPreview: (range: TimeRange) => void;
+  /** Called without `range` at the end of a drag, and with it for a screen reader's step. */
+  onCommit: (range?: TimeRange) => void;
+};
 
 /** While it is dragged, the preview shows the frame at the handle. */
-export function RangeHandle({ editor, editableRange, edge, scale }: RangeHandleProps): ReactNode {
-  const { name, color, range, limits, createUpdate } = editableRange;
-  const { playback } = editor;
+export function RangeHandle(props: RangeHandleProps): ReactNode {
+  const { playback, name, color, range, limits, edge, scale, onPreview, onCommit } = props;
   const { eventTimeValue } = playback;
   const isStart = edge === 'startMs';
   const x = clamp(convertTimeToX(scale, range[edge]), 0, scale.width);
@@ -34,12 +46,12 @@ export function RangeHandle({ editor, editableRange, edge, scale }: RangeHandleP
     // At the end of a zoomed track, the range extends over the trimmed part too, up to its limit.
     const isAtTrackEnd = isStart ? eventTimeMs <= scale.range.startMs : eventTimeMs >= scale.range.endMs;
     const movedRange = moveRangeEdge(range, edge, isAtTrackEnd ? limits[edge] : eventTimeMs, limits);
-    editor.previewEdit(createUpdate(movedRange));
+    onPreview(movedRange);
     playback.scrub(clamp(movedRange[edge], scale.range.startMs, scale.range.endMs));
   }
 
   function handleRelease(): void {
-    editor.commitEdit();
+    onCommit();
     playback.endScrub();
   }
 
@@ -85,7 +97,7 @@ export function RangeHandle({ editor, editableRange, edge, scale }: RangeHandleP
         onAccessibilityAction={({ nativeEvent }) => {
           const stepMs =
             nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP_MS : -ACCESSIBILITY_STEP_MS;
-          editor.commitEdit(createUpdate(moveRangeEdge(range, edge, range[edge] + stepMs, limits)));
+          onCommit(moveRangeEdge(range, edge, range[edge] + stepMs, limits));
         }}
         style={[styles.target, { left }]}
       >

@@ -1,17 +1,19 @@
 import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStill } from '../../../components/playback/useStill';
-import { colors } from '../../../domain/overlay/colors';
-import { findClipAt } from '../../../domain/playback/clipSchedule';
-import type { Camera } from '../../../domain/recording/camera';
-import type { EventTimeline } from '../../../domain/recording/eventTimeline';
-import type { TimeRange } from '../../../domain/time/timeRange';
-import { radius } from '../../../ui/tokens';
+import { useStill } from '../playback/useStill';
+import { clamp } from '../../domain/math/clamp';
+import { colors } from '../../domain/overlay/colors';
+import { findClipAt } from '../../domain/playback/clipSchedule';
+import type { Camera } from '../../domain/recording/camera';
+import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import type { TimeRange } from '../../domain/time/timeRange';
+import { radius } from '../../ui/tokens';
 
 export const FILMSTRIP_HEIGHT = 52;
 
 const FRAME_WIDTH = 56;
+const MAX_FRAME_COUNT = 9;
 const STILL_WIDTH = 240;
 
 type FilmstripProps = TimeRange & { timeline: EventTimeline; camera: Camera; width: number };
@@ -23,7 +25,7 @@ export const Filmstrip = memo(function Filmstrip({
   endMs,
   width,
 }: FilmstripProps): ReactNode {
-  const frameCount = Math.max(Math.round(width / FRAME_WIDTH), 1);
+  const frameCount = clamp(Math.round(width / FRAME_WIDTH), 1, MAX_FRAME_COUNT);
   return (
     <View style={styles.filmstrip}>
       {Array.from({ length: frameCount }, (_, index) => (

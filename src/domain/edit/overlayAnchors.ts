@@ -1,0 +1,118 @@
+import type { Rect, Size } from '../math/geometry';
+import { VEHICLE_DATA_ROW_HEIGHT } from '../overlay/widgetSizes';
+import { LAYOUT, type LayoutId, type Orientation } from './layout';
+import type { OverlayType } from './overlayItem';
+import type { ProjectStyle } from './projectStyle';
+import { getSlotRects } from './slotRects';
+
+// Every distance in this file is in design points.
+
+export const DESIGN_FRAME_SIZES: Record<Orientation, Size> = {
+  landscape: { width: 1200, height: 675 },
+  portrait: { width: 315, height: 560 },
+};
+
+export const MARGINS: Record<Orientation, number> = { landscape: 20, portrait: 12 };
+
+export const STACK_GAP = 8;
+
+const CAMERA_LABEL_CLEARANCE = 30;
+const PORTRAIT_WATERMARK_CLEARANCE = 34;
+
+/** Inside the safe area of vertical video apps, and above the dashboard of the interior. */
+const PORTRAIT_LIMITS = { top: 60, bottom: 440, interiorBottom: 384 };
+
+export type Anchor = `${'top' | 'bottom'}${'Left' | 'Center' | 'Right'}`;
+
+/** `watermark` is the app's; the user's own is anchored like a handle. Other types are at `topCenter`. */
+type Anchors = Partial<Record<OverlayType, Anchor>>;
+
+const ANCHORS: Record<Orientation, Anchors> = {
+  landscape: {
+    timestamp: 'topLeft',
+    versionBadge: 'topLeft',
+    minimap: 'topRight',
+    handle: 'bottomLeft',
+    infotainment: 'bottomLeft',
+    watermark: 'bottomRight',
+  },
+  portrait: {
+    timestamp: 'bottomRight',
+    versionBadge: 'bottomLeft',
+    minimap: 'bottomRight',
+    handle: 'bottomLeft',
+    infotainment: 'bottomLeft',
+    vehicleData: 'bottomCenter',
+    watermark: 'bottomCenter',
+  },
+};
+
+const LAYOUT_ANCHORS: Record<Orientation, Partial<Record<LayoutId, Anchors>>> = {
+  landscape: {
+    [LAYOUT.repeaterInsets]: { handle: 'bottomCenter', watermark: 'bottomCenter' },
+    [LAYOUT.interior]: { timestamp: 'bottomRight', handle: 'bottomRight' },
+  },
+  portrait: { [LAYOUT.interior]: { vehicleData: 'topCenter', watermark: 'topCenter' } },
+};
+
+export function getAnchor({ layoutId, orientation }: ProjectStyle, type: OverlayType): Anchor {
+  return LAYOUT_ANCHORS[orientation][layoutId]?.[type] ?? ANCHORS[orientation][type] ?? 'topCenter';
+}
+
+function createPositions(top: number, bottom: number): Record<Anchor, number> {
+  return {
+    topLeft: top,
+    topCenter: top,
+    topRight: top,
+    bottomLeft: bottom,
+    bottomCenter: bottom,
+    bottomRight: bottom,
+  };
+}
+
+/** Returns the first free y of each anchor: clear of insets, camera labels and the row of small cameras. */
+export function getAnchorPositions(style: ProjectStyle, hasVehicleData: boolean): Record<Anchor, number> {
+  const { layoutId, orientation, areCameraLabelsShown } = style;
+  const frameSize = DESIGN_FRAME_SIZES[orientation];
+  const margin = MARGINS[orientation];
+  const slotCount = layoutId === LAYOUT.frontOverThree ? 4 : 2;
+  const secondSlot = getSlotRects(layoutId, orientation, slotCount, frameSize)[1] as Rect;
+  const aboveSlot = secondSlot.y - margin;
+  const belowSlot = secondSlot.y + secondSlot.height + margin;
+  const labelClearance = areCameraLabelsShown ? CAMERA_LABEL_CLEARANCE : 0;
+  const stripHeight = hasVehicleData ? VEHICLE_DATA_ROW_HEIGHT : 0;
+
+  if (orientation === 'landscape') {
+    const positions = createPositions(margin, frameSize.height - stripHeight - margin);
+    switch (layoutId) {
+      case LAYOUT.single:
+        return positions;
+      case LAYOUT.backInset:
+        return { ...positions, topRight: belowSlot };
+      case LAYOUT.repeaterInsets:
+      case LAYOUT.frontOverThree:
+        return { ...positions, bottomLeft: aboveSlot, bottomRight: aboveSlot };
+      case LAYOUT.interior:
+        return { ...positions, topCenter: belowSlot };
+      default:
+        return { ...positions, bottomLeft: positions.bottomLeft - labelClearance };
+    }
+  }
+
+  const bottomCenter = frameSize.height - margin - labelClearance;
+  switch (layoutId) {
+    case LAYOUT.single:
+      return { ...createPositions(PORTRAIT_LIMITS.top, PORTRAIT_LIMITS.bottom), bottomCenter };
+    case LAYOUT.backInset:
+    case LAYOUT.repeaterInsets:
+    case LAYOUT.frontOverThree:
+      return { ...createPositions(PORTRAIT_LIMITS.top, aboveSlot), bottomCenter };
+    case LAYOUT.interior:
+      return createPositions(belowSlot, PORTRAIT_LIMITS.interiorBottom);
+    default: {
+      // The rows of a grid are low, so an overlay away from the edges would cover a horizon.
+      const stackHeight = PORTRAIT_WATERMARK_CLEARANCE + (hasVehicleData ? stripHeight + STACK_GAP : 0);
+      return { ...createPositions(margin, bottomCenter - stackHeight), bottomCenter };
+    }
+  }
+}
