@@ -1,0 +1,121 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { RepairNotice } from '../../components/repair/RepairNotice';
+import type { EvidenceSelection } from '../../domain/evidence/evidenceSelection';
+import { planEvidence } from '../../domain/evidence/planEvidence';
+import { formatEventDayAndTime, formatEventTitle } from '../../domain/format/formatEvent';
+import { cameraColors } from '../../domain/overlay/colors';
+import { CAMERA_LABELS, type Camera } from '../../domain/recording/camera';
+import { currentLocalMsAtom } from '../../storage/currentTime';
+import { readEventManifests } from '../../storage/library/manifests';
+import type { OpenedEvent } from '../../storage/library/openedEvent';
+import { displayFormatAtom } from '../../storage/settings';
+import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { NavigationBar } from '../../ui/NavigationBar';
+import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { EvidenceContents } from './EvidenceContents';
+import { EvidenceFooter } from './EvidenceFooter';
+import { EvidenceRange } from './EvidenceRange';
+
+type EvidenceOptionsProps = {
+  event: OpenedEvent;
+  selection: EvidenceSelection;
+  focusTimeMs: number;
+  onChange: (changes: Partial<EvidenceSelection>) => void;
+  onCreate: () => void;
+};
+
+export function EvidenceOptions({
+  event,
+  selection,
+  focusTimeMs,
+  onChange,
+  onCreate,
+}: EvidenceOptionsProps): ReactNode {
+  const { summary, timeline } = event;
+  const store = useStore();
+  const format = useAtomValue(displayFormatAtom);
+  const currentLocalMs = useAtomValue(currentLocalMsAtom);
+  const isBeside = useWindowClass() !== 'phonePortrait';
+  const manifests = useMemo(() => readEventManifests(store.get, event.summary), [store, event]);
+  const plan = planEvidence(timeline, manifests, selection);
+
+  function toggleCamera(toggledCamera: Camera): void {
+    const isSelected = (camera: Camera): boolean =>
+      selection.cameras.includes(camera) !== (camera === toggledCamera);
+    onChange({ cameras: timeline.cameras.filter(isSelected) });
+  }
+
+  const header = (
+    <NavigationBar
+      title="Share evidence"
+      subtitle={`${formatEventDayAndTime(summary, format, currentLocalMs)} · ${formatEventTitle(summary)}`}
+      leading="close"
+    />
+  );
+  const rangeView = (
+    <EvidenceRange
+      timeline={timeline}
+      selection={selection}
+      focusTimeMs={focusTimeMs}
+      isFillingHeight={isBeside}
+      onChange={(range) => onChange({ range })}
+    />
+  );
+  const details = (
+    <>
+      <RepairNotice eventId={summary.id} />
+      {timeline.cameras.length > 1 && (
+        <ChipGroup title="Cameras">
+          {timeline.cameras.map((camera) => (
+            <Chip
+              key={camera}
+              label={CAMERA_LABELS[camera]}
+              dotColor={cameraColors[camera]}
+              isSelected={selection.cameras.includes(camera)}
+              onPress={() => toggleCamera(camera)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <EvidenceContents timeline={timeline} plan={plan} selection={selection} onChange={onChange} />
+    </>
+  );
+  const footer = <EvidenceFooter plan={plan} onCreate={onCreate} />;
+
+  if (!isBeside) {
+    return (
+      <Screen isScrollable header={header} footer={footer}>
+        {rangeView}
+        {details}
+      </Screen>
+    );
+  }
+  return (
+    <Screen isFullWidth header={header} contentStyle={styles.columns}>
+      {rangeView}
+      <View style={styles.sideColumn}>
+        <ScrollView indicatorStyle="white" style={styles.sideScroll} contentContainerStyle={styles.details}>
+          {details}
+        </ScrollView>
+        {footer}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {
+    flexDirection: 'row',
+    gap: 24,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.card,
+  },
+  sideColumn: { width: 380, maxWidth: '50%', justifyContent: 'center', gap: spacing.card },
+  sideScroll: { flexGrow: 0 },
+  details: { gap: spacing.screen, paddingBottom: spacing.card },
+});
