@@ -18,7 +18,7 @@ import type { Project } from './project';
 import type { ProjectStyle } from './projectStyle';
 import { setTrimRange } from './projectTimes';
 
-const MAX_DEFAULT_HANDLE_COUNT = 4;
+export const MAX_DEFAULT_HANDLE_COUNT = 4;
 
 export function getDefaultFields(type: OverlayType, orientation: Orientation): OverlayField[] {
   if (type === 'vehicleData') return [...VEHICLE_DATA_FIELDS];
