@@ -14,11 +14,11 @@ export type VideoPlayerListener = {
 export interface VideoPlayer {
   play(): void;
   pause(): void;
-  /** Frame-accurate unless scrubbing. The completion of a seek is not reported. */
+  /** Frame-accurate. The completion of a seek is not reported. */
   seek(positionMs: number): void;
   /** Above 0 and at most 16. */
   setRate(rate: number): void;
-  /** Trades accuracy for seek speed. The player must be paused while it is on. */
+  /** Prepares for a rapid series of seeks. The player must be paused while it is on. */
   setScrubbing(isScrubbing: boolean): void;
   release(): void;
 }

@@ -12,7 +12,6 @@ import type {
 export type ExpoVideoPlayer = VideoPlayer & { expoPlayer: ExpoPlayer };
 
 const TIME_UPDATE_INTERVAL_S = 0.08;
-const SCRUB_TOLERANCE_S = 0.25;
 
 // Android's default buffer would hold up to 131 MB for each of six players.
 const BUFFER_OPTIONS = {
@@ -67,9 +66,8 @@ function createPlayer(
       expoPlayer.playbackRate = rate;
     },
     setScrubbing(isScrubbing) {
-      const toleranceS = isScrubbing ? SCRUB_TOLERANCE_S : 0;
+      // The seek tolerance stays 0, because iOS drops a seek to the time of an unfinished scrubbing seek.
       expoPlayer.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing };
-      expoPlayer.seekTolerance = { toleranceBefore: toleranceS, toleranceAfter: toleranceS };
     },
     release() {
       for (const subscription of subscriptions) subscription.remove();

@@ -55,10 +55,7 @@ export function PlayerView({ event, playback, size }: PlayerViewProps): ReactNod
   const carCameras = getCarCameras(timeline.cameras);
 
   const mode = usePlayerMode(timeline, playback);
-  const panels = usePlayerPanels(isWide, {
-    map: hasTelemetry || summary.lat !== null,
-    analysis: hasTelemetry,
-  });
+  const panels = usePlayerPanels(isWide, hasTelemetry);
   const director = useDirector(timeline, playback, mode.cuts);
   const [annotationSelection, setAnnotationSelection] = useState<AnnotationSelection | null>(null);
   const isDirecting = mode.isDirecting && !mode.isFullscreen;

@@ -11,13 +11,13 @@ export type PlayerPanels = {
   closePhonePanel(): void;
 };
 
-/** A phone shows one panel in place of the tiles. The wide layout shows those that have content by default. */
-export function usePlayerPanels(isWide: boolean, hasContent: Record<PanelName, boolean>): PlayerPanels {
+/** A phone shows one panel in place of the tiles. The wide layout opens both for an event with telemetry. */
+export function usePlayerPanels(isWide: boolean, hasTelemetry: boolean): PlayerPanels {
   const [areOverlaysShown, setAreOverlaysShown] = useState(true);
   const [phonePanel, setPhonePanel] = useState<PanelName | null>(null);
   const [wideChoices, setWideChoices] = useState<Partial<Record<PanelName, boolean>>>({});
   const isOpen = (name: PanelName): boolean =>
-    isWide ? (wideChoices[name] ?? hasContent[name]) : phonePanel === name;
+    isWide ? (wideChoices[name] ?? hasTelemetry) : phonePanel === name;
 
   return {
     areOverlaysShown,

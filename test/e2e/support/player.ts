@@ -2,9 +2,13 @@ import { expect } from '@playwright/test';
 import type { Point } from '../../../src/domain/math/geometry';
 import type { Camera } from '../../../src/domain/recording/camera';
 import { readPictureCode, readPictureCodes } from '../../builders/readPictureCode';
+import { writeDrive, type EventOptions } from '../../builders/writeDrive';
+import { importDrive, openEvent } from './importDrive';
 import type { App } from './launchApp';
 
 const GESTURE_STEP_COUNT = 10;
+/** One frame of 28 ms, and the 10 ms that the timecode rounds down. */
+const MAX_PICTURE_OFFSET_MS = 40;
 
 export function getButton(app: App, name: string | RegExp) {
   return app.page.getByRole('button', { name, exact: true });
@@ -24,6 +28,18 @@ export async function pausePlayback(app: App) {
     if (!(await playButton.isVisible())) await getButton(app, 'Pause').click({ timeout: 1_000 });
     await expect(playButton).toBeVisible({ timeout: 1_000 });
   }).toPass();
+}
+
+export async function openPausedEvent(app: App, driveDirectory: string, event: EventOptions) {
+  await importDrive(app, writeDrive(driveDirectory, [event]));
+  await openEvent(app);
+  await pausePlayback(app);
+}
+
+/** Starts a paused player and leaves it playing. */
+export async function playUntil(app: App, eventTimeMs: number) {
+  await getButton(app, 'Play').click();
+  await expect.poll(() => readTimecodeMs(app), { intervals: [100] }).toBeGreaterThan(eventTimeMs);
 }
 
 /** Returns the page position of a fraction of the timeline's width, on the speed curve. */
@@ -53,10 +69,20 @@ export async function readMainPicture(app: App) {
   return readPictureCode(await app.page.screenshot());
 }
 
-export async function readPictureTimesMs(app: App): Promise<Partial<Record<Camera, number>>> {
-  return Object.fromEntries(
-    (await readPictures(app)).map(({ camera, eventTimeMs }) => [camera, eventTimeMs]),
-  );
+/** Expects exactly `cameras` on screen, each with the frame of the paused timecode. */
+export async function expectPicturesAtTimecode(app: App, cameras: readonly Camera[]) {
+  await expect
+    .poll(async () => {
+      const [eventTimeMs, pictures] = [await readTimecodeMs(app), await readPictures(app)];
+      return pictures
+        .map(({ camera, eventTimeMs: pictureTimeMs }) =>
+          Math.abs(pictureTimeMs - eventTimeMs) <= MAX_PICTURE_OFFSET_MS
+            ? camera
+            : `${camera} at ${pictureTimeMs - eventTimeMs} ms`,
+        )
+        .sort();
+    })
+    .toEqual([...cameras].sort());
 }
 
 /** Moves one finger for each `[start, end]` pair at the same time. */

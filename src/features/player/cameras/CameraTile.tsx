@@ -62,7 +62,8 @@ export function CameraTile(props: CameraTileProps): ReactNode {
     >
       {({ pressed }) => (
         <>
-          {diagram ?? <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />}
+          {diagram}
+          <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
           <View style={styles.label}>
             <ColorDot color={color} />
             <AppText variant="badge" numberOfLines={1} style={styles.labelText}>

@@ -49,6 +49,7 @@ export function MainOverlay({
 
   const isDirecting = mode.isDirecting && !mode.isFullscreen;
   const band = isDirecting ? getDirectorBands(mode.cuts, timeline.durationMs)[mode.cutIndex] : undefined;
+  const cameraColor = cameraColors[mode.mainCamera];
   const hasOverlays = areOverlaysShown && !isDirecting;
   const isTelemetryOnVideo = hasOverlays && !layout.telemetryRow;
   const hasCluster = isTelemetryOnVideo && status === 'ready';
@@ -82,11 +83,12 @@ export function MainOverlay({
           !hasCluster && onShowTiles && styles.besideButton,
         ]}
       >
-        {summary.kind !== 'imported' && (
-          <Badge
-            label={band ? describeBand(band) : CAMERA_LABELS[mode.mainCamera]}
-            dotColor={cameraColors[mode.mainCamera]}
-          />
+        {band ? (
+          <Badge label={describeBand(band)} variant="light" style={{ backgroundColor: cameraColor }} />
+        ) : (
+          summary.kind !== 'imported' && (
+            <Badge label={CAMERA_LABELS[mode.mainCamera]} dotColor={cameraColor} />
+          )
         )}
         {clip?.repairedFrom && <Badge label="Estimated timing" />}
         <View style={styles.spacer} />

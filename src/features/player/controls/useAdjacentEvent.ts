@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ScreenProps } from '../../../navigation/routes';
 import { getAdjacentEventsAtom } from '../../../storage/libraryView';
 import type { Icon } from '../../../ui/icon';
@@ -11,8 +11,8 @@ export type EventDirection = 'previous' | 'next';
 type AdjacentEventAction = { label: string; icon: Icon; isDisabled: boolean; onPress: () => void };
 
 const APPEARANCES = {
-  previous: { label: 'Previous event', icon: ChevronUp },
-  next: { label: 'Next event', icon: ChevronDown },
+  previous: { label: 'Previous event', icon: SkipBack },
+  next: { label: 'Next event', icon: SkipForward },
 };
 
 /** Returns the action that opens the card above or below this event's, in the library's current order. */

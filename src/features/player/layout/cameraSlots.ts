@@ -4,6 +4,7 @@ import type { Camera } from '../../../domain/recording/camera';
 const SIX_CAMERAS: Camera[] = ['leftPillar', 'front', 'rightPillar', 'leftRepeater', 'back', 'rightRepeater'];
 const FOUR_CAMERAS: Camera[] = ['front', 'back', 'leftRepeater', 'rightRepeater'];
 const THREE_CAMERAS: Camera[] = ['leftRepeater', 'front', 'rightRepeater'];
+const REAR_CAMERAS: Camera[] = ['leftRepeater', 'back', 'rightRepeater'];
 
 const SINGLE_ROW_ORDER: Camera[] = [
   'leftRepeater',
@@ -24,28 +25,24 @@ export function getCarCameras(recordedCameras: readonly Camera[]): readonly Came
 
 export type TileGrid = { cameras: readonly Camera[]; columnCount: number };
 
-type TileGridOptions = {
-  /** A `strip` is under the main video, a `block` beside it, and a `row` under a very wide one. */
-  shape: 'strip' | 'block' | 'row';
-  /** Four cameras in a strip otherwise leave out the main one. */
-  isMainTileRequired: boolean;
-};
+/** In car order. The tile of the main camera shows the car diagram. */
+export function getTileGrid(carCameras: readonly Camera[]): TileGrid {
+  return { cameras: carCameras.length > 1 ? carCameras : [], columnCount: carCameras.length === 4 ? 2 : 3 };
+}
 
-/** The tile of `mainCamera`, if there is one, shows the car diagram. */
-export function getTileGrid(
-  carCameras: readonly Camera[],
-  mainCamera: Camera,
-  { shape, isMainTileRequired }: TileGridOptions,
-): TileGrid {
-  const cameraCount = carCameras.length;
-  if (cameraCount <= 1) return { cameras: [], columnCount: 1 };
-  if (shape === 'block') return { cameras: carCameras, columnCount: cameraCount === 4 ? 2 : 3 };
-  if (shape === 'strip' && cameraCount !== 4) return { cameras: carCameras, columnCount: 3 };
-  const rowCameras = SINGLE_ROW_ORDER.filter((camera) => carCameras.includes(camera));
-  if (shape === 'row' || isMainTileRequired) return { cameras: rowCameras, columnCount: cameraCount };
-  // The front camera takes the tile of the main one, so that the other tiles stay where they are.
-  const rearCameras = rowCameras.filter((camera) => camera !== 'front');
-  return { cameras: rearCameras.map((camera) => (camera === mainCamera ? 'front' : camera)), columnCount: 3 };
+/** For the space under a very wide main video. */
+export function getTileRow(carCameras: readonly Camera[]): TileGrid {
+  const { cameras } = getTileGrid(carCameras);
+  return {
+    cameras: SINGLE_ROW_ORDER.filter((camera) => cameras.includes(camera)),
+    columnCount: carCameras.length,
+  };
+}
+
+/** For a four-camera car without room for two rows. The front camera takes the tile of the main one. */
+export function getThreeTileRow(mainCamera: Camera): TileGrid {
+  const cameras = REAR_CAMERAS.map((camera) => (camera === mainCamera ? 'front' : camera));
+  return { cameras, columnCount: 3 };
 }
 
 /** Returns the camera `offset` positions from `camera`, in the order of the tiles and wrapping around. */

@@ -37,7 +37,7 @@ export function layOutLandscape(input: PlayerLayoutInput): PlayerLayout {
     clusterVariant: 'compact',
   } as const;
 
-  const grid = getTileGrid(input.carCameras, input.mainCamera, { shape: 'block', isMainTileRequired: true });
+  const grid = getTileGrid(input.carCameras);
   if (grid.cameras.length === 0 && !isMapOpen && !isAnalysisOpen) {
     const [header, main] = splitTop(stage, HEIGHTS.header);
     return { ...controls, header, main, mainOverlay: main, tiles: [] };

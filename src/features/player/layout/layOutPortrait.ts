@@ -1,7 +1,8 @@
 import type { Rect } from '../../../domain/math/geometry';
 import { spacing } from '../../../ui/tokens';
-import { getTileGrid, type TileGrid } from './cameraSlots';
+import type { TileGrid } from './cameraSlots';
 import {
+  chooseTileGrid,
   getGridHeight,
   getSafeArea,
   getTelemetryRowHeight,
@@ -14,24 +15,19 @@ import {
 } from './playerLayout';
 import { insetSides, splitBottom, splitTop } from './rectSplits';
 
-/** An optional row is left out if the videos would have to shrink below this fraction for it. */
-const MIN_VIDEO_SCALE = 0.9;
 const MAX_MAIN_FRACTION_WITH_PANEL = 0.55;
+const MIN_PANEL_HEIGHT = 170;
 
 type StageHeights = { main: number; grid: number; row: number };
 
-/** Shares the height of `stage` between the main video, the tiles and one optional row. */
+/** Where `stage` is too low, the tiles flatten, then the optional row goes, and last the main video shrinks. */
 function shareStageHeight(stage: Rect, aspectRatio: number, grid: TileGrid, rowHeight: number): StageHeights {
   if (grid.cameras.length === 0) return { main: stage.height - rowHeight, grid: 0, row: rowHeight };
-  const mainHeight = stage.width / aspectRatio;
-  const videoHeight = mainHeight + getGridHeight(grid, stage.width, TILE_SHAPE.preferred);
-  const row = stage.height - rowHeight >= videoHeight * MIN_VIDEO_SCALE ? rowHeight : 0;
-  const main = mainHeight * Math.min((stage.height - row) / videoHeight, 1);
-  return {
-    main,
-    row,
-    grid: Math.min(stage.height - row - main, getGridHeight(grid, stage.width, TILE_SHAPE.tallest)),
-  };
+  const minGridHeight = getGridHeight(grid, stage.width, TILE_SHAPE.flattest);
+  const main = Math.min(stage.width / aspectRatio, stage.height - minGridHeight);
+  const row = stage.height - main - rowHeight >= minGridHeight ? rowHeight : 0;
+  const maxGridHeight = getGridHeight(grid, stage.width, TILE_SHAPE.tallest);
+  return { main, row, grid: Math.min(stage.height - main - row, maxGridHeight) };
 }
 
 export function layOutPortrait(input: PlayerLayoutInput): PlayerLayout {
@@ -48,24 +44,18 @@ export function layOutPortrait(input: PlayerLayoutInput): PlayerLayout {
     clusterVariant: 'compact',
   } as const;
 
-  const grid = getTileGrid(input.carCameras, input.mainCamera, {
-    shape: 'strip',
-    isMainTileRequired: isDirecting,
-  });
   const telemetryRowHeight = getTelemetryRowHeight(input);
   const rowHeight = isDirecting
     ? HEIGHTS.directorHint
     : telemetryRowHeight && telemetryRowHeight + spacing.card;
+  const grid = chooseTileGrid(input, { width: stage.width, height: stage.height - rowHeight });
   const heights = shareStageHeight(stage, aspectRatio, grid, rowHeight);
 
   if (isMapOpen || isAnalysisOpen) {
+    const maxMainHeight = aboveTransport.height * MAX_MAIN_FRACTION_WITH_PANEL;
+    const mainHeight = Math.min(heights.main, stage.width / aspectRatio, maxMainHeight);
     // The speed card scrubs, and takes the place of the timeline.
-    const hasTimeline = !(isAnalysisOpen && hasTelemetry);
-    const mainHeight = Math.min(
-      heights.main,
-      stage.width / aspectRatio,
-      stage.height * MAX_MAIN_FRACTION_WITH_PANEL,
-    );
+    const hasTimeline = !(isAnalysisOpen && hasTelemetry) && stage.height - mainHeight >= MIN_PANEL_HEIGHT;
     const [main, panelArea] = splitTop(hasTimeline ? stage : aboveTransport, mainHeight, spacing.card);
     return {
       ...controls,
@@ -89,8 +79,6 @@ export function layOutPortrait(input: PlayerLayoutInput): PlayerLayout {
     };
   }
   const [gridArea, belowGrid] = splitTop(belowMain, Math.max(heights.grid - spacing.video, 0), spacing.card);
-  const telemetryRow = heights.row
-    ? splitTop(insetSides(belowGrid, spacing.card), telemetryRowHeight)[0]
-    : undefined;
+  const telemetryRow = heights.row ? insetSides(belowGrid, spacing.card) : undefined;
   return { ...videos, tiles: placeTiles(grid, gridArea, false), telemetryRow };
 }

@@ -1,8 +1,9 @@
 import { clamp } from '../../../domain/math/clamp';
 import type { Rect } from '../../../domain/math/geometry';
 import { spacing } from '../../../ui/tokens';
-import { getTileGrid } from './cameraSlots';
+import { getTileRow } from './cameraSlots';
 import {
+  chooseTileGrid,
   getGridHeight,
   getSafeArea,
   getTimelineHeight,
@@ -55,8 +56,8 @@ export function layOutWide(input: PlayerLayoutInput): PlayerLayout {
   );
   const videoColumn = input.isMapOpen || input.isAnalysisOpen ? narrowedStage : stage;
 
-  const shape = videoColumn.width / videoColumn.height > MIN_SINGLE_ROW_SHAPE ? 'row' : 'strip';
-  const grid = getTileGrid(input.carCameras, input.mainCamera, { shape, isMainTileRequired: isDirecting });
+  const isVeryWide = videoColumn.width / videoColumn.height > MIN_SINGLE_ROW_SHAPE;
+  const grid = isVeryWide ? getTileRow(input.carCameras) : chooseTileGrid(input, videoColumn);
   const gridHeight = clamp(
     videoColumn.height - videoColumn.width / input.aspectRatio,
     Math.min(getGridHeight(grid, videoColumn.width, TILE_SHAPE.preferred), videoColumn.height / 3),

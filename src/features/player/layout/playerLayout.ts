@@ -1,7 +1,7 @@
 import type { Rect, Size } from '../../../domain/math/geometry';
 import type { Camera } from '../../../domain/recording/camera';
 import { spacing } from '../../../ui/tokens';
-import type { TileGrid } from './cameraSlots';
+import { getThreeTileRow, getTileGrid, type TileGrid } from './cameraSlots';
 import { splitIntoGrid } from './rectSplits';
 
 export type LayoutClass = 'portrait' | 'landscape' | 'wide';
@@ -65,7 +65,7 @@ export const HEIGHTS = {
 } as const;
 
 /** Tile height divided by width. */
-export const TILE_SHAPE = { preferred: 0.6, tallest: 0.8 } as const;
+export const TILE_SHAPE = { flattest: 0.45, preferred: 0.6, tallest: 0.8 } as const;
 
 const MIN_WIDE_SIZE: Size = { width: 780, height: 560 };
 const MIN_LANDSCAPE_WIDTH = 560;
@@ -99,9 +99,18 @@ export function getTelemetryRowHeight({
   return hasTelemetry ? HEIGHTS.cluster : HEIGHTS.telemetryNotice;
 }
 
-/** Returns the height of the grid at `width`, with tiles of `tileShape`. */
+/** Returns the height of the grid at `width`, with tiles of `tileShape`. Two columns are as high as three. */
 export function getGridHeight({ cameras, columnCount }: TileGrid, width: number, tileShape: number): number {
-  return Math.ceil(cameras.length / columnCount) * (width / columnCount) * tileShape;
+  return Math.ceil(cameras.length / columnCount) * (width / Math.max(columnCount, 3)) * tileShape;
+}
+
+/** Returns the grid for `area`, which the main video and the tiles under it share. */
+export function chooseTileGrid(input: PlayerLayoutInput, area: Size): TileGrid {
+  const grid = getTileGrid(input.carCameras);
+  const neededHeight = area.width / input.aspectRatio + getGridHeight(grid, area.width, TILE_SHAPE.preferred);
+  // Director mode needs a tile for every camera.
+  const isRowBetter = grid.cameras.length === 4 && !input.isDirecting && neededHeight > area.height;
+  return isRowBetter ? getThreeTileRow(input.mainCamera) : grid;
 }
 
 export function placeTiles({ cameras, columnCount }: TileGrid, area: Rect, isDirecting: boolean): Tile[] {

@@ -1,7 +1,7 @@
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import { useState, type ReactNode } from 'react';
@@ -50,7 +50,7 @@ function useMirrorItem(): MenuItem {
   const [{ areRearCamerasMirrored }, changeSettings] = useAtom(settingsAtom);
   return {
     label: areRearCamerasMirrored ? 'Stop mirroring rear cameras' : 'Mirror rear cameras',
-    icon: FlipHorizontal,
+    icon: ArrowLeftRight,
     onPress: () => void runAction(() => changeSettings({ areRearCamerasMirrored: !areRearCamerasMirrored })),
   };
 }
