@@ -145,7 +145,7 @@ test('copies a linked event while it is open, and plays it without the drive', a
 
   await getButton(app, 'More').click();
   await getButton(app, /^Copy to phone/).click();
-  await expect(app.page.getByText('1 event copied')).toBeVisible();
+  await expect(app.page.getByRole('alert').getByText('1 event copied')).toBeVisible();
   renameSync(driveDirectory, `${driveDirectory}-unplugged`);
   await seekTo(app, 45_000, DURATION_MS);
 

@@ -9,6 +9,7 @@ import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import type { Services } from '../../services/services';
 import type { AppStore } from '../../storage/appStore';
 import { openByteSourceAtom, resolveMediaAtom } from '../../storage/library/mediaAccess';
+import { getSource } from '../../storage/sources/getSource';
 import { PlaybackController } from './engine/playbackController';
 import type { PlaybackSnapshot } from './engine/playbackEnvironment';
 import { INITIAL_PLAYBACK_STATE, LOADING_CAMERA_STATE } from './engine/playbackSnapshot';
@@ -26,9 +27,15 @@ type ConnectedPlayback = Playback &
 async function isSourceAbsent(store: AppStore, location: FileLocation): Promise<boolean> {
   if (location.rootId === CONTAINER_ROOT_ID) return false;
   try {
+    await getSource(store, location.rootId).connect();
+  } catch {
+    return true;
+  }
+  try {
     await (await store.set(openByteSourceAtom, location)).close();
     return false;
   } catch (error) {
+    // The car overwrites old clips, so a connected source can lack one.
     return !hasStorageErrorCode(error, 'notFound');
   }
 }

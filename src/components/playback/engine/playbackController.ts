@@ -161,11 +161,12 @@ export class PlaybackController implements PlaybackCommands {
     const isAwaitingLoads = this.isScrubbing && pool.livePlayers.some((player) => !player.hasPicture);
     if (!isAwaitingLoads) pool.update({ timeline, eventTimeMs, rate, cameras }, monotonicMs);
 
+    // Read before the players move, because the tick after a player gets its picture releases the outgoing one.
+    const isSettling = pool.livePlayers.some((player) => !player.hasPicture);
     if (rate === 0 || isSeekDriven) synchronizer.parkPlayers(eventTimeMs, isSeekDriven, monotonicMs);
     else synchronizer.runPlayers(eventTimeMs, rate, monotonicMs);
     this.clockRate = rate;
 
-    const isSettling = pool.livePlayers.some((player) => !player.hasPicture);
     if (rate > 0 || isSeekDriven || isSettling) this.environment.requestTick();
   }
 

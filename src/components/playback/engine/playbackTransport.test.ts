@@ -63,6 +63,21 @@ test('seeks into another segment and keeps playing', async () => {
   expect(simulation.players).toHaveLength(6);
 });
 
+test('replaces the pictures after a paused seek into another segment', async () => {
+  const simulation = new SimulatedPlayback({ timeline });
+  await simulation.run(1_000);
+
+  simulation.controller.seek(90_000);
+  await simulation.run(100);
+  expect(simulation.getPictureTimeMs('back')).toBe(0);
+
+  await simulation.run(1_000);
+  expect(timeline.cameras.map((camera) => simulation.getPictureTimeMs(camera))).toEqual(
+    Array(6).fill(90_000),
+  );
+  expect(simulation.players).toHaveLength(6);
+});
+
 test.each([0.25, 0.5, 2, 8, 16])('advances and stays in sync at rate %d', async (rate) => {
   const simulation = await startPlaying();
   simulation.controller.setRate(rate);

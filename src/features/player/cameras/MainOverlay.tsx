@@ -18,6 +18,7 @@ import { AnnotationOverlay } from '../annotations/AnnotationOverlay';
 import { describeBand } from '../director/describeBand';
 import type { PlayerLayout } from '../layout/playerLayout';
 import type { PlayerMode } from '../usePlayerMode';
+import { RepairButton } from './RepairButton';
 import { NO_TELEMETRY_TEXT } from './TelemetryRow';
 
 type MainOverlayProps = {
@@ -111,6 +112,9 @@ export function MainOverlay({
           style={styles.tilesButton}
         />
       )}
+      {!mode.isFullscreen && !isDirecting && (
+        <RepairButton eventId={summary.id} style={[styles.repairButton, hasCluster && styles.aboveBadges]} />
+      )}
       <PlaybackNotice playback={playback} />
     </>
   );
@@ -140,5 +144,7 @@ const styles = StyleSheet.create({
   besideButton: { right: 58 },
   spacer: { flex: 1 },
   shrinking: { flexShrink: 1 },
+  repairButton: { position: 'absolute', left: MARGIN, bottom: 0 },
+  aboveBadges: { bottom: 28 },
   tilesButton: { position: 'absolute', top: 7, right: 7 },
 });

@@ -1,9 +1,13 @@
 import { atom, useAtomValue, useStore } from 'jotai';
 import Download from 'lucide-react-native/icons/download';
-import { describeImportJob, getImportFraction } from '../../../components/import/describeImportJob';
+import {
+  describeImportJob,
+  getImportFraction,
+  hasImportProblems,
+} from '../../../components/import/describeImportJob';
 import { formatByteSize } from '../../../domain/format/formatMeasurement';
 import type { EventSummary } from '../../../domain/recording/eventSummary';
-import { importJobAtom } from '../../../storage/import/importJob';
+import { dismissImportAtom, importJobAtom } from '../../../storage/import/importJob';
 import { copyLinkedEventsAtom } from '../../../storage/import/startImport';
 import type { MenuItem } from '../../../ui/MenuSheet';
 import { toastAtom, useRunAction } from '../../../ui/toast';
@@ -25,8 +29,10 @@ export function useCopyItems({ id, storageKind, sizeBytes }: EventSummary): Menu
     store.set(toastAtom, { message: 'Copying to this phone…' });
     await store.set(copyLinkedEventsAtom, [id]);
     const job = store.get(importJobAtom);
-    if (job)
-      store.set(toastAtom, { message: describeImportJob(job).title, isError: job.status === 'failed' });
+    if (!job) return;
+    store.set(toastAtom, { message: describeImportJob(job).title, isError: job.status === 'failed' });
+    // Any other outcome stays in the library, which has the details and the retry.
+    if (job.status === 'completed' && !hasImportProblems(job)) store.set(dismissImportAtom);
   }
 
   const sizeText = sizeBytes > 0 ? formatByteSize(sizeBytes) : undefined;
