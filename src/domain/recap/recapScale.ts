@@ -33,7 +33,7 @@ export function formatSpanLabels(
   return Array.from({ length: LABEL_COUNT }, (_, index) => {
     const localMs = startMs + ((endMs - startMs) * index) / (LABEL_COUNT - 1);
     if (localMs === currentLocalMs) return 'Now';
-    if (endMs - startMs > MAX_CLOCK_LABEL_SPAN_MS) return formatMonthAndDay(localMs);
+    if (endMs - startMs > MAX_CLOCK_LABEL_SPAN_MS) return formatMonthAndDay(Math.min(localMs, endMs - 1));
     return formatClockTime(Math.round(localMs / HOUR_MS) * HOUR_MS, format).replace(':00 ', ' ');
   });
 }

@@ -1,0 +1,7 @@
+import { globSync } from 'node:fs';
+import type { App } from './launchApp';
+
+/** Returns the paths of the clips that are copied into the library. */
+export function listContainerClips(app: App) {
+  return globSync('events/**/*.mp4', { cwd: app.containerDirectory });
+}
