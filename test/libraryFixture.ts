@@ -1,4 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createLoopbackHubNetwork } from '../dev/hub/loopbackHubNetwork';
@@ -10,6 +9,7 @@ import { allSummariesAtom, eventSummariesAtom } from '../src/storage/library/eve
 import { readEventManifests } from '../src/storage/library/manifests';
 import { recoverLibrary } from '../src/storage/library/startLibraryMaintenance';
 import { writeDrive, type EventOptions } from './builders/writeDrive';
+import { listFiles } from './directoryContent';
 import { createTemporaryDirectory } from './temporaryDirectory';
 import { createTestServices } from './testServices';
 
@@ -38,25 +38,6 @@ export async function launchLibrary(services = createLibraryServices()) {
 
 export function getContainerDirectory(store: AppStore) {
   return fileURLToPath(getServices(store.get).files.getUri(''));
-}
-
-/** Returns the sorted relative paths of all files below `directory`. */
-export function listFiles(directory: string) {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.relative(directory, path.join(entry.parentPath, entry.name)))
-    .sort();
-}
-
-/** Returns the content of every clip below `directory`, by file name. */
-export function readClips(directory: string) {
-  const clipPaths = listFiles(directory).filter((filePath) => filePath.endsWith('.mp4'));
-  return Object.fromEntries(
-    clipPaths.map((filePath) => [
-      path.basename(filePath),
-      readFileSync(path.join(directory, filePath), 'base64'),
-    ]),
-  );
 }
 
 export function listContainerFiles(store: AppStore) {

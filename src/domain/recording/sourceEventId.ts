@@ -22,6 +22,10 @@ export function createVariantId(id: string, distinguishingSizeBytes: number): st
   return `${id}${VARIANT_SEPARATOR}${distinguishingSizeBytes}`;
 }
 
+export function isVariantId(id: string): boolean {
+  return id.includes(VARIANT_SEPARATOR);
+}
+
 /** Returns the id that the names alone give. */
 export function getBaseId(id: string): string {
   return id.split(VARIANT_SEPARATOR)[0] as string;

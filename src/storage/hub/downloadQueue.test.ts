@@ -6,6 +6,7 @@ import downloadFixture from '../../../test/fixtures/storedFormats/hubDownload.v1
 import pausedFixture from '../../../test/fixtures/storedFormats/hubDownloadsPaused.v1.json';
 import { listClipRequests, scanHub, startTestHub } from '../../../test/hubFixture';
 import { injectFault, runForEachStep } from '../../../test/libraryFaults';
+import { readClips } from '../../../test/directoryContent';
 import {
   createDrive,
   createLibraryServices,
@@ -14,7 +15,6 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-  readClips,
 } from '../../../test/libraryFixture';
 import type { HubProtocolName } from '../../domain/hub/hubProtocols';
 import { createAppStore } from '../appStore';

@@ -2,6 +2,7 @@ import { renameSync } from 'node:fs';
 import path from 'node:path';
 import { importDrive, scanDirectory } from '../../../test/importDrive';
 import { injectFault, runForEachStep } from '../../../test/libraryFaults';
+import { readClips } from '../../../test/directoryContent';
 import {
   createDrive,
   createLibraryServices,
@@ -10,7 +11,6 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-  readClips,
 } from '../../../test/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import { StorageError } from '../../domain/files/storageError';
@@ -90,7 +90,7 @@ test('keeps the screen awake only while it runs', async () => {
   expect([[...countsWhileCopying], wakeLockCount]).toEqual([[1], 0]);
 });
 
-test('stops before the disk is completely full', async () => {
+test('stops copying before the disk is completely full, and can still link', async () => {
   const services = createLibraryServices();
   services.files.getCapacity = async () => ({ availableBytes: 50e6, totalBytes: 64e9 });
   const store = await launchLibrary(services);
@@ -98,6 +98,7 @@ test('stops before the disk is completely full', async () => {
   await importDrive(store, createDrive({}));
 
   expect(store.get(importJobAtom)).toMatchObject({ status: 'failed', errorCode: 'diskFull' });
+  expect(await importDrive(store, createDrive({}), 'link')).toHaveLength(1);
 });
 
 test('leaves out a clip on a bad sector and imports the rest', async () => {

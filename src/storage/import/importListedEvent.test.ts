@@ -1,4 +1,5 @@
 import { importDrive } from '../../../test/importDrive';
+import { readClips } from '../../../test/directoryContent';
 import {
   createDrive,
   createLibraryServices,
@@ -7,7 +8,6 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-  readClips,
   recordFileReads,
 } from '../../../test/libraryFixture';
 import { splitEventAtom } from '../library/editLibrary';

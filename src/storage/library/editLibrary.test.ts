@@ -1,12 +1,12 @@
 import { importDrive } from '../../../test/importDrive';
 import { injectFault, runForEachStep } from '../../../test/libraryFaults';
+import { listFiles } from '../../../test/directoryContent';
 import {
   createDrive,
   createLibraryServices,
   describeLibrary,
   launchLibrary,
   listContainerFiles,
-  listFiles,
   listReferencedFiles,
 } from '../../../test/libraryFixture';
 import { createAppStore, type AppStore } from '../appStore';

@@ -2,7 +2,7 @@ import { atom, type Atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import { groupBy } from '../../domain/collections/groupBy';
 import { eventSummarySchema, type EventSummary } from '../../domain/recording/eventSummary';
-import { getBaseId } from '../../domain/recording/sourceEventId';
+import { getBaseId, isVariantId } from '../../domain/recording/sourceEventId';
 import { createRecordCollection } from '../records/recordCollection';
 
 export const summaryRecords = createRecordCollection({ name: 'eventSummary', schema: eventSummarySchema });
@@ -32,7 +32,7 @@ export const allSummariesAtom = atom((get) => {
 
 /** The ids of different recordings whose names collide with another's, by the id that those names give. */
 export const variantIdsByBaseIdAtom = atom((get): ReadonlyMap<string, string[]> => {
-  const variantIds = [...get(summariesBySourceIdAtom).keys()].filter((id) => id !== getBaseId(id));
+  const variantIds = [...get(summariesBySourceIdAtom).keys()].filter(isVariantId);
   return groupBy(variantIds, getBaseId);
 });
 

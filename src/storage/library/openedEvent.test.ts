@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createNodeExternalStorage } from '../../../dev/node/nodeExternalStorage';
 import { buildClip } from '../../../test/builders/buildClip';
 import { importDrive, scanDirectory } from '../../../test/importDrive';
+import { readClips } from '../../../test/directoryContent';
 import {
   createDrive,
   createLibraryServices,
@@ -11,7 +12,6 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-  readClips,
   recordFileReads,
 } from '../../../test/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';

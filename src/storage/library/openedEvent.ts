@@ -20,7 +20,7 @@ import { getEventSummaryAtom } from './eventSummaries';
 import { findAbsentFiles } from './findAbsentFiles';
 import { keyedLockAtom } from './libraryLock';
 import { readEventManifests } from './manifests';
-import type { LinkedClip } from './probeStoredClips';
+import type { LinkedClip, PreparationOptions } from './probeStoredClips';
 
 export type { OpenedEvent };
 
@@ -98,7 +98,7 @@ function listRootIds(clips: readonly StoredClip[]): string[] {
 async function checkAccess(
   store: StoreAccess,
   eventId: string,
-  onProgress: (progressFraction: number) => void,
+  options: PreparationOptions,
 ): Promise<AccessState> {
   const summary = store.get(getEventSummaryAtom(eventId));
   if (!summary) return { status: 'loading', progressFraction: null };
@@ -110,8 +110,8 @@ async function checkAccess(
     setAbsentKeys(store, summary.id, await findAbsentFiles(store, clips));
     const event = store.get(getCurrentEventAtom(eventId));
     if (!event) return { status: 'accessible' };
-    const { signal } = new AbortController();
-    await prepareEventClips(store, summary.id, listClipsToPrepare(event.timeline), { signal, onProgress });
+
+    await prepareEventClips(store, summary.id, listClipsToPrepare(event.timeline), options);
   } catch (error) {
     return describeFailure(store, currentRootId, getStorageErrorCode(error));
   }
@@ -122,23 +122,32 @@ async function checkAccess(
 
 /**
  * Checks that the event's files are reachable, probes linked clips, and resolves to the resulting state.
- * It accepts the id of any source event of a merged event, and never rejects.
+ * It accepts the id of any source event of a merged event, and never rejects. After an abort of `signal`,
+ * which stops a download, the state stays as it was.
  */
-export const openEventAtom = atom(null, (get, set, eventId: string): Promise<OpenedEventState> => {
-  const accessStateAtom = getAccessStateAtom(eventId);
-  const reportProgress = (progressFraction: number | null): void => {
-    if (get(accessStateAtom).status !== 'accessible')
-      set(accessStateAtom, { status: 'loading', progressFraction });
-  };
-  reportProgress(null);
-  return get(keyedLockAtom)(`open/${eventId}`, async () => {
-    const accessState = await checkAccess({ get, set }, eventId, reportProgress);
-    // Writing an equal state would hand the screens a new state object.
-    const isUnchanged = accessState.status === 'accessible' && get(accessStateAtom).status === 'accessible';
-    if (!isUnchanged) set(accessStateAtom, accessState);
-    return get(getOpenedEventStateAtom(eventId));
-  });
-});
+export const openEventAtom = atom(
+  null,
+  (
+    get,
+    set,
+    eventId: string,
+    signal: AbortSignal = new AbortController().signal,
+  ): Promise<OpenedEventState> => {
+    const accessStateAtom = getAccessStateAtom(eventId);
+    const reportProgress = (progressFraction: number | null): void => {
+      if (get(accessStateAtom).status !== 'accessible')
+        set(accessStateAtom, { status: 'loading', progressFraction });
+    };
+    reportProgress(null);
+    return get(keyedLockAtom)(`open/${eventId}`, async () => {
+      const accessState = await checkAccess({ get, set }, eventId, { signal, onProgress: reportProgress });
+      // Writing an equal state would hand the screens a new state object.
+      const isUnchanged = accessState.status === 'accessible' && get(accessStateAtom).status === 'accessible';
+      if (!isUnchanged && !signal.aborted) set(accessStateAtom, accessState);
+      return get(getOpenedEventStateAtom(eventId));
+    });
+  },
+);
 
 /** Like `openEventAtom`, for work without a screen. Rejects with a `StorageError`. */
 export const requireOpenedEventAtom = atom(null, async (_get, set, eventId: string): Promise<OpenedEvent> => {

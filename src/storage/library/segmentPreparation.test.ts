@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { importDrive } from '../../../test/importDrive';
+import { readClips } from '../../../test/directoryContent';
 import {
   createDrive,
   createLibraryServices,
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-  readClips,
   recordFileReads,
 } from '../../../test/libraryFixture';
 import { StorageError } from '../../domain/files/storageError';
@@ -42,6 +42,16 @@ test('opening fetches only the segment 10 s before the trigger', async () => {
 
   expect(listStatuses()).toEqual(['unprobed', 'ok', 'unprobed', 'unprobed']);
   expect(countReadClips()).toBe(1);
+});
+
+test('an aborted opening fetches nothing and can be repeated', async () => {
+  const { store, id, countReadClips } = await linkCloudEvent();
+
+  expect([(await store.set(openEventAtom, id, AbortSignal.abort())).status, countReadClips()]).toEqual([
+    'loading',
+    0,
+  ]);
+  expect((await store.set(openEventAtom, id)).status).toBe('ready');
 });
 
 test('fetches the watched segment and the next, with progress', async () => {

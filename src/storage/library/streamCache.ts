@@ -63,7 +63,10 @@ export function fetchToCache(
   }
 
   return store.get(keyedLockAtom)(key, async () => {
-    const cachedFile = cachedFiles.get(key) ?? (await downloadFile());
+    const knownFile = cachedFiles.get(key);
+    const isCurrent =
+      knownFile !== undefined && knownFile.sizeBytes === (knownSizeBytes ?? knownFile.sizeBytes);
+    const cachedFile = isCurrent ? knownFile : await downloadFile();
     cachedFiles.delete(key);
     cachedFiles.set(key, cachedFile);
     return cachedFile.cachePath;

@@ -1,12 +1,13 @@
 import type { TransferOptions } from '../../domain/files/fileLocation';
-import { getParentPath } from '../../domain/files/filePath';
+import { getFileName, getParentPath } from '../../domain/files/filePath';
 import { StorageError } from '../../domain/files/storageError';
 import { runWithChildController, throwIfCancelled } from '../../domain/files/transfer';
+import { parseClipName } from '../../domain/recording/fileNames';
 import type { ContainerFiles } from '../../services/containerFiles';
 import type { FootageSource } from './footageSource';
 
-/** Copying stops short of a full disk, so that records can still be written. */
-const RESERVED_BYTES = 50e6;
+/** Copying clips stops short of a full disk, so that records can be written and events linked. */
+export const RESERVED_BYTES = 50e6;
 
 export type SourceFile = { filePath: string; sizeBytes: number };
 
@@ -22,7 +23,8 @@ export async function copySourceFile(
   const createSizeError = (actualBytes: number | null): StorageError =>
     new StorageError('inputOutput', `filePath ${filePath} has ${actualBytes} bytes, expected ${sizeBytes}`);
   const { availableBytes } = await files.getCapacity();
-  if (availableBytes < sizeBytes + RESERVED_BYTES) {
+  const isClip = parseClipName(getFileName(filePath)) !== null;
+  if (availableBytes < sizeBytes + (isClip ? RESERVED_BYTES : 0)) {
     throw new StorageError(
       'diskFull',
       `sizeBytes ${sizeBytes} does not fit availableBytes ${availableBytes}`,
