@@ -7,7 +7,7 @@ import type { HubNetwork } from '../../src/services/hubNetwork';
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 /** A write is a request in the preview, so chunks are collected first. */
-const WRITE_BUFFER_BYTES = 2 << 20;
+const WRITE_BATCH_BYTES = 1 << 20;
 
 function assertLoopback(url: string): void {
   if (!LOOPBACK_HOSTNAMES.includes(new URL(url).hostname)) {
@@ -22,30 +22,37 @@ async function writeBody(
   onProgress: (transferredBytes: number) => void,
 ): Promise<void> {
   const sink = await files.openByteSink(destinationPath);
-  const buffer = new Uint8Array(WRITE_BUFFER_BYTES);
-  let writtenBytes = 0;
-  let bufferedBytes = 0;
+  let batch: Uint8Array[] = [];
+  let batchOffset = 0;
+  let receivedBytes = 0;
+  let pendingWrite = Promise.resolve();
 
-  async function writeBytes(bytes: Uint8Array): Promise<void> {
-    await sink.writeBytes(writtenBytes, bytes);
-    writtenBytes += bytes.length;
+  /** One write runs while the next batch arrives. */
+  async function startWrite(): Promise<void> {
+    const bytes = new Uint8Array(receivedBytes - batchOffset);
+    let chunkOffset = 0;
+    for (const chunk of batch) {
+      bytes.set(chunk, chunkOffset);
+      chunkOffset += chunk.length;
+    }
+    await pendingWrite;
+    pendingWrite = sink.writeBytes(batchOffset, bytes);
+    // The failure surfaces at the next `await pendingWrite`.
+    pendingWrite.catch(() => undefined);
+    batch = [];
+    batchOffset = receivedBytes;
   }
 
   try {
     for await (const chunk of body) {
-      if (bufferedBytes + chunk.length <= buffer.length) {
-        buffer.set(chunk, bufferedBytes);
-        bufferedBytes += chunk.length;
-      } else {
-        await writeBytes(buffer.subarray(0, bufferedBytes));
-        await writeBytes(chunk);
-        bufferedBytes = 0;
-      }
-      onProgress(writtenBytes + bufferedBytes);
+      batch.push(chunk);
+      receivedBytes += chunk.length;
+      onProgress(receivedBytes);
+      if (receivedBytes - batchOffset >= WRITE_BATCH_BYTES) await startWrite();
     }
-    await writeBytes(buffer.subarray(0, bufferedBytes));
+    await startWrite();
   } finally {
-    await sink.close();
+    await pendingWrite.finally(() => sink.close());
   }
 }
 

@@ -38,6 +38,7 @@ test.each([
   [{ timestamp: '2026-13-01T09:00:30' }, { triggerLocalTime: null }],
   [{ timestamp: '2026-11-15 09:00:30.250Z' }, {}],
   [{ city: '  ' }, { city: null }],
+  [{ city: 'San\u00a0José\n\0' }, {}],
   [{ street: undefined }, { street: null }],
   [{ reason: { code: 1 } }, { reason: null }],
   [{ est_lat: '37,3382' }, {}],

@@ -48,7 +48,16 @@ function allowInvalid<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> 
   return schema.nullable().catch(null);
 }
 
-const labelSchema = allowInvalid(textSchema.transform((text) => text.slice(0, MAX_TEXT_LENGTH)));
+/** A label is shown on one line and searched, so control characters and other spaces become plain spaces. */
+const labelSchema = allowInvalid(
+  z.string().transform(
+    (text) =>
+      text
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .slice(0, MAX_TEXT_LENGTH) || null,
+  ),
+);
 
 const eventJsonSchema = z.object({
   timestamp: allowInvalid(textSchema.transform(parseTriggerTime)),

@@ -36,7 +36,7 @@ export const splitEventAtom = atom(null, (get, set, eventId: string) =>
   }),
 );
 
-/** Removes the events' records, copied footage, thumbnails and telemetry cache. Sources are not touched. */
+/** Removes the events' records, copied footage, and cached data. Sources are not touched. */
 export const deleteEventsAtom = atom(null, (get, set, eventIds: readonly string[]) =>
   runWithLibraryLock({ get, set }, () =>
     deleteSourceEvents(

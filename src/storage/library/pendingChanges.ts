@@ -3,6 +3,7 @@ import { listContainerPaths, type Manifest } from '../../domain/recording/manife
 import { getServices } from '../../services/services';
 import { createRecordCollection } from '../records/recordCollection';
 import type { StoreAccess } from '../storeAccess';
+import { snapshotCache } from '../vehicleData/snapshotCache';
 import { getEventDirectory, listCacheDirectories } from './containerPaths';
 import { summaryRecords } from './eventSummaries';
 import { readManifest, readManifestResult, removeManifest, writeManifest } from './manifests';
@@ -51,6 +52,7 @@ async function completeStore(
 async function completeDelete({ get, set }: StoreAccess, sourceEventIds: readonly string[]): Promise<void> {
   const { files } = getServices(get);
   set(summaryRecords.deleteRecordsAtom, sourceEventIds);
+  set(snapshotCache.deleteRecordsAtom, sourceEventIds);
   for (const sourceEventId of sourceEventIds) {
     removeManifest(get, sourceEventId);
     for (const directory of [getEventDirectory(sourceEventId), ...listCacheDirectories(sourceEventId)]) {
