@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_SNAPSHOTS_PER_UPLOAD = 1_000;
+export const MAX_ASSIST_VERSION_LENGTH = 40;
 export const MAX_SNAPSHOT_RANGE_MS = 6 * 3_600_000;
 
 const instantSchema = z.iso.datetime({ offset: true });
@@ -18,7 +19,7 @@ export const snapshotSchema = z.strictObject({
   odometerKm: createMeasurementSchema(0, 10_000_000),
   assistVersion: z
     .string()
-    .max(40)
+    .max(MAX_ASSIST_VERSION_LENGTH)
     .regex(/^\P{Cc}*$/u, 'must not contain control characters')
     .nullish(),
 });

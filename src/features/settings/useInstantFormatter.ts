@@ -1,0 +1,15 @@
+import { useAtomValue } from 'jotai';
+import { formatClockTime, formatRelativeDay } from '../../domain/format/formatTime';
+import { convertEpochToLocalMs } from '../../domain/time/localTimestamp';
+import { currentLocalMsAtom } from '../../storage/currentTime';
+import { displayFormatAtom } from '../../storage/settings';
+
+/** Returns a function that formats an instant as "Today, 4:42 PM" in the phone's time zone. */
+export function useInstantFormatter(): (epochMs: number) => string {
+  const format = useAtomValue(displayFormatAtom);
+  const currentLocalMs = useAtomValue(currentLocalMsAtom);
+  return (epochMs) => {
+    const localMs = convertEpochToLocalMs(epochMs);
+    return `${formatRelativeDay(localMs, currentLocalMs)}, ${formatClockTime(localMs, format)}`;
+  };
+}
