@@ -12,11 +12,27 @@ type VehicleDataNoticeProps = {
 };
 
 const NOTICES = {
-  notConfigured: { title: 'Vehicle data is not available', message: "This version of the app doesn't include it.", isLink: false },
-  signedOut: { title: 'Sign in to vehicle data', message: 'Battery, range and the rest show “—” until you do.', isLink: true },
+  notConfigured: {
+    title: 'Vehicle data is not available',
+    message: "This version of the app doesn't include it.",
+    isLink: false,
+  },
+  signedOut: {
+    title: 'Sign in to vehicle data',
+    message: 'Battery, range and the rest show “—” until you do.',
+    isLink: true,
+  },
   expired: { title: 'Sign in again', message: 'You were signed out of vehicle data.', isLink: true },
-  trialEnded: { title: 'Your vehicle-data trial has ended', message: 'Values that were already loaded still show.', isLink: true },
-  retrying: { title: "Can't load vehicle data right now", message: 'The app will try again shortly.', isLink: false },
+  trialEnded: {
+    title: 'Your vehicle-data trial has ended',
+    message: 'Values that were already loaded still show.',
+    isLink: true,
+  },
+  retrying: {
+    title: "Can't load vehicle data right now",
+    message: 'The app will try again shortly.',
+    isLink: false,
+  },
 };
 
 /** Says why the fields of an event are empty. It renders nothing while there is no such reason. */
@@ -30,5 +46,7 @@ export function VehicleDataNotice({ status, isOnSurface, onNavigate }: VehicleDa
     navigation.navigate('VehicleDataSettings');
   }
 
-  return <Notice icon={Car} {...texts} isOnSurface={isOnSurface} onPress={isLink ? openSettings : undefined} />;
+  return (
+    <Notice icon={Car} {...texts} isOnSurface={isOnSurface} onPress={isLink ? openSettings : undefined} />
+  );
 }

@@ -34,7 +34,11 @@ export function AboutScreen(): ReactNode {
         </AppText>
       </View>
       <ListSection title="What leaves this phone" footer="The app has no ads and no analytics.">
-        <ListRow icon={Film} title="Footage" subtitle="Only what you share or save to Photos. Clips, routes and telemetry are never uploaded." />
+        <ListRow
+          icon={Film}
+          title="Footage"
+          subtitle="Only what you share or save to Photos. Clips, routes and telemetry are never uploaded."
+        />
         {backend && (
           <ListRow
             icon={Cloud}
@@ -49,8 +53,16 @@ export function AboutScreen(): ReactNode {
             subtitle="Your email address, to send you a code, and the start and end time of each event you open. Our server keeps what your logger uploads and a hash of your address."
           />
         )}
-        <ListRow icon={MapIcon} title="The satellite map, while it is open" subtitle="Apple or Google sees the area that the map shows." />
-        <ListRow icon={ShoppingBag} title="Pro" subtitle="The app asks your app store whether you have bought it." />
+        <ListRow
+          icon={MapIcon}
+          title="The satellite map, while it is open"
+          subtitle="Apple or Google sees the area that the map shows."
+        />
+        <ListRow
+          icon={ShoppingBag}
+          title="Pro"
+          subtitle="The app asks your app store whether you have bought it."
+        />
       </ListSection>
       {openSupportLink && (
         <ListSection>

@@ -9,7 +9,11 @@ type ConfirmedRequestRowProps = Omit<ComponentProps<typeof ListRow>, 'onPress'> 
 };
 
 /** A row that asks before it sends a request that cannot be undone. */
-export function ConfirmedRequestRow({ confirmation, sendRequest, ...rowProps }: ConfirmedRequestRowProps): ReactNode {
+export function ConfirmedRequestRow({
+  confirmation,
+  sendRequest,
+  ...rowProps
+}: ConfirmedRequestRowProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const { isPending, runRequest } = useToastedRequest();
   return (

@@ -30,7 +30,11 @@ export function DamagedEventsSection(): ReactNode {
     <>
       <ListSection title="Kept for repair">
         {summaries.map((summary) => (
-          <RepairNotice key={summary.id} eventId={summary.id} title={formatEventDayAndTime(summary, format, currentLocalMs)} />
+          <RepairNotice
+            key={summary.id}
+            eventId={summary.id}
+            title={formatEventDayAndTime(summary, format, currentLocalMs)}
+          />
         ))}
         <ListRow
           type="destructive"
@@ -48,7 +52,10 @@ export function DamagedEventsSection(): ReactNode {
         isDestructive
         onConfirm={() => {
           setIsConfirming(false);
-          void runAction(() => deleteEvents(summaries.map(({ id }) => id)), "Couldn't delete them. Try again.");
+          void runAction(
+            () => deleteEvents(summaries.map(({ id }) => id)),
+            "Couldn't delete them. Try again.",
+          );
         }}
         onCancel={() => setIsConfirming(false)}
       />

@@ -27,7 +27,9 @@ export function DeleteServerDataSection(): ReactNode {
         }}
         sendRequest={async () => {
           await deleteServerData();
-          showToast({ message: email ? 'Your server data is deleted.' : 'Your synced data is deleted from the server.' });
+          showToast({
+            message: email ? 'Your server data is deleted.' : 'Your synced data is deleted from the server.',
+          });
         }}
       />
     </ListSection>

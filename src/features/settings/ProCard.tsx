@@ -12,7 +12,11 @@ import { AppText } from '../../ui/AppText';
 import { Logo } from '../../ui/Logo';
 import { maxFontScales, radius, sizes, spacing } from '../../ui/tokens';
 
-const FADE_COLORS = [colors.surface, applyOpacity(colors.surface, 0.7), applyOpacity(colors.surface, 0.1)] as const;
+const FADE_COLORS = [
+  colors.surface,
+  applyOpacity(colors.surface, 0.7),
+  applyOpacity(colors.surface, 0.1),
+] as const;
 
 export function ProCard(): ReactNode {
   const navigation = useAppNavigation();
@@ -20,9 +24,18 @@ export function ProCard(): ReactNode {
   const [title, subtitle] = isPro ? ['You have Pro', 'Yours for good'] : ['Get Pro', 'Pay once'];
 
   return (
-    <AppPressable accessibilityLabel={`${title}, ${subtitle}`} onPress={() => navigation.navigate('Pro')} style={styles.card}>
+    <AppPressable
+      accessibilityLabel={`${title}, ${subtitle}`}
+      onPress={() => navigation.navigate('Pro')}
+      style={styles.card}
+    >
       <Image source={proBannerImage} contentPosition={{ top: '22%', left: '50%' }} style={styles.picture} />
-      <LinearGradient colors={FADE_COLORS} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={styles.picture} />
+      <LinearGradient
+        colors={FADE_COLORS}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.picture}
+      />
       <View>
         <Logo size={38} />
       </View>

@@ -36,7 +36,10 @@ export function StorageUsageCard({ usedBytes }: { usedBytes: number }): ReactNod
             {parts.map(
               ({ label, sizeBytes, color }) =>
                 sizeBytes > 0 && (
-                  <View key={label} style={[styles.barPart, { flexGrow: sizeBytes / 1e6, backgroundColor: color }]} />
+                  <View
+                    key={label}
+                    style={[styles.barPart, { flexGrow: sizeBytes / 1e6, backgroundColor: color }]}
+                  />
                 ),
             )}
           </View>

@@ -34,10 +34,22 @@ export function SyncSettingsScreen(): ReactNode {
       {isEnabled && <LinkedDeviceList devices={devices} />}
       <ListSection
         title="Link another device"
-        footer={isEnabled ? 'Show a code on one device and enter it on the other.' : 'Turn on cloud sync first.'}
+        footer={
+          isEnabled ? 'Show a code on one device and enter it on the other.' : 'Turn on cloud sync first.'
+        }
       >
-        <ListRow icon={RectangleEllipsis} title="Show a code" isDisabled={!isEnabled} onPress={() => setOpenSheet('showCode')} />
-        <ListRow icon={Keyboard} title="Enter a code" isDisabled={!isEnabled} onPress={() => setOpenSheet('enterCode')} />
+        <ListRow
+          icon={RectangleEllipsis}
+          title="Show a code"
+          isDisabled={!isEnabled}
+          onPress={() => setOpenSheet('showCode')}
+        />
+        <ListRow
+          icon={Keyboard}
+          title="Enter a code"
+          isDisabled={!isEnabled}
+          onPress={() => setOpenSheet('enterCode')}
+        />
       </ListSection>
       {devices.length > 0 && <DeleteServerDataSection />}
       <ShowCodeSheet isVisible={openSheet === 'showCode'} onClose={closeSheet} />

@@ -35,13 +35,23 @@ export function VehicleDataSettingsScreen(): ReactNode {
       {session.status === 'signedIn' ? (
         <>
           {isStale && (
-            <Notice icon={CloudOff} title="Can't reach the server" message="This is the last known status. The app keeps trying." />
+            <Notice
+              icon={CloudOff}
+              title="Can't reach the server"
+              message="This is the last known status. The app keeps trying."
+            />
           )}
           <AccessCard account={session.account} />
           <LoggerSection account={session.account} uploadUrl={vehicleData.uploadUrl} />
           <ListSection title="Signed in as">
             <ListRow icon={Mail} title={session.email} />
-            <ConfirmedRequestRow type="action" icon={LogOut} title="Sign out" confirmation={SIGN_OUT_CONFIRMATION} sendRequest={signOut} />
+            <ConfirmedRequestRow
+              type="action"
+              icon={LogOut}
+              title="Sign out"
+              confirmation={SIGN_OUT_CONFIRMATION}
+              sendRequest={signOut}
+            />
           </ListSection>
           {backend && <DeleteServerDataSection />}
         </>

@@ -15,10 +15,12 @@ const ERROR_MESSAGES: Partial<Record<BackendErrorCode, string>> = {
 };
 
 export function describeBackendError(error: unknown): string {
-  if (!(error instanceof BackendError)) return "Couldn't save on this device. Free up some space and try again.";
-  if (error.code !== 'rate_limited') return ERROR_MESSAGES[error.code] ?? 'The server has a problem. Try again later.';
+  if (!(error instanceof BackendError))
+    return "Couldn't save on this device. Free up some space and try again.";
+  if (error.code !== 'rate_limited')
+    return ERROR_MESSAGES[error.code] ?? 'The server has a problem. Try again later.';
   const minutes = Math.max(Math.ceil(error.retryAfterMs / 60_000), 1);
-  const delayText = minutes > 90 ? formatCount(Math.ceil(minutes / 60), 'hour') : formatCount(minutes, 'minute');
+  const delayText =
+    minutes > 90 ? formatCount(Math.ceil(minutes / 60), 'hour') : formatCount(minutes, 'minute');
   return `Too many tries. Try again in ${delayText}.`;
 }
-

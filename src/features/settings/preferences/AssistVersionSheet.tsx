@@ -16,7 +16,12 @@ export function AssistVersionSheet({ isVisible, onClose }: PreferenceSheetProps)
   }
 
   return (
-    <Sheet title="Assist version" isVisible={isVisible} onClose={saveAndClose} footer={<Button label="Done" onPress={saveAndClose} />}>
+    <Sheet
+      title="Assist version"
+      isVisible={isVisible}
+      onClose={saveAndClose}
+      footer={<Button label="Done" onPress={saveAndClose} />}
+    >
       <TextField
         label="Software version"
         placeholder="v14.2"

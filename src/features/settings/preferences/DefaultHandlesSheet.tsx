@@ -32,7 +32,9 @@ export function DefaultHandlesSheet({ isVisible, onClose }: PreferenceSheetProps
 
   const footer = (
     <ButtonRow>
-      {!isFull && <Button variant="onSheet" label="Add" isDisabled={typedHandle === ''} onPress={addTypedHandle} />}
+      {!isFull && (
+        <Button variant="onSheet" label="Add" isDisabled={typedHandle === ''} onPress={addTypedHandle} />
+      )}
       <Button label="Done" onPress={saveAndClose} />
     </ButtonRow>
   );
@@ -50,7 +52,9 @@ export function DefaultHandlesSheet({ isVisible, onClose }: PreferenceSheetProps
                   icon={X}
                   iconSize={18}
                   accessibilityLabel={`Remove ${handle}`}
-                  onPress={() => void saveSettings({ defaultHandles: handles.filter((other) => other !== handle) })}
+                  onPress={() =>
+                    void saveSettings({ defaultHandles: handles.filter((other) => other !== handle) })
+                  }
                 />
               }
             />

@@ -56,7 +56,8 @@ function ExportQualityChoices(): ReactNode {
         onChange={(exportFrameRate) => void saveSettings({ exportFrameRate })}
       />
       <AppText variant="footnote" color={colors.textSecondary}>
-        About {formatByteSize(estimateOutputBytes(quality, 60_000))} a minute. You can change it for each export.
+        About {formatByteSize(estimateOutputBytes(quality, 60_000))} a minute. You can change it for each
+        export.
       </AppText>
     </>
   );

@@ -62,7 +62,12 @@ export function PreferencesSection(): ReactNode {
             />
           }
         />
-        <ListRow icon={Tag} title="Assist version" value={settings.assistVersion || 'None'} onPress={() => setOpenSheet('assistVersion')} />
+        <ListRow
+          icon={Tag}
+          title="Assist version"
+          value={settings.assistVersion || 'None'}
+          onPress={() => setOpenSheet('assistVersion')}
+        />
         <ListRow
           icon={AtSign}
           title="Default handles"
@@ -72,7 +77,10 @@ export function PreferencesSection(): ReactNode {
         <ListRow
           icon={Film}
           title="Export quality"
-          value={formatQuality({ resolution: settings.exportResolution, frameRate: settings.exportFrameRate })}
+          value={formatQuality({
+            resolution: settings.exportResolution,
+            frameRate: settings.exportFrameRate,
+          })}
           onPress={() => setOpenSheet('quality')}
         />
       </ListSection>

@@ -20,17 +20,21 @@ export function UnitsSheet(props: PreferenceSheetProps): ReactNode {
       />
       <LabeledChoice
         accessibilityLabel="Temperature"
-        options={[
-          AUTOMATIC_OPTION,
-          { value: 'fahrenheit', label: TEMPERATURE_LABELS.fahrenheit },
-          { value: 'celsius', label: TEMPERATURE_LABELS.celsius },
-        ] as const}
+        options={
+          [
+            AUTOMATIC_OPTION,
+            { value: 'fahrenheit', label: TEMPERATURE_LABELS.fahrenheit },
+            { value: 'celsius', label: TEMPERATURE_LABELS.celsius },
+          ] as const
+        }
         value={settings.temperatureUnit}
         onChange={(temperatureUnit) => void saveSettings({ temperatureUnit })}
       />
       <LabeledChoice
         accessibilityLabel="Clock"
-        options={[AUTOMATIC_OPTION, { value: '12', label: '12-hour' }, { value: '24', label: '24-hour' }] as const}
+        options={
+          [AUTOMATIC_OPTION, { value: '12', label: '12-hour' }, { value: '24', label: '24-hour' }] as const
+        }
         value={settings.hourCycle}
         onChange={(hourCycle) => void saveSettings({ hourCycle })}
       />

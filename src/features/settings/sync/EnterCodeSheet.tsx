@@ -9,7 +9,13 @@ import { toastAtom } from '../../../ui/toast';
 import { useBackendRequest } from '../useBackendRequest';
 
 /** The typed text survives closing the sheet. */
-export function EnterCodeSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }): ReactNode {
+export function EnterCodeSheet({
+  isVisible,
+  onClose,
+}: {
+  isVisible: boolean;
+  onClose: () => void;
+}): ReactNode {
   const redeemPairingCode = useSetAtom(redeemPairingCodeAtom);
   const showToast = useSetAtom(toastAtom);
   const [text, setText] = useState('');
@@ -18,7 +24,8 @@ export function EnterCodeSheet({ isVisible, onClose }: { isVisible: boolean; onC
 
   async function submitCode(): Promise<void> {
     const code = pairingCodeSchema.safeParse(text).data;
-    if (code === undefined) return setError(`Enter the ${PAIRING_CODE_LENGTH} letters and digits that your other device shows.`);
+    if (code === undefined)
+      return setError(`Enter the ${PAIRING_CODE_LENGTH} letters and digits that your other device shows.`);
     if (!(await runRequest(() => redeemPairingCode(code)))) return;
     setText('');
     onClose();

@@ -19,7 +19,8 @@ import { useLinkedDevices } from './useLinkedDevices';
 
 type IssuedCode = { code: string; expiresAt: number; knownDeviceIds: string[] };
 
-type CodeState = { status: 'loading' } | { status: 'failed'; message: string } | ({ status: 'ready' } & IssuedCode);
+type CodeState =
+  { status: 'loading' } | { status: 'failed'; message: string } | ({ status: 'ready' } & IssuedCode);
 
 const DEVICE_POLL_INTERVAL_MS = 2_000;
 
@@ -29,7 +30,13 @@ const STEPS = [
   { title: 'Tap “Enter a code” and type this one' },
 ];
 
-export function ShowCodeSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }): ReactNode {
+export function ShowCodeSheet({
+  isVisible,
+  onClose,
+}: {
+  isVisible: boolean;
+  onClose: () => void;
+}): ReactNode {
   return (
     <Sheet title="Your pairing code" isVisible={isVisible} onClose={onClose}>
       <PairingCodeLoader onLinked={onClose} />
@@ -62,7 +69,9 @@ function PairingCodeLoader({ onLinked }: { onLinked: () => void }): ReactNode {
   if (state.status === 'ready') return <PairingCode {...state} onRenew={renewCode} onLinked={onLinked} />;
   if (state.status === 'loading') return <StateView isCompact isLoading title="Getting a code" />;
   const actions = [{ label: 'Try again', onPress: renewCode }];
-  return <StateView isCompact icon={CloudOff} title="No code yet" message={state.message} actions={actions} />;
+  return (
+    <StateView isCompact icon={CloudOff} title="No code yet" message={state.message} actions={actions} />
+  );
 }
 
 function PairingCode(props: IssuedCode & { onRenew: () => void; onLinked: () => void }): ReactNode {
@@ -70,7 +79,9 @@ function PairingCode(props: IssuedCode & { onRenew: () => void; onLinked: () => 
   const { clock } = useServices();
   const showToast = useSetAtom(toastAtom);
   const [currentEpochMs, setCurrentEpochMs] = useState(() => clock.getEpochMs());
-  const newDeviceName = useLinkedDevices(DEVICE_POLL_INTERVAL_MS).find(({ id }) => !knownDeviceIds.includes(id))?.name;
+  const newDeviceName = useLinkedDevices(DEVICE_POLL_INTERVAL_MS).find(
+    ({ id }) => !knownDeviceIds.includes(id),
+  )?.name;
 
   useEffect(() => {
     const interval = setInterval(() => setCurrentEpochMs(clock.getEpochMs()), 1000);

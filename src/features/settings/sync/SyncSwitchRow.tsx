@@ -15,7 +15,11 @@ export function SyncSwitchRow({ subtitle }: { subtitle?: string }): ReactNode {
       title="Cloud sync"
       subtitle={subtitle}
       trailing={
-        <Switch accessibilityLabel="Cloud sync" isOn={isEnabled} onChange={(isOn) => void runAction(() => setIsEnabled(isOn))} />
+        <Switch
+          accessibilityLabel="Cloud sync"
+          isOn={isEnabled}
+          onChange={(isOn) => void runAction(() => setIsEnabled(isOn))}
+        />
       }
     />
   );

@@ -37,7 +37,9 @@ export function AccessCard({ account }: { account: Account }): ReactNode {
           ? `Your access ended on ${endDateText}. Events you opened before keep their values, and your logger can keep uploading.`
           : `Your ${isTrial ? 'free trial' : 'access'} ends on ${endDateText}.`}
       </AppText>
-      {hasEnded && openSupportLink && <Button label="Ask support for more time" isCompact onPress={openSupportLink} />}
+      {hasEnded && openSupportLink && (
+        <Button label="Ask support for more time" isCompact onPress={openSupportLink} />
+      )}
     </Card>
   );
 }

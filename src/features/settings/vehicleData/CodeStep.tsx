@@ -38,7 +38,10 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 
   return (
     <>
-      <SignInIntroduction title="Check your email" message={`We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`} />
+      <SignInIntroduction
+        title="Check your email"
+        message={`We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+      />
       <TextField
         label={`${SIGN_IN_CODE_LENGTH}-digit code`}
         error={error}
@@ -51,7 +54,12 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
       />
       <Button label="Sign in" isLoading={signInRequest.isPending} onPress={() => submitCode(text)} />
       <View>
-        <Button variant="plain" label="Send a new code" isLoading={resendRequest.isPending} onPress={resendCode} />
+        <Button
+          variant="plain"
+          label="Send a new code"
+          isLoading={resendRequest.isPending}
+          onPress={resendCode}
+        />
         <Button variant="plain" label="Use another address" onPress={onChangeEmail} />
       </View>
     </>

@@ -12,7 +12,10 @@ type EmailStepProps = { initialEmail: string; isExpired: boolean; onCodeSent: (e
 
 const STEPS = [
   { title: 'Sign in with your email', subtitle: `Free for ${TRIAL_DAYS} days from your first sign-in.` },
-  { title: 'Connect your logger', subtitle: "You need your own tool that records the car's data. It uploads with a key you get here." },
+  {
+    title: 'Connect your logger',
+    subtitle: "You need your own tool that records the car's data. It uploads with a key you get here.",
+  },
   { title: 'Add the overlay in the editor', subtitle: 'Exporting it needs Pro.' },
 ];
 
@@ -31,7 +34,10 @@ export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProp
   return (
     <>
       {isExpired ? (
-        <SignInIntroduction title="Sign in again" message="You were signed out. Values that were already loaded still show in your videos." />
+        <SignInIntroduction
+          title="Sign in again"
+          message="You were signed out. Values that were already loaded still show in your videos."
+        />
       ) : (
         <SignInIntroduction
           title="Your car's numbers on your videos"

@@ -28,10 +28,15 @@ export function LoggerSection({ account, uploadUrl }: { account: Account; upload
             : "Your logger sends the car's data to this address with an upload key. The key can't read anything."
         }
       >
-        <ListRow title="Last snapshot" value={lastSnapshotReceivedAt === null ? 'None yet' : formatInstant(lastSnapshotReceivedAt)} />
+        <ListRow
+          title="Last snapshot"
+          value={lastSnapshotReceivedAt === null ? 'None yet' : formatInstant(lastSnapshotReceivedAt)}
+        />
         <CopyableRow title="Upload address" text={uploadUrl} />
         {newUploadKey && <CopyableRow title="Upload key" text={newUploadKey} />}
-        {!newUploadKey && uploadKeyCreatedAt !== null && <ListRow title="Key created" value={formatInstant(uploadKeyCreatedAt)} />}
+        {!newUploadKey && uploadKeyCreatedAt !== null && (
+          <ListRow title="Key created" value={formatInstant(uploadKeyCreatedAt)} />
+        )}
         {uploadKeyCreatedAt !== null && (
           <ConfirmedRequestRow
             title="Revoke upload key"

@@ -17,5 +17,12 @@ export function VehicleDataRow(): ReactNode {
     return session.status === 'expired' ? 'Sign in again' : 'Sign in';
   }
 
-  return <ListRow icon={Car} title="Vehicle data" value={describeSession()} onPress={() => navigation.navigate('VehicleDataSettings')} />;
+  return (
+    <ListRow
+      icon={Car}
+      title="Vehicle data"
+      value={describeSession()}
+      onPress={() => navigation.navigate('VehicleDataSettings')}
+    />
+  );
 }

@@ -1,0 +1,104 @@
+import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import { buildTimeline } from '../../../test/builders/buildTimeline';
+import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVehicleData';
+import storedSession from '../../../test/fixtures/storedFormats/vehicleDataSession.v1.json';
+import storedSnapshots from '../../../test/fixtures/storedFormats/vehicleDataSnapshots.v1.json';
+import { createTestStore } from '../../../test/testServices';
+import { getRecordedRange } from '../../domain/vehicleData/eventSnapshots';
+import { createAppStore } from '../appStore';
+import { getEventVehicleDataAtom, loadEventSnapshotsAtom, refreshEventVehicleDataAtom } from './eventVehicleData';
+import { signedInEmailAtom, signOutAtom } from './vehicleDataSession';
+
+const EVENT = { summary: { id: 'event' }, timeline: buildTimeline({ startLocalTime: '2026-09-14T16:42:00', utcOffsetMinutes: -420 }) };
+const stateAtom = getEventVehicleDataAtom('event');
+
+async function createSignedInApp() {
+  const vehicleData = createTestVehicleData();
+  const clock = { monotonicMs: 0, getEpochMs: () => 0, getMonotonicMs: () => clock.monotonicMs };
+  const { store, services } = createTestStore({ vehicleData, clock });
+  await signInToVehicleData(store);
+  const refresh = () => store.set(refreshEventVehicleDataAtom, 'event', getRecordedRange(EVENT.timeline));
+  return { store, services, vehicleData, clock, refresh };
+}
+
+test('sends nothing before the user signs in', async () => {
+  const vehicleData = createTestVehicleData();
+  const { store } = createTestStore({ vehicleData });
+
+  expect(await store.set(loadEventSnapshotsAtom, EVENT)).toEqual([]);
+  expect(store.get(stateAtom).status).toBe('signedOut');
+  expect(vehicleData.listSnapshots).not.toHaveBeenCalled();
+});
+
+test("requests the event's time in the car's zone, with 10 minutes on each side", async () => {
+  const { vehicleData, refresh } = await createSignedInApp();
+
+  await refresh();
+
+  expect(vehicleData.listSnapshots).toHaveBeenCalledWith({
+    startEpochMs: Date.parse('2026-09-14T23:32:00Z'),
+    endEpochMs: Date.parse('2026-09-14T23:53:00Z'),
+  });
+});
+
+test.each([
+  ['unreachable', 'retrying'],
+  ['trial_ended', 'trialEnded'],
+  ['sign_in_required', 'expired'],
+])('after a relaunch, %s gives the status %s and keeps the cached snapshots', async (errorCode, expectedStatus) => {
+  const { services, vehicleData, refresh } = await createSignedInApp();
+  await refresh();
+  const store = createAppStore(services);
+  vehicleData.failRequests(errorCode);
+
+  expect(await store.set(loadEventSnapshotsAtom, EVENT)).toHaveLength(8);
+  expect(store.get(stateAtom).status).toBe(expectedStatus);
+});
+
+test('sends no request until Retry-After has passed', async () => {
+  const { store, vehicleData, clock, refresh } = await createSignedInApp();
+  vehicleData.failRequests('rate_limited', 90_000);
+  expect(await refresh()).toBe(90_000);
+  vehicleData.stopFailingRequests();
+
+  clock.monotonicMs = 89_999;
+  expect(await refresh()).toBe(1);
+  expect(vehicleData.listSnapshots).toHaveBeenCalledTimes(1);
+
+  clock.monotonicMs = 90_000;
+  expect(await refresh()).toBeNull();
+  expect(store.get(stateAtom).status).toBe('ready');
+});
+
+test('signing out removes the cache, and a response that arrives afterwards is dropped', async () => {
+  const { store, vehicleData, refresh } = await createSignedInApp();
+  await refresh();
+  const { snapshots } = store.get(stateAtom);
+  vehicleData.listSnapshots.mockImplementationOnce(() => store.set(signOutAtom).then(() => snapshots));
+
+  await refresh();
+
+  expect(store.get(stateAtom)).toEqual({ status: 'signedOut', snapshots: [] });
+});
+
+test.each([
+  ['owner@example.com', 8],
+  ['other@example.com', 0],
+])('after a 401, signing in as %s leaves %d cached snapshots', async (email, expectedCount) => {
+  const { store, vehicleData, refresh } = await createSignedInApp();
+  await refresh();
+  vehicleData.failRequests('sign_in_required');
+  await refresh();
+  vehicleData.stopFailingRequests();
+
+  await signInToVehicleData(store, email);
+
+  expect(store.get(stateAtom).snapshots).toHaveLength(expectedCount);
+});
+
+test('opens version 1 of the stored session and snapshots', () => {
+  const { store } = createTestStore({ keyValueStore: createMemoryKeyValueStore({ ...storedSession, ...storedSnapshots }) });
+
+  expect(store.get(signedInEmailAtom)).toBe('owner@example.com');
+  expect(store.get(stateAtom).snapshots).toMatchObject([{ epochMs: 1789429320000, batteryPct: 72 }]);
+});

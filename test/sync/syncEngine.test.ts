@@ -1,0 +1,217 @@
+import { setUpTestBackend } from '../../server/test/testBackend';
+import { createDefaultProject } from '../../src/domain/edit/createProject';
+import { annotationRecords, setAnnotationDeletedAtom } from '../../src/storage/annotations';
+import {
+  deleteServerDataAtom,
+  linkedDevicesAtom,
+  refreshLinkedDevicesAtom,
+  unlinkDeviceAtom,
+} from '../../src/storage/sync/linkedDevices';
+import { isSyncEnabledAtom } from '../../src/storage/sync/syncState';
+import { syncStatusAtom } from '../../src/storage/sync/syncStatus';
+import { createTemplateAtom, savedTemplatesAtom } from '../../src/storage/templates';
+import { buildTimeline } from '../builders/buildTimeline';
+import { createLinkedDevices, createSyncDevice, linkDevices, syncDevices } from './syncDevice';
+
+const HOUR_MS = 3_600_000;
+
+const server = setUpTestBackend();
+
+test('sends nothing while sync is off', async () => {
+  const device = createSyncDevice(server);
+  device.saveAnnotation('a', 'Private');
+
+  await device.sync();
+  await device.store.set(refreshLinkedDevicesAtom);
+
+  expect(device.requestNames).toEqual([]);
+});
+
+test('pairing gives both devices the records that each had before sync was on', async () => {
+  const [phone, tablet] = [createSyncDevice(server), createSyncDevice(server)];
+  phone.saveAnnotation('a', 'From the phone');
+  tablet.saveAnnotation('b', '🚗'.repeat(40));
+
+  await linkDevices([phone, tablet]);
+
+  expect(phone.readNames()).toEqual(['From the phone', '🚗'.repeat(40)]);
+  expect(tablet.readAnnotations()).toEqual(phone.readAnnotations());
+});
+
+test('a template arrives with every field, and is not sent back', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  phone.store.set(createTemplateAtom, 'Commute', createDefaultProject(buildTimeline(), ['@owner']));
+
+  await syncDevices([phone, tablet]);
+
+  expect(tablet.store.get(savedTemplatesAtom)).toMatchObject([{ name: 'Commute' }]);
+  expect(tablet.store.get(savedTemplatesAtom)).toEqual(phone.store.get(savedTemplatesAtom));
+  expect(tablet.requestNames).not.toContain('pushRecords');
+});
+
+test('syncs 450 records across several pushes and pages', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  for (let index = 0; index < 450; index += 1) phone.saveAnnotation(`record-${index}`, 'Marker');
+
+  await phone.sync();
+  await tablet.sync();
+
+  expect(tablet.readNames()).toHaveLength(450);
+});
+
+test('splits templates whose total size exceeds the body limit', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  const project = createDefaultProject(buildTimeline(), ['車'.repeat(60)]);
+  const overlays = Array(40).fill(project.overlays.find(({ type }) => type === 'handle'));
+  for (let index = 0; index < 100; index += 1) phone.store.set(createTemplateAtom, 'Large', { ...project, overlays });
+
+  await phone.sync();
+  await tablet.sync();
+
+  expect(tablet.store.get(savedTemplatesAtom)).toHaveLength(100);
+});
+
+test('an offline edit is counted as waiting, and is sent after a relaunch', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  phone.controls.fault = 'offline';
+  phone.saveAnnotation('a', 'Near miss');
+  await expect(phone.sync()).rejects.toThrow('unreachable');
+  expect(phone.store.get(syncStatusAtom)).toEqual({ type: 'backendFailed', unsentCount: 1 });
+
+  phone.relaunch();
+  phone.controls.fault = 'none';
+  await syncDevices([phone, tablet]);
+
+  expect(tablet.readNames()).toEqual(['Near miss']);
+  expect(phone.store.get(syncStatusAtom).type).toBe('upToDate');
+});
+
+test('an older offline edit does not restore a deleted annotation', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  phone.saveAnnotation('a', 'Original');
+  await syncDevices([phone, tablet]);
+  server.clock.epochMs += 1_000;
+  tablet.saveAnnotation('a', 'Edited offline');
+  server.clock.epochMs += 1_000;
+
+  phone.store.set(setAnnotationDeletedAtom, 'a', true);
+  await syncDevices([phone, tablet]);
+
+  expect([phone.readNames(), tablet.readNames()]).toEqual([[], []]);
+});
+
+test.each([
+  ['syncs first', true],
+  ['stays offline until after the later edit', false],
+])('a device whose clock is a year ahead and that %s does not block a later edit', async (_title, syncsFirst) => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  phone.controls.clockSkewMs = 365 * 24 * HOUR_MS;
+  phone.saveAnnotation('a', 'Earlier');
+  if (syncsFirst) await phone.sync();
+  server.clock.epochMs += 1_000;
+  tablet.saveAnnotation('a', 'Later');
+  server.clock.epochMs += HOUR_MS;
+
+  await syncDevices([tablet, phone]);
+
+  expect([phone.readNames(), tablet.readNames()]).toEqual([['Later'], ['Later']]);
+});
+
+test('an edit made while its previous version is being pushed is sent too', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  const { backend } = phone.services;
+  const { pushRecords } = backend;
+  backend.pushRecords = (records) => {
+    backend.pushRecords = pushRecords;
+    phone.saveAnnotation('a', 'Second');
+    return pushRecords(records);
+  };
+  phone.saveAnnotation('a', 'First');
+
+  await syncDevices([phone, tablet]);
+
+  expect(tablet.readNames()).toEqual(['Second']);
+});
+
+test('a rejected record blocks no other, is reported, and syncs once it is edited', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  phone.saveAnnotation('a', 'Invalid');
+  phone.store.set(annotationRecords.saveRecordsAtom, [{ ...phone.readAnnotations()[0], color: 'lime' }]);
+  phone.saveAnnotation('b', 'Valid');
+
+  await syncDevices([phone, tablet]);
+
+  expect(tablet.readNames()).toEqual(['Valid']);
+  expect(phone.store.get(syncStatusAtom)).toEqual({ type: 'rejected', rejectedCount: 1 });
+  phone.saveAnnotation('a', 'Corrected');
+  await syncDevices([phone, tablet]);
+  expect(tablet.readNames()).toEqual(['Corrected', 'Valid']);
+});
+
+test('skips a template of a later app version, and pulls again after an update', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  const template = { kind: 'template', id: 't', name: 'New', updatedAt: 1, deleted: false, orientation: 'portrait' };
+  await phone.services.backend.pushRecords([{ ...template, layoutId: 10, overlays: [] }]);
+  phone.saveAnnotation('a', 'Readable');
+  await syncDevices([phone, tablet]);
+  expect([tablet.readNames(), tablet.store.get(savedTemplatesAtom)]).toEqual([['Readable'], []]);
+
+  const pullRecords = jest.spyOn(tablet.services.backend, 'pullRecords');
+  tablet.services.device.appVersion = '9.0.0';
+  await tablet.sync();
+
+  expect(pullRecords.mock.calls).toEqual([[null]]);
+});
+
+test('a kill at any write of a sync loses no edit', async () => {
+  let killedRunCount = 0;
+  for (let isKilled = true; isKilled; killedRunCount += 1) {
+    const [phone, tablet] = await createLinkedDevices(server);
+    phone.controls.clockSkewMs = HOUR_MS;
+    phone.saveAnnotation('a', 'Superseded');
+    phone.saveAnnotation('b', 'From the phone');
+    server.clock.epochMs += 1_000;
+    tablet.saveAnnotation('a', 'From the tablet');
+    await tablet.sync();
+
+    phone.controls.remainingWriteCount = killedRunCount;
+    isKilled = await phone.sync().then(() => false, () => true);
+    phone.controls.remainingWriteCount = Infinity;
+    phone.relaunch();
+    await syncDevices([phone, tablet]);
+
+    expect(tablet.readNames()).toEqual(['From the tablet', 'From the phone']);
+    expect(phone.readAnnotations()).toEqual(tablet.readAnnotations());
+  }
+  expect(killedRunCount).toBeGreaterThan(8);
+});
+
+test('an unlinked device turns sync off and keeps its records', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  phone.saveAnnotation('a', 'Shared');
+  await syncDevices([phone, tablet]);
+  await phone.store.set(refreshLinkedDevicesAtom);
+
+  await phone.store.set(unlinkDeviceAtom, phone.store.get(linkedDevicesAtom).find(({ name }) => name === 'Tablet'));
+
+  await expect(tablet.sync()).rejects.toThrow('not_linked');
+  expect(tablet.store.get(syncStatusAtom)).toEqual({ type: 'unlinked' });
+  expect(tablet.readNames()).toEqual(['Shared']);
+});
+
+test('after the server data is deleted, records are uploaded again only when the user turns sync on', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  const countStoredRecords = async () =>
+    (await server.runSql(`SELECT FROM sync_records WHERE record_key = 'annotation/erased'`)).length;
+  phone.saveAnnotation('erased', 'Kept locally');
+  await syncDevices([phone, tablet]);
+
+  await phone.store.set(deleteServerDataAtom);
+  await expect(tablet.sync()).rejects.toThrow('not_linked');
+  await syncDevices([phone, tablet]);
+  expect(await countStoredRecords()).toBe(0);
+
+  tablet.store.set(isSyncEnabledAtom, true);
+  await tablet.sync();
+  expect(await countStoredRecords()).toBe(1);
+});
