@@ -11,12 +11,12 @@ const SAMPLE_DRIVE_RANGES = [
   ['2026-09-14T16:35:00-07:00', '2026-09-14T16:50:00-07:00'],
 ] as const;
 
-export async function loadSampleSnapshots(database: Database, email: string): Promise<void> {
+export async function loadSampleSnapshots(database: Database, email: string, now: Date): Promise<void> {
   const snapshots = SAMPLE_DRIVE_RANGES.flatMap(([from, to]) =>
     generateSnapshots({ startEpochMs: Date.parse(from), endEpochMs: Date.parse(to) }),
   ).map(({ epochMs, ...fields }) => ({ at: new Date(epochMs).toISOString(), ...fields }));
 
   await database.transaction().execute(async (transaction) => {
-    await storeSnapshots(transaction, await upsertAccount(transaction, email), snapshots, new Date());
+    await storeSnapshots(transaction, await upsertAccount(transaction, email), snapshots, now);
   });
 }

@@ -38,7 +38,7 @@ export async function startDevelopmentBackend({
 
   const database = connectDatabase(databaseUrl);
   const mailSink = await startMailSink(async (mail) => {
-    await loadSampleSnapshots(database, mail.recipient);
+    await loadSampleSnapshots(database, mail.recipient, getCurrentTime());
     onMail?.(mail);
   });
   let app: FastifyInstance | undefined;

@@ -61,7 +61,9 @@ test('three devices converge through two instances, and no acknowledged edit is 
         expect(device.readAnnotations()).toEqual(finalRecords);
         expect(device.store.get(unsentRecordCountAtom)).toBe(0);
       }
-      expect(new Set(serverRecords)).toEqual(new Set(finalRecords.map((record) => ({ ...record, kind: 'annotation' }))));
+      expect(new Set(serverRecords)).toEqual(
+        new Set(finalRecords.map((record) => ({ ...record, kind: 'annotation' }))),
+      );
       expect(new Set(finalRecords.map(({ id }) => id))).toEqual(editedIds);
 
       for (const { id, name, deleted, updatedAt } of finalRecords) {

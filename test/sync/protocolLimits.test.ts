@@ -2,12 +2,19 @@ import { pairingCodeSchema } from '../../protocol/devices';
 import { MAX_RECORD_NAME_LENGTH, serializeRecord, syncRecordSchema } from '../../protocol/syncRecord';
 import { MAX_ANNOTATION_NAME_LENGTH } from '../../src/domain/edit/annotation';
 import { createDefaultProject } from '../../src/domain/edit/createProject';
-import { MAX_OVERLAY_COUNT, MAX_OVERLAY_TEXT_LENGTH, VEHICLE_DATA_FIELDS } from '../../src/domain/edit/overlayItem';
+import {
+  MAX_OVERLAY_COUNT,
+  MAX_OVERLAY_TEXT_LENGTH,
+  VEHICLE_DATA_FIELDS,
+} from '../../src/domain/edit/overlayItem';
 import { MAX_TEMPLATE_NAME_LENGTH, templateSchema } from '../../src/domain/edit/template';
 import { buildTimeline } from '../builders/buildTimeline';
 
 test('the app and the protocol allow the same name length', () => {
-  expect([MAX_ANNOTATION_NAME_LENGTH, MAX_TEMPLATE_NAME_LENGTH]).toEqual([MAX_RECORD_NAME_LENGTH, MAX_RECORD_NAME_LENGTH]);
+  expect([MAX_ANNOTATION_NAME_LENGTH, MAX_TEMPLATE_NAME_LENGTH]).toEqual([
+    MAX_RECORD_NAME_LENGTH,
+    MAX_RECORD_NAME_LENGTH,
+  ]);
 });
 
 test('the protocol carries a template at the limits of the editor unchanged', () => {
@@ -25,11 +32,16 @@ test('the protocol carries a template at the limits of the editor unchanged', ()
     ...{ id: 'a', name: 'x'.repeat(MAX_TEMPLATE_NAME_LENGTH), updatedAt: 1, deleted: false },
   });
 
-  expect(syncRecordSchema.parse({ ...template, kind: 'template' })).toEqual({ ...template, kind: 'template' });
+  expect(syncRecordSchema.parse({ ...template, kind: 'template' })).toEqual({
+    ...template,
+    kind: 'template',
+  });
 });
 
 test('serialization does not depend on the order of keys', () => {
-  expect(serializeRecord({ overlays: [{ y: 1, x: 2 }], id: 'a' })).toBe('{"id":"a","overlays":[{"x":2,"y":1}]}');
+  expect(serializeRecord({ overlays: [{ y: 1, x: 2 }], id: 'a' })).toBe(
+    '{"id":"a","overlays":[{"x":2,"y":1}]}',
+  );
 });
 
 test('a typed pairing code ignores case and separators, and reads O, I and L as digits', () => {

@@ -17,9 +17,16 @@ const TIMELINE = buildTimeline();
 
 /** The app's storage and HTTP adapter, with controls for its network, clock and disk. */
 export function createSyncDevice(server: TestBackend, deviceName = 'Phone') {
-  const controls = { instanceIndex: 0, fault: 'none' as NetworkFault, clockSkewMs: 0, remainingWriteCount: Infinity };
+  const controls = {
+    instanceIndex: 0,
+    fault: 'none' as NetworkFault,
+    clockSkewMs: 0,
+    remainingWriteCount: Infinity,
+  };
   const secureStorage = createKeyValueSecureStorage(createMemoryKeyValueStore());
-  const httpBackends = server.servers.map(({ url }) => createHttpBackend({ baseUrl: url, secureStorage, deviceName }));
+  const httpBackends = server.servers.map(({ url }) =>
+    createHttpBackend({ baseUrl: url, secureStorage, deviceName }),
+  );
   const memoryStore = createMemoryKeyValueStore();
   const requestNames: string[] = [];
   const acknowledgedRecords = [];
@@ -28,19 +35,29 @@ export function createSyncDevice(server: TestBackend, deviceName = 'Phone') {
     requestNames.push(name);
     if (controls.fault === 'offline') throw new BackendError('unreachable', 'offline');
     const response = await httpBackends[controls.instanceIndex][name](...requestArguments);
-    const lostResponseName = { pullResponseLost: 'pullRecords', pushResponseLost: 'pushRecords' }[controls.fault];
+    const lostResponseName = { pullResponseLost: 'pullRecords', pushResponseLost: 'pushRecords' }[
+      controls.fault
+    ];
     if (name === lostResponseName) throw new BackendError('unreachable', 'response lost');
     if (name === 'pushRecords') {
-      acknowledgedRecords.push(...requestArguments[0].filter((_, index) => response[index].status === 'accepted'));
+      acknowledgedRecords.push(
+        ...requestArguments[0].filter((_, index) => response[index].status === 'accepted'),
+      );
     }
     return response;
   }
 
   const services = createTestServices({
     backend: Object.fromEntries(
-      Object.keys(httpBackends[0]).map((name) => [name, (...requestArguments) => sendRequest(name, requestArguments)]),
+      Object.keys(httpBackends[0]).map((name) => [
+        name,
+        (...requestArguments) => sendRequest(name, requestArguments),
+      ]),
     ),
-    clock: { getEpochMs: () => server.clock.epochMs + controls.clockSkewMs, getMonotonicMs: () => performance.now() },
+    clock: {
+      getEpochMs: () => server.clock.epochMs + controls.clockSkewMs,
+      getMonotonicMs: () => performance.now(),
+    },
     keyValueStore: {
       ...memoryStore,
       setString(key, value) {
@@ -61,9 +78,16 @@ export function createSyncDevice(server: TestBackend, deviceName = 'Phone') {
     },
     sync: () => device.store.set(runSyncAtom),
     saveAnnotation: (id: string, name: string) =>
-      device.store.set(saveAnnotationAtom, TIMELINE, id, { name, color: '#D2F65A', startMs: 5_000, endMs: 8_000 }),
+      device.store.set(saveAnnotationAtom, TIMELINE, id, {
+        name,
+        color: '#D2F65A',
+        startMs: 5_000,
+        endMs: 8_000,
+      }),
     readAnnotations: () =>
-      device.store.get(annotationRecords.allRecordsAtom).toSorted((first, second) => first.id.localeCompare(second.id)),
+      device.store
+        .get(annotationRecords.allRecordsAtom)
+        .toSorted((first, second) => first.id.localeCompare(second.id)),
     readNames: () => device.readAnnotations().flatMap(({ name, deleted }) => (deleted ? [] : [name])),
   };
   return device;

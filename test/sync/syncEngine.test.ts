@@ -63,7 +63,8 @@ test('splits templates whose total size exceeds the body limit', async () => {
   const [phone, tablet] = await createLinkedDevices(server);
   const project = createDefaultProject(buildTimeline(), ['車'.repeat(60)]);
   const overlays = Array(40).fill(project.overlays.find(({ type }) => type === 'handle'));
-  for (let index = 0; index < 100; index += 1) phone.store.set(createTemplateAtom, 'Large', { ...project, overlays });
+  for (let index = 0; index < 100; index += 1)
+    phone.store.set(createTemplateAtom, 'Large', { ...project, overlays });
 
   await phone.sync();
   await tablet.sync();
@@ -103,19 +104,22 @@ test('an older offline edit does not restore a deleted annotation', async () => 
 test.each([
   ['syncs first', true],
   ['stays offline until after the later edit', false],
-])('a device whose clock is a year ahead and that %s does not block a later edit', async (_title, syncsFirst) => {
-  const [phone, tablet] = await createLinkedDevices(server);
-  phone.controls.clockSkewMs = 365 * 24 * HOUR_MS;
-  phone.saveAnnotation('a', 'Earlier');
-  if (syncsFirst) await phone.sync();
-  server.clock.epochMs += 1_000;
-  tablet.saveAnnotation('a', 'Later');
-  server.clock.epochMs += HOUR_MS;
+])(
+  'a device whose clock is a year ahead and that %s does not block a later edit',
+  async (_title, syncsFirst) => {
+    const [phone, tablet] = await createLinkedDevices(server);
+    phone.controls.clockSkewMs = 365 * 24 * HOUR_MS;
+    phone.saveAnnotation('a', 'Earlier');
+    if (syncsFirst) await phone.sync();
+    server.clock.epochMs += 1_000;
+    tablet.saveAnnotation('a', 'Later');
+    server.clock.epochMs += HOUR_MS;
 
-  await syncDevices([tablet, phone]);
+    await syncDevices([tablet, phone]);
 
-  expect([phone.readNames(), tablet.readNames()]).toEqual([['Later'], ['Later']]);
-});
+    expect([phone.readNames(), tablet.readNames()]).toEqual([['Later'], ['Later']]);
+  },
+);
 
 test('an edit made while its previous version is being pushed is sent too', async () => {
   const [phone, tablet] = await createLinkedDevices(server);
@@ -150,7 +154,14 @@ test('a rejected record blocks no other, is reported, and syncs once it is edite
 
 test('skips a template of a later app version, and pulls again after an update', async () => {
   const [phone, tablet] = await createLinkedDevices(server);
-  const template = { kind: 'template', id: 't', name: 'New', updatedAt: 1, deleted: false, orientation: 'portrait' };
+  const template = {
+    kind: 'template',
+    id: 't',
+    name: 'New',
+    updatedAt: 1,
+    deleted: false,
+    orientation: 'portrait',
+  };
   await phone.services.backend.pushRecords([{ ...template, layoutId: 10, overlays: [] }]);
   phone.saveAnnotation('a', 'Readable');
   await syncDevices([phone, tablet]);
@@ -175,7 +186,10 @@ test('a kill at any write of a sync loses no edit', async () => {
     await tablet.sync();
 
     phone.controls.remainingWriteCount = killedRunCount;
-    isKilled = await phone.sync().then(() => false, () => true);
+    isKilled = await phone.sync().then(
+      () => false,
+      () => true,
+    );
     phone.controls.remainingWriteCount = Infinity;
     phone.relaunch();
     await syncDevices([phone, tablet]);
@@ -192,7 +206,10 @@ test('an unlinked device turns sync off and keeps its records', async () => {
   await syncDevices([phone, tablet]);
   await phone.store.set(refreshLinkedDevicesAtom);
 
-  await phone.store.set(unlinkDeviceAtom, phone.store.get(linkedDevicesAtom).find(({ name }) => name === 'Tablet'));
+  await phone.store.set(
+    unlinkDeviceAtom,
+    phone.store.get(linkedDevicesAtom).find(({ name }) => name === 'Tablet'),
+  );
 
   await expect(tablet.sync()).rejects.toThrow('not_linked');
   expect(tablet.store.get(syncStatusAtom)).toEqual({ type: 'unlinked' });

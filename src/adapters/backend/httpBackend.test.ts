@@ -20,10 +20,12 @@ test.each(['https://backend.example/api/', 'http://127.0.0.1:8080', 'http://loca
   (baseUrl) => expect(() => createBackend(baseUrl)).not.toThrow(),
 );
 
-test.each(['http://backend.example', 'http://127.0.0.1.example', 'http://localhost@backend.example', 'ftp://localhost'])(
-  'refuses the address %s',
-  (baseUrl) => expect(() => createBackend(baseUrl)).toThrow('must use https'),
-);
+test.each([
+  'http://backend.example',
+  'http://127.0.0.1.example',
+  'http://localhost@backend.example',
+  'ftp://localhost',
+])('refuses the address %s', (baseUrl) => expect(() => createBackend(baseUrl)).toThrow('must use https'));
 
 test.each([
   ['without a token', {}],
@@ -53,7 +55,10 @@ test('reads a range of 13 hours, which exceeds the limit of one request', async 
   const times = ['2026-09-14T00:00:00Z', '2026-09-14T06:00:00Z', '2026-09-14T12:59:59Z'];
   await fetch(vehicleData.uploadUrl, {
     method: 'POST',
-    headers: { authorization: `Bearer ${await vehicleData.createUploadKey()}`, 'content-type': 'application/json' },
+    headers: {
+      authorization: `Bearer ${await vehicleData.createUploadKey()}`,
+      'content-type': 'application/json',
+    },
     body: JSON.stringify({ snapshots: times.map((at) => ({ at, batteryPct: 72 })) }),
   });
 
@@ -62,18 +67,28 @@ test('reads a range of 13 hours, which exceeds the limit of one request', async 
     endEpochMs: Date.parse('2026-09-14T13:00:00Z'),
   });
 
-  expect(snapshots).toMatchObject(times.map((at) => ({ epochMs: Date.parse(at), batteryPct: 72, tempC: null })));
+  expect(snapshots).toMatchObject(
+    times.map((at) => ({ epochMs: Date.parse(at), batteryPct: 72, tempC: null })),
+  );
 });
 
 test.each([
   [429, { 'retry-after': '120' }, { code: 'rate_limited', retryAfterMs: 120_000 }],
-  [503, { 'retry-after': 'Fri, 01 Jan 2100 00:00:00 GMT' }, { code: 'unreachable', retryAfterMs: 86_400_000 }],
+  [
+    503,
+    { 'retry-after': 'Fri, 01 Jan 2100 00:00:00 GMT' },
+    { code: 'unreachable', retryAfterMs: 86_400_000 },
+  ],
   [401, {}, { code: 'unreachable', retryAfterMs: 0 }],
   [200, {}, { code: 'unreachable', retryAfterMs: 0 }],
 ])("reports a proxy's HTML page with status %d and headers %j", async (status, headers, expectedError) => {
   const proxy = Fastify({ forceCloseConnections: true });
-  proxy.all('*', (_request, reply) => reply.status(status).headers(headers).type('text/html').send('<h1>Proxy</h1>'));
-  const backend = createBackend(await proxy.listen({ host: '127.0.0.1', port: 0 }), { 'secret/backend.deviceToken': 'token' });
+  proxy.all('*', (_request, reply) =>
+    reply.status(status).headers(headers).type('text/html').send('<h1>Proxy</h1>'),
+  );
+  const backend = createBackend(await proxy.listen({ host: '127.0.0.1', port: 0 }), {
+    'secret/backend.deviceToken': 'token',
+  });
 
   const results = await Promise.allSettled([backend.pullRecords(null), backend.deleteServerData()]);
   await proxy.close();

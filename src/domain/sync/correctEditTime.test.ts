@@ -8,5 +8,7 @@ test.each([
   ['follows the edited version when the clock is behind', 100, 800, 200, 801],
   ['is never negative', 100, null, 6_000, 0],
 ])('%s', (_title, updatedAt, previousUpdatedAt, deviceEpochMs, expectedUpdatedAt) => {
-  expect(correctEditTime(updatedAt, previousUpdatedAt, { deviceEpochMs, serverEpochMs: 1_000 })).toBe(expectedUpdatedAt);
+  expect(correctEditTime(updatedAt, previousUpdatedAt, { deviceEpochMs, serverEpochMs: 1_000 })).toBe(
+    expectedUpdatedAt,
+  );
 });

@@ -18,10 +18,20 @@ async function startApp({ isEnabled = true, storedValues = {} } = {}) {
   const device = createFakeDevice();
   const backend = {
     enableSync: jest.fn(async () => undefined),
-    pullRecords: jest.fn(async () => ({ records: [], cursor: 'c', hasMore: false, isRestarted: false, serverTime: Date.now() })),
+    pullRecords: jest.fn(async () => ({
+      records: [],
+      cursor: 'c',
+      hasMore: false,
+      isRestarted: false,
+      serverTime: Date.now(),
+    })),
     pushRecords: jest.fn(async (records) => records.map(() => ({ status: 'accepted' }))),
   };
-  const { store } = createTestStore({ backend, device, keyValueStore: createMemoryKeyValueStore(storedValues) });
+  const { store } = createTestStore({
+    backend,
+    device,
+    keyValueStore: createMemoryKeyValueStore(storedValues),
+  });
   const stopSync = startSync(store);
   if (isEnabled) store.set(isSyncEnabledAtom, true);
   await jest.advanceTimersByTimeAsync(0);
@@ -32,7 +42,12 @@ async function startApp({ isEnabled = true, storedValues = {} } = {}) {
     store,
     stopSync,
     addAnnotation: () =>
-      store.set(saveAnnotationAtom, buildTimeline(), null, { name: 'Near miss', color: '#D2F65A', startMs: 0, endMs: 3_000 }),
+      store.set(saveAnnotationAtom, buildTimeline(), null, {
+        name: 'Near miss',
+        color: '#D2F65A',
+        startMs: 0,
+        endMs: 3_000,
+      }),
     /** Advances the time and returns the number of pulls meanwhile. */
     async countPulls(durationMs: number) {
       backend.pullRecords.mockClear();
@@ -120,7 +135,10 @@ test('stops when sync is turned off', async () => {
 });
 
 test('continues from version 1 of the stored state and its pending version', async () => {
-  const { backend, store } = await startApp({ isEnabled: false, storedValues: { ...storedSyncState, ...storedSyncVersions } });
+  const { backend, store } = await startApp({
+    isEnabled: false,
+    storedValues: { ...storedSyncState, ...storedSyncVersions },
+  });
 
   expect(backend.pullRecords).toHaveBeenCalledWith('7c1f0e0a-3f5b-4b53-9d43-0d6f1c1f6a10:12');
   expect(backend.pushRecords.mock.calls).toMatchObject([[[{ id: 'a', name: 'Near miss' }]]]);

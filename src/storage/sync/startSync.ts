@@ -1,4 +1,4 @@
-import { getRetryDelayMs } from '../../domain/sync/retryDelay';
+import { EDIT_DELAY_MS, getRetryDelayMs, POLL_INTERVAL_MS } from '../../domain/sync/syncSchedule';
 import { getRetryAfterMs } from '../../services/backendError';
 import type { Unsubscribe } from '../../services/device';
 import { getServices } from '../../services/services';
@@ -6,9 +6,6 @@ import type { AppStore } from '../appStore';
 import { runSyncAtom } from './runSync';
 import { isSyncEnabledAtom, syncProblemAtom } from './syncState';
 import { editedRecordsAtom } from './trackedVersions';
-
-const POLL_INTERVAL_MS = 15_000;
-const EDIT_DELAY_MS = 500;
 
 /** Runs the scheduler while sync is on. While it is off, no record is read and no request is sent. */
 export function startSync(store: AppStore): Unsubscribe {

@@ -6,10 +6,17 @@ import storedSnapshots from '../../../test/fixtures/storedFormats/vehicleDataSna
 import { createTestStore } from '../../../test/testServices';
 import { getRecordedRange } from '../../domain/vehicleData/eventSnapshots';
 import { createAppStore } from '../appStore';
-import { getEventVehicleDataAtom, loadEventSnapshotsAtom, refreshEventVehicleDataAtom } from './eventVehicleData';
+import {
+  getEventVehicleDataAtom,
+  loadEventSnapshotsAtom,
+  refreshEventVehicleDataAtom,
+} from './eventVehicleData';
 import { signedInEmailAtom, signOutAtom } from './vehicleDataSession';
 
-const EVENT = { summary: { id: 'event' }, timeline: buildTimeline({ startLocalTime: '2026-09-14T16:42:00', utcOffsetMinutes: -420 }) };
+const EVENT = {
+  summary: { id: 'event' },
+  timeline: buildTimeline({ startLocalTime: '2026-09-14T16:42:00', utcOffsetMinutes: -420 }),
+};
 const stateAtom = getEventVehicleDataAtom('event');
 
 async function createSignedInApp() {
@@ -45,15 +52,18 @@ test.each([
   ['unreachable', 'retrying'],
   ['trial_ended', 'trialEnded'],
   ['sign_in_required', 'expired'],
-])('after a relaunch, %s gives the status %s and keeps the cached snapshots', async (errorCode, expectedStatus) => {
-  const { services, vehicleData, refresh } = await createSignedInApp();
-  await refresh();
-  const store = createAppStore(services);
-  vehicleData.failRequests(errorCode);
+])(
+  'after a relaunch, %s gives the status %s and keeps the cached snapshots',
+  async (errorCode, expectedStatus) => {
+    const { services, vehicleData, refresh } = await createSignedInApp();
+    await refresh();
+    const store = createAppStore(services);
+    vehicleData.failRequests(errorCode);
 
-  expect(await store.set(loadEventSnapshotsAtom, EVENT)).toHaveLength(8);
-  expect(store.get(stateAtom).status).toBe(expectedStatus);
-});
+    expect(await store.set(loadEventSnapshotsAtom, EVENT)).toHaveLength(8);
+    expect(store.get(stateAtom).status).toBe(expectedStatus);
+  },
+);
 
 test('sends no request until Retry-After has passed', async () => {
   const { store, vehicleData, clock, refresh } = await createSignedInApp();
@@ -97,7 +107,9 @@ test.each([
 });
 
 test('opens version 1 of the stored session and snapshots', () => {
-  const { store } = createTestStore({ keyValueStore: createMemoryKeyValueStore({ ...storedSession, ...storedSnapshots }) });
+  const { store } = createTestStore({
+    keyValueStore: createMemoryKeyValueStore({ ...storedSession, ...storedSnapshots }),
+  });
 
   expect(store.get(signedInEmailAtom)).toBe('owner@example.com');
   expect(store.get(stateAtom).snapshots).toMatchObject([{ epochMs: 1789429320000, batteryPct: 72 }]);

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
-import { getRetryDelayMs } from '../../domain/sync/retryDelay';
+import { getRetryDelayMs } from '../../domain/sync/syncSchedule';
 import { getMatchableRange, getRecordedRange, trimSnapshots } from '../../domain/vehicleData/eventSnapshots';
 import type { EpochRange, VehicleDataSnapshot } from '../../domain/vehicleData/vehicleDataSnapshot';
 import { getRetryAfterMs, hasBackendErrorCode } from '../../services/backendError';

@@ -1,4 +1,4 @@
-import { getRetryDelayMs } from './retryDelay';
+import { getRetryDelayMs } from './syncSchedule';
 
 test('doubles from 2 s up to 40 s', () => {
   expect([1, 2, 3, 5, 6, 2_000].map((failureCount) => getRetryDelayMs(failureCount, 0, 0))).toEqual([

@@ -1,3 +1,6 @@
+export const POLL_INTERVAL_MS = 15_000;
+export const EDIT_DELAY_MS = 500;
+
 const FIRST_RETRY_DELAY_MS = 2_000;
 // Below one minute, so that an edit arrives within a minute of the backend's recovery.
 const MAX_RETRY_DELAY_MS = 40_000;
