@@ -4,13 +4,15 @@ import { FOUR_CAMERAS, writeDrive } from '../builders/writeDrive';
 import { expect, test } from '../e2e/support/fixtures';
 import { importDrive, openEvent } from '../e2e/support/importDrive';
 import type { App } from '../e2e/support/launchApp';
-import { addAnnotation, openPanel, pausePlayer } from '../e2e/support/study';
+import { pausePlayback } from '../e2e/support/player';
+import { addAnnotation, openPanel } from '../e2e/support/study';
 import { captureScreen, SCREENSHOT_LAUNCH_OPTIONS } from './support/screenshots';
 
 async function openSampleEvent(app: App, tab: 'Saved' | 'Sentry', name: string) {
   await importDrive(app, SAMPLE_DRIVE_DIRECTORY, 'link');
   await openEvent(app, { tab, name });
-  await pausePlayer(app);
+  await pausePlayback(app);
+  await expect(app.page.getByText(/events? added/)).toBeHidden();
 }
 
 test('analysis and map of a drive', async ({ launch }) => {
@@ -54,7 +56,8 @@ test('analysis and map with a gap in telemetry', async ({ launch, driveDirectory
   ]);
   await importDrive(app, driveDirectory, 'link');
   await openEvent(app);
-  await pausePlayer(app);
+  await pausePlayback(app);
+  await expect(app.page.getByText(/events? added/)).toBeHidden();
   await openPanel(app, 'Analysis');
   await expect(app.page.getByRole('button', { name: /^Hard braking at .* in / })).toHaveCount(3);
   await captureScreen(app, 'analysis-gaps', ['phone', 'tablet']);
@@ -78,4 +81,6 @@ test('annotations', async ({ launch }) => {
   await page.getByRole('textbox', { name: 'End' }).fill('9:00');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await captureScreen(app, 'annotation-errors', ['small', 'phone']);
+  await page.getByRole('button', { name: 'Show all (2)' }).click();
+  await captureScreen(app, 'annotation-list', ['phone']);
 });

@@ -3,13 +3,9 @@ import type { App } from './launchApp';
 
 type AnnotationText = { name: string; start: string; end: string; color?: string };
 
-export async function pausePlayer({ page }: App) {
-  await page.getByRole('button', { name: 'Pause', exact: true }).click();
-}
-
 export async function openPanel({ page }: App, name: 'Map' | 'Analysis') {
   const panel = page.getByTestId(`${name.toLowerCase()}-panel`);
-  if (!(await panel.isVisible())) await page.getByLabel(name, { exact: true }).click();
+  await page.getByLabel(name, { exact: true }).click();
   await expect(panel).toBeVisible();
   return panel;
 }

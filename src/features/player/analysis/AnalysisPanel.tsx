@@ -1,6 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Playback } from '../../../components/playback/playback';
 import { useEventTelemetry } from '../../../components/telemetry/useEventTelemetry';
@@ -22,6 +22,11 @@ type AnalysisPanelProps = { event: OpenedEvent; playback: Playback; style?: Styl
 /** Below this, a figure and its dial do not fit side by side in half of the panel. */
 const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
+/** The first cards fill a phone's panel exactly, so nothing else shows that more follow. */
+function flashScrollIndicators(scrollView: ComponentRef<typeof ScrollView> | null): void {
+  scrollView?.flashScrollIndicators();
+}
+
 export function AnalysisPanel({ event, playback, style }: AnalysisPanelProps): ReactNode {
   const { status, track, analysis, isComplete } = useEventTelemetry(event.timeline);
   const [{ width }, onLayout] = useLayoutSize();
@@ -30,7 +35,12 @@ export function AnalysisPanel({ event, playback, style }: AnalysisPanelProps): R
   return (
     <View testID="analysis-panel" style={[styles.panel, style]} onLayout={onLayout}>
       {analysis ? (
-        <ScrollView indicatorStyle="white" contentContainerStyle={styles.cards}>
+        <ScrollView
+          ref={flashScrollIndicators}
+          persistentScrollbar
+          indicatorStyle="white"
+          contentContainerStyle={styles.cards}
+        >
           <SpeedCard
             track={track}
             analysis={analysis}
@@ -73,7 +83,7 @@ export function AnalysisPanel({ event, playback, style }: AnalysisPanelProps): R
 function explainMissingTelemetry({ summary }: OpenedEvent, isComplete: boolean): string {
   if (!isComplete) return 'The part that has loaded holds no driving data. Play on to check the rest.';
   if (summary.kind === 'imported') return 'Only original dashcam clips hold speed and driving data.';
-  return 'The car records it while driving, from software 2025.44.25 on. Open a recent drive to see its analysis.';
+  return 'The car records it only while driving, with software 2025.44.25 or later.';
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,8 @@ import { typography } from '../../../ui/tokens';
 import { ASSIST_COLORS } from './assistColors';
 
 const RANGE_GAP = 1.5;
-const LABEL_PADDING = 6;
+const MIN_LABEL_MARGIN = 1.5;
+const MAX_LABEL_MARGIN = 6;
 
 /** A range narrower than the gap between ranges is left out, which bounds the number of views. */
 export function AssistBand({
@@ -27,16 +28,19 @@ export function AssistBand({
         if (width <= 0) return null;
         const { fill, text } = ASSIST_COLORS[assistState];
         const label = ASSIST_STATE_LABELS[assistState];
-        const isLabelShown = measureText(label, typography.badge.fontSize) + LABEL_PADDING + 2 <= width;
+        const labelMargin = Math.min(
+          (width - measureText(label, typography.badge.fontSize)) / 2,
+          MAX_LABEL_MARGIN,
+        );
         return (
           <View key={startMs} style={[styles.range, { left, width, backgroundColor: fill }]}>
-            {isLabelShown && (
+            {labelMargin >= MIN_LABEL_MARGIN && (
               <AppText
                 variant="badge"
                 color={text}
                 numberOfLines={1}
                 allowFontScaling={false}
-                style={styles.label}
+                style={{ marginLeft: labelMargin }}
               >
                 {label}
               </AppText>
@@ -51,5 +55,4 @@ export function AssistBand({
 const styles = StyleSheet.create({
   band: { height: 18, pointerEvents: 'none' },
   range: { position: 'absolute', top: 0, bottom: 0, borderRadius: 5, justifyContent: 'center' },
-  label: { marginLeft: LABEL_PADDING },
 });

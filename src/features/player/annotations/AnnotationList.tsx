@@ -11,9 +11,8 @@ type AnnotationListProps = {
 };
 
 export function AnnotationList({ annotations, onSelect }: AnnotationListProps): ReactNode {
-  if (annotations.length === 0) return null;
   return (
-    <ListSection title="In this event" isOnSurface>
+    <ListSection isOnSurface>
       {annotations.map((annotation) => (
         <ListRow
           key={annotation.id}

@@ -1,4 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Playback } from '../../../components/playback/playback';
@@ -39,10 +41,12 @@ type Draft = AnnotationSelection & {
   initialForm: AnnotationForm;
   form: AnnotationForm;
   areErrorsShown: boolean;
+  /** The list takes the place of the fields, so that the sheet stays below the video. */
+  isListShown: boolean;
 };
 
 function createDraft(annotationId: string | null, form: AnnotationForm): Draft {
-  return { annotationId, initialForm: form, form, areErrorsShown: false };
+  return { annotationId, initialForm: form, form, areErrorsShown: false, isListShown: false };
 }
 
 export function AnnotationSheet({ timeline, playback, selection, onClose }: AnnotationSheetProps): ReactNode {
@@ -71,7 +75,7 @@ export function AnnotationSheet({ timeline, playback, selection, onClose }: Anno
     if (isVisible) playback.pause();
   }, [isVisible, playback]);
 
-  const { annotationId, form, initialForm } = draft;
+  const { annotationId, form, initialForm, isListShown } = draft;
   const result = validateAnnotationForm(form, timeline.durationMs);
 
   function confirmExit(exit: () => void): void {
@@ -98,37 +102,50 @@ export function AnnotationSheet({ timeline, playback, selection, onClose }: Anno
     onClose();
   }
 
+  const toggleList = (): void => setDraft({ ...draft, isListShown: !isListShown });
+  const formTitle = annotationId ? 'Edit annotation' : 'New annotation';
+  const formButtons = (
+    <ButtonRow>
+      {annotationId && (
+        <Button
+          label="Delete"
+          icon={Trash}
+          variant="onSheet"
+          onPress={() => void deleteAnnotation(annotationId)}
+        />
+      )}
+      {!annotationId && annotations.length > 0 && (
+        <Button
+          label={`Show all (${annotations.length})`}
+          icon={List}
+          variant="onSheet"
+          onPress={toggleList}
+        />
+      )}
+      <Button label="Save" onPress={() => void saveDraft()} />
+    </ButtonRow>
+  );
+
   return (
     <Sheet
       isVisible={isVisible}
-      title={annotationId ? 'Edit annotation' : 'New annotation'}
+      title={isListShown ? 'Annotations' : formTitle}
       onClose={() => confirmExit(onClose)}
-      footer={
-        <ButtonRow>
-          {annotationId && (
-            <Button
-              label="Delete"
-              icon={Trash}
-              variant="onSheet"
-              onPress={() => void deleteAnnotation(annotationId)}
-            />
-          )}
-          <Button label="Save" onPress={() => void saveDraft()} />
-        </ButtonRow>
-      }
+      footer={isListShown ? <Button label={formTitle} icon={Plus} onPress={toggleList} /> : formButtons}
     >
-      <AnnotationFields
-        form={form}
-        errors={result.status === 'invalid' && draft.areErrorsShown ? result.errors : {}}
-        durationMs={timeline.durationMs}
-        onChange={(changedForm) => setDraft({ ...draft, form: changedForm })}
-        onPreviewTime={playback.seek}
-        onSubmit={() => void saveDraft()}
-      />
-      {!annotationId && (
+      {isListShown ? (
         <AnnotationList
           annotations={annotations}
           onSelect={(annotation) => confirmExit(() => editAnnotation(annotation))}
+        />
+      ) : (
+        <AnnotationFields
+          form={form}
+          errors={result.status === 'invalid' && draft.areErrorsShown ? result.errors : {}}
+          durationMs={timeline.durationMs}
+          onChange={(changedForm) => setDraft({ ...draft, form: changedForm })}
+          onPreviewTime={playback.seek}
+          onSubmit={() => void saveDraft()}
         />
       )}
       <ConfirmDialog

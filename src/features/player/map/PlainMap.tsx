@@ -5,7 +5,7 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Playback } from '../../../components/playback/playback';
 import { useSeekAccessibility } from '../../../components/timeline/useSeekAccessibility';
-import type { Point } from '../../../domain/math/geometry';
+import type { Point, Size } from '../../../domain/math/geometry';
 import { colors } from '../../../domain/overlay/colors';
 import { findNearestRouteSample } from '../../../domain/route/findNearestRouteSample';
 import { fitProjection, type Projection } from '../../../domain/route/projection';
@@ -19,19 +19,29 @@ import { RouteLayer, TrailLayer } from './RouteLayers';
 
 type PlainMapProps = { content: MapContent; playback: Playback };
 
-/** Keeps the route clear of the header above it and the scale bar below it. */
-const ROUTE_INSETS = { top: 58, bottom: 44, side: 32 };
+/** The header lies in the top-left corner, and the scale bar and the badge in the bottom corners. */
+const ROUTE_INSETS = [
+  { left: 32, top: 60, right: 32, bottom: 48 },
+  { left: 160, top: 24, right: 100, bottom: 24 },
+];
 const MAX_SCALE_BAR_WIDTH = 88;
+
+/** Puts the route below the header or beside it, wherever it is larger. */
+function fitContent({ route, eventPosition }: MapContent, { width, height }: Size): Projection {
+  if (eventPosition) return fitProjection([eventPosition], { width, height }, 0);
+  return ROUTE_INSETS.map(({ left, top, right, bottom }) =>
+    fitProjection(
+      route.flat(),
+      { x: left, y: top, width: width - left - right, height: height - top - bottom },
+      0,
+    ),
+  ).reduce((best, projection) => (projection.metersPerPixel < best.metersPerPixel ? projection : best));
+}
 
 /** The route on a plain background. It needs no network. */
 export function PlainMap({ content, playback }: PlainMapProps): ReactNode {
   const [size, onLayout] = useLayoutSize();
-  const projection = useMemo(() => {
-    const { top, bottom, side } = ROUTE_INSETS;
-    const coordinates = content.eventPosition ? [content.eventPosition] : content.route.flat();
-    const area = { x: side, y: top, width: size.width - 2 * side, height: size.height - top - bottom };
-    return fitProjection(coordinates, area, 0);
-  }, [content, size]);
+  const projection = useMemo(() => fitContent(content, size), [content, size]);
 
   return (
     <View style={styles.map} onLayout={onLayout}>
