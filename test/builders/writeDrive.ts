@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PNG } from 'pngjs';
 import { CAMERAS, type Camera } from '../../src/domain/recording/camera';
+import { formatFileTimestamp } from '../../src/domain/recording/fileNames';
 import { toLocalMs, toLocalTimestamp } from '../../src/domain/time/localTimestamp';
 import { buildClip, type ClipOptions, type TelemetryScript } from './buildClip';
 import { CAMERA_FILL_COLORS } from './clip/pictureLayout';
@@ -35,7 +36,7 @@ const CATEGORY_DIRECTORIES = { sentry: 'SentryClips', saved: 'SavedClips', recen
 const DEFAULT_REASONS = { sentry: 'sentry_aware_object_detection', saved: 'user_interaction_honk' };
 
 function formatFileTime(localMs: number) {
-  return toLocalTimestamp(localMs).replace('T', '_').replaceAll(':', '-');
+  return formatFileTimestamp(toLocalTimestamp(localMs));
 }
 
 function buildThumbnail() {

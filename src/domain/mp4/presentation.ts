@@ -19,6 +19,8 @@ type Edit = { mediaStartMs: number; mediaEndMs: number; positionMs: number };
 
 const EMPTY_EDIT_MEDIA_TIME = -1;
 
+const MAX_DURATION_MS = 24 * 3_600_000;
+
 /** Bounds the work, which is the product of the edit count and the sample count. */
 const MAX_EDIT_SAMPLE_PAIRS = 20_000_000;
 
@@ -72,7 +74,11 @@ export function computePresentation(
   }
 
   const durationMs = endTimeMs - firstFrameTimeMs;
-  if (!(durationMs >= 1)) throw new MalformedMp4Error(`none of ${sampleCount} samples is presented`);
+  if (!(durationMs >= 1 && durationMs <= MAX_DURATION_MS)) {
+    throw new MalformedMp4Error(
+      `durationMs ${durationMs} of ${sampleCount} samples is outside 1 to ${MAX_DURATION_MS}`,
+    );
+  }
   const clipTimesMs = firstFrameTimeMs === 0 ? positionsMs : positionsMs.map((ms) => ms - firstFrameTimeMs);
   return { firstFrameTimeMs, durationMs, sampleIndexes, clipTimesMs };
 }

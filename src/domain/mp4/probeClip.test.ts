@@ -135,6 +135,7 @@ test.each<[string, () => Uint8Array]>([
   ['text', () => Buffer.from('<html>Not found</html>')],
   ['a moov without tracks', () => buildBox('moov', buildBox('free'))],
   ['a clip without a complete frame', () => buildClip({ isMoovFirst: true }).subarray(0, 3000)],
+  ['a frame that lasts two days', () => patchBox(buildClip(), 'stts', 12, 0x7fffffff)],
   ['a timescale of 0', () => patchBox(buildClip(), 'mdhd', 12, 0)],
   ['four billion samples of one size', () => patchBox(buildClip(), 'stsz', 4, 1, 0xffffffff)],
   ['a table that is shorter than its count', () => patchBox(buildClip(), 'stts', 4, 0xffffffff)],

@@ -33,7 +33,7 @@ test('restores every field', () => {
 });
 
 test('opens a stored file of version 1', () => {
-  const bytes = Buffer.from(storedFiles['telemetry/source-event/2026-11-15T09-00-00.bin'], 'base64');
+  const bytes = Buffer.from(storedFiles['telemetry/source-event/2026-11-15_09-00-00.bin'], 'base64');
 
   expect(decodeTelemetryCache(buildSegment(), bytes)).toEqual(SAMPLES);
 });

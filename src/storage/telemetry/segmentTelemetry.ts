@@ -1,6 +1,7 @@
 import { readBytes } from '../../domain/files/byteSource';
 import { StorageError } from '../../domain/files/storageError';
 import type { TimelineSegment } from '../../domain/recording/eventTimeline';
+import { formatFileTimestamp } from '../../domain/recording/fileNames';
 import { readSegmentTelemetry, type OpenByteSource } from '../../domain/telemetry/readEventTelemetry';
 import { decodeTelemetryCache, encodeTelemetryCache } from '../../domain/telemetry/telemetryCacheFormat';
 import type { TelemetryTrack } from '../../domain/telemetry/telemetrySample';
@@ -8,7 +9,7 @@ import type { ContainerFiles } from '../../services/containerFiles';
 import { readFromUri } from '../library/mediaAccess';
 
 function getCachePath({ sourceEventId, timestamp }: TimelineSegment): string {
-  return `telemetry/${sourceEventId}/${timestamp.replaceAll(':', '-')}.bin`;
+  return `telemetry/${sourceEventId}/${formatFileTimestamp(timestamp)}.bin`;
 }
 
 /** The clips hold the same data, so an absent cache file or a full disk costs only time. */
