@@ -113,7 +113,7 @@ test(
       const image = await video.readFrame(outputTimeMs);
       return probeXs.map((x) => isMasked(image, x, 0.76));
     };
-    expect(await readCoverage(900)).toEqual([false, false, false, false]);
+    expect(await readCoverage(850)).toEqual([false, false, false, false]);
     expect(await readCoverage(1_050)).toEqual([true, true, false, false]);
     expect(await readCoverage(2_000)).toEqual([false, true, false, false]);
     expect(await readCoverage(3_950)).toEqual([false, false, true, false]);

@@ -86,7 +86,7 @@ test('editor tools', async ({ launch }) => {
   await pressButton(app, 'Front');
   await page.getByRole('switch', { name: 'Hide speed and location' }).click();
   await seekFilmstrip(app, 0.84);
-  await dragCanvasItem(app, 'Mask 1 on Front', { x: 0.7, y: 0.42 });
+  await dragCanvasItem(app, 'Mask 1 on Front', { x: 0.6, y: 0.5 });
   await captureScreen(app, 'editor-privacy');
 
   await selectTool(app, 'Templates');
@@ -135,4 +135,7 @@ test('editor without telemetry', async ({ launch }) => {
   await importDrive(app, SAMPLE_DRIVE_DIRECTORY);
   await openEditor(app, { tab: 'Sentry' });
   await captureScreen(app, 'editor-no-telemetry', ['phone', 'tablet']);
+  await switchOnOverlays(app, ['Vehicle data']);
+  await pressButton(app, 'Choose fields');
+  await captureScreen(app, 'editor-vehicle-data-pro', ['phone']);
 });

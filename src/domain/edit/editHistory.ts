@@ -1,4 +1,4 @@
-export const MAX_UNDO_STEP_COUNT = 100;
+const MAX_UNDO_STEP_COUNT = 100;
 
 export type EditHistory<State> = { past: readonly State[]; present: State; future: readonly State[] };
 

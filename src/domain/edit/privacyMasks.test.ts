@@ -105,11 +105,11 @@ test('covers its subject in every layout, crop, cut and mirroring, and no other 
 });
 
 test.each([
-  [9_999, false],
-  [10_000, true],
-  [20_000, true],
-  [20_001, false],
-])('a mask from 10 s to 20 s covers at %i ms: %s', (eventTimeMs, expected) => {
+  [9_949, false],
+  [9_950, true],
+  [20_049, true],
+  [20_050, false],
+])('a mask from 10 s to 20 s, with a margin of one frame, covers at %i ms: %s', (eventTimeMs, expected) => {
   const project = setMaskRange(createMaskedProject(PLATE), timeline, 'plate', {
     startMs: 10_000,
     endMs: 20_000,

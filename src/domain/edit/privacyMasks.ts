@@ -9,18 +9,20 @@ import { createMatrix, createRectPath, fillPath } from '../overlay/shapes';
 import type { FrameSource } from './frameSources';
 import type { MaskKeyframe, TimelineMask } from './projectTimes';
 
-export const MASK_COLOR = colors.surface;
+const MASK_COLOR = colors.surface;
 
 /** Output pixels. Scaling and chroma subsampling spread a subject's edge by about this much. */
 const MASK_BLEED = 2;
+
+/** Longer than a frame at 24 fps. The frame on which a mask starts or ends is also shown just outside its range. */
+const MASK_TIME_MARGIN_MS = 50;
 
 const NO_COMMANDS: DrawCommand[] = [];
 
 type SourceGeometry = Pick<FrameSource, 'cropRect' | 'destinationRect' | 'isMirrored'>;
 
-/** The end is inclusive, so that a mask to the end of the event also covers the frame shown there. */
 export function isMaskActive(mask: TimelineMask, eventTimeMs: number): boolean {
-  return eventTimeMs >= mask.startMs && eventTimeMs <= mask.endMs;
+  return eventTimeMs >= mask.startMs - MASK_TIME_MARGIN_MS && eventTimeMs < mask.endMs + MASK_TIME_MARGIN_MS;
 }
 
 /** Interpolates linearly between keyframes, and holds the first and the last one. */

@@ -48,5 +48,4 @@ export const projectSchema = projectStyleSchema.extend({
 });
 
 export type Project = z.infer<typeof projectSchema>;
-export type StoredSpeedRange = z.infer<typeof speedRangeSchema>;
 export type StoredMask = z.infer<typeof maskSchema>;

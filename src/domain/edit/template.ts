@@ -3,7 +3,7 @@ import { projectStyleSchema } from './projectStyle';
 
 export const MAX_TEMPLATE_NAME_LENGTH = 40;
 
-export const templateNameSchema = z.string().trim().min(1).max(MAX_TEMPLATE_NAME_LENGTH);
+const templateNameSchema = z.string().trim().min(1).max(MAX_TEMPLATE_NAME_LENGTH);
 
 /** Holds no footage, time or geographic position, so it can be synced. */
 export const templateSchema = projectStyleSchema.extend({

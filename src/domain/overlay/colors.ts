@@ -17,7 +17,8 @@ export const colors = {
   alert: '#FF6259',
   onAlert: '#160403',
   turnSignal: '#FFB224',
-  turnSignalInactive: '#FFFFFF42',
+  /** White at 26 % over `surface`. It is opaque, because the arrow's fill and stroke overlap. */
+  turnSignalInactive: '#525356',
   assist: '#57A2FF',
   assistText: '#A5CCFF',
   autosteer: '#1F3D63',

@@ -2,7 +2,7 @@ const FIRST_ASCII_CODE = 32;
 
 /** Advance widths of Inter SemiBold with tabular numerals, in hundredths of the font size. */
 const ASCII_ADVANCES = [
-  25, 32, 52, 64, 65, 100, 66, 33, 37, 37, 54, 67, 32, 47, 32, 38, 65, 65, 65, 65, 65, 65, 65, 65, 65, 65, 32,
+  25, 32, 52, 64, 65, 100, 66, 33, 37, 37, 54, 67, 32, 65, 32, 38, 65, 65, 65, 65, 65, 65, 65, 65, 65, 65, 32,
   33, 67, 67, 67, 54, 100, 73, 66, 74, 72, 61, 59, 75, 75, 28, 58, 70, 57, 92, 76, 77, 65, 77, 65, 65, 66, 74,
   73, 102, 72, 71, 65, 37, 38, 37, 48, 47, 35, 57, 62, 58, 62, 59, 39, 63, 61, 26, 26, 57, 26, 90, 61, 61, 62,
   62, 40, 55, 35, 61, 59, 84, 57, 59, 57, 45, 36, 45, 67,
@@ -20,7 +20,7 @@ function getAdvance(character: string): number {
 }
 
 /**
- * Estimates the width of one line. The platform's text engine draws it, so the estimate is exact for
+ * Estimates the width of one line. The platform's text engine draws it, so the estimate is close for
  * ASCII in the heaviest font and generous otherwise.
  */
 export function measureText(text: string, fontSize: number): number {

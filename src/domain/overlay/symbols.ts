@@ -28,9 +28,6 @@ export const VEHICLE_DATA_ICONS: Record<VehicleDataField, PathSegment[]> = {
   version: HEADING_ARROW,
 };
 
-/** The inactive color is opaque, because a translucent fill and stroke would overlap. */
-const INACTIVE_ARROW_COLOR = '#505257';
-
 export function drawTurnArrow(
   direction: -1 | 1,
   isLit: boolean,
@@ -38,7 +35,7 @@ export function drawTurnArrow(
   y: number,
   scale: number,
 ): DrawCommand {
-  const color = isLit ? colors.turnSignal : INACTIVE_ARROW_COLOR;
+  const color = isLit ? colors.turnSignal : colors.turnSignalInactive;
   return fillRoundedPath(TURN_ARROW, color, 2, [direction * scale, 0, 0, scale, x, y]);
 }
 

@@ -7,13 +7,13 @@ import { measureText } from './measureText';
 export const APP_WATERMARK_TEXT = 'Dashcam Video Viewer';
 
 export const PILL = { height: 28, fontSize: 13, padding: 12, iconWidth: 20 } as const;
-export const MINIMAP_SIZE: Size = { width: 160, height: 160 };
-export const INFOTAINMENT_SIZE: Size = { width: 374, height: 230 };
+const MINIMAP_SIZE: Size = { width: 160, height: 160 };
+const INFOTAINMENT_SIZE: Size = { width: 374, height: 230 };
 export const VEHICLE_DATA_ROW_HEIGHT = 45;
 
 export type ClusterVariant = 'full' | 'compact';
 
-export const CLUSTER_HEIGHTS: Record<ClusterVariant, number> = { full: 68, compact: 38 };
+const CLUSTER_HEIGHTS: Record<ClusterVariant, number> = { full: 68, compact: 38 };
 
 /** Added to both ends of a row of telemetry widgets by its background. */
 export const CLUSTER_PADDING = 8;
@@ -69,7 +69,7 @@ export function getWidgetSize(item: SizedItem): Size {
     case 'timestamp':
       return fields.includes('date') ? { width: 180, height: 66 } : { width: 104, height: PILL.height };
     case 'versionBadge':
-      return { width: 104, height: PILL.height };
+      return { width: 92, height: PILL.height };
     case 'annotation':
       return { width: 280, height: PILL.height };
     case 'handle':

@@ -24,9 +24,11 @@ import { toastAtom } from '../../ui/toast';
 import { sizes, spacing } from '../../ui/tokens';
 import { findSelectedMask, findSelectedSpeedRange } from './editableRange';
 import { OverlayList } from './panels/OverlayList';
-import type { Editor } from './useEditor';
+import type { Editor, Tool } from './useEditor';
 
 export const ACTION_COLUMN_WIDTH = 68;
+
+const ITEM_NAMES: Partial<Record<Tool, string>> = { hyperlapse: 'speed range', privacy: 'mask' };
 
 type EditorActionsProps = {
   editor: Editor;
@@ -52,7 +54,7 @@ export function EditorActions({
   const selectedMask = findSelectedMask(editor);
   const selectedSpeedRange = findSelectedSpeedRange(editor);
   const isPortrait = project.orientation === 'portrait';
-  const itemName = { hyperlapse: 'speed range', privacy: 'mask' }[tool as string] ?? 'overlay';
+  const itemName = ITEM_NAMES[tool] ?? 'overlay';
 
   function addMaskToSource(source: FrameSource): void {
     const id = device.createRandomId();

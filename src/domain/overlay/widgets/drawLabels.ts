@@ -23,18 +23,16 @@ export const MAX_ANNOTATION_ROW_COUNT = 3;
 const PILL_CENTER_Y = PILL.height / 2;
 const ICON_CENTER_X = PILL.padding + 5;
 
+type PillOptions = { icon?: DrawCommand[]; color?: Color; backgroundColor?: Color };
+
 /** A pill of `width` that starts at the origin. Text that is too long is drawn smaller. */
-export function drawPill(
-  width: number,
-  text: string,
-  icon: DrawCommand[] = [],
-  color: Color = colors.textPrimary,
-): DrawCommand[] {
+export function drawPill(width: number, text: string, options: PillOptions = {}): DrawCommand[] {
+  const { icon = [], color = colors.textPrimary, backgroundColor = colors.badgeBackground } = options;
   const textStartX = icon.length > 0 ? PILL.padding + PILL.iconWidth - 3 : PILL.padding;
   const textWidth = Math.max(width - textStartX - PILL.padding, 1);
   const fontSize = fitFontSize(text, PILL.fontSize, textWidth + 4);
   return [
-    fillPath(createRoundedRectPath({ width, height: PILL.height }), colors.badgeBackground),
+    fillPath(createRoundedRectPath({ width, height: PILL.height }), backgroundColor),
     ...icon,
     drawText(text, textStartX + textWidth / 2, getCenteredBaseline(PILL_CENTER_Y, fontSize), fontSize, {
       color,
@@ -43,21 +41,23 @@ export function drawPill(
 }
 
 export function drawDotPill(width: number, text: string, dotColor: Color): DrawCommand[] {
-  return drawPill(width, text, [fillPath(createCirclePath(4, ICON_CENTER_X, PILL_CENTER_Y), dotColor)]);
+  return drawPill(width, text, {
+    icon: [fillPath(createCirclePath(4, ICON_CENTER_X, PILL_CENTER_Y), dotColor)],
+  });
 }
 
-export function drawAssistPill(width: number, text: string): DrawCommand[] {
+export function drawAssistPill(width: number, text: string, backgroundColor?: Color): DrawCommand[] {
   const icon = fillRoundedPath(
     HEADING_ARROW,
     colors.assist,
     2,
     createMatrix(ICON_CENTER_X, PILL_CENTER_Y, 0.55),
   );
-  return drawPill(width, text, [icon], colors.assistText);
+  return drawPill(width, text, { icon: [icon], color: colors.assistText, backgroundColor });
 }
 
 export function drawAppWatermark(width: number): DrawCommand[] {
-  return drawPill(width, APP_WATERMARK_TEXT, drawLogo(ICON_CENTER_X, PILL_CENTER_Y, 0.75));
+  return drawPill(width, APP_WATERMARK_TEXT, { icon: drawLogo(ICON_CENTER_X, PILL_CENTER_Y, 0.75) });
 }
 
 /** Recordings hold no version. Returns null if neither the snapshot nor the settings have one. */

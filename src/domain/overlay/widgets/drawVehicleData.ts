@@ -1,3 +1,4 @@
+import { sumBy } from '../../collections/sumBy';
 import type { VehicleDataField } from '../../edit/overlayItem';
 import type { DisplayFormat } from '../../format/displayFormat';
 import { formatDistance, formatTemperature, MISSING_VALUE_TEXT } from '../../format/formatMeasurement';
@@ -19,7 +20,7 @@ import {
 import { VEHICLE_DATA_ICONS } from '../symbols';
 import { drawPanel, formatAssistVersion } from './drawLabels';
 
-export const VEHICLE_DATA_LABELS: Record<VehicleDataField, string> = {
+const VEHICLE_DATA_LABELS: Record<VehicleDataField, string> = {
   battery: 'Battery',
   range: 'Range',
   power: 'Power',
@@ -28,11 +29,21 @@ export const VEHICLE_DATA_LABELS: Record<VehicleDataField, string> = {
   version: 'Assist version',
 };
 
+/** Cells keep these proportions, so that a changing value moves no other field. */
+const TYPICAL_FIELD_WIDTHS: Record<VehicleDataField, number> = {
+  battery: 160,
+  range: 175,
+  power: 185,
+  temperature: 165,
+  odometer: 235,
+  version: 220,
+};
+
 const VALUE_FONT_SIZE = 19;
 const LABEL_FONT_SIZE = 12;
 const ICON_WIDTH = 24;
 const LABEL_GAP = 8;
-const STRIP_PADDING = 20;
+const STRIP_PADDING = 8;
 
 /** A narrower widget is a grid without labels. */
 const MIN_STRIP_WIDTH = 600;
@@ -87,12 +98,15 @@ export function drawVehicleData(
 type FieldValue = { field: VehicleDataField; text: string };
 
 function drawStrip(rect: Rect, values: readonly FieldValue[]): DrawCommand[] {
-  const cellWidth = (rect.width - 2 * STRIP_PADDING) / values.length;
+  const getTypicalWidth = (count: number): number =>
+    sumBy(values.slice(0, count), ({ field }) => TYPICAL_FIELD_WIDTHS[field]);
+  const stretch = (rect.width - 2 * STRIP_PADDING) / getTypicalWidth(values.length);
   const fieldCommands = values.flatMap(({ field, text }, index) => {
     const label = VEHICLE_DATA_LABELS[field];
     const labelX = ICON_WIDTH + measureText(text, VALUE_FONT_SIZE) + LABEL_GAP;
     const width = labelX + measureText(label, LABEL_FONT_SIZE);
-    const scale = Math.min(1, cellWidth / width);
+    const cellWidth = TYPICAL_FIELD_WIDTHS[field] * stretch;
+    const scale = Math.min(1, cellWidth / (width + LABEL_GAP));
     const commands = [
       ...drawField(field, text, VALUE_FONT_SIZE),
       drawText(label, labelX, 6, LABEL_FONT_SIZE, {
@@ -101,7 +115,7 @@ function drawStrip(rect: Rect, values: readonly FieldValue[]): DrawCommand[] {
         fontIndex: FONT.medium,
       }),
     ];
-    const x = STRIP_PADDING + (index + 0.5) * cellWidth - (width * scale) / 2;
+    const x = STRIP_PADDING + getTypicalWidth(index) * stretch + (cellWidth - width * scale) / 2;
     return transformCommands(commands, scale, x, rect.height / 2);
   });
   return [fillPath(createRectPath(rect), colors.background), ...fieldCommands];
@@ -114,7 +128,7 @@ function drawGrid(rect: Rect, values: readonly FieldValue[]): DrawCommand[] {
   const columnCount = Math.ceil(values.length / rowCount);
   const cellWidth = (rect.width - 2 * padding) / columnCount;
   const fieldCommands = values.flatMap(({ field, text }, index) => {
-    const fontSize = fitFontSize(text, 17, cellWidth / scale - ICON_WIDTH - 4);
+    const fontSize = fitFontSize(text, 17, cellWidth / scale - ICON_WIDTH - 12);
     const y = rect.height / 2 + (Math.floor(index / columnCount) - (rowCount - 1) / 2) * 18;
     return transformCommands(
       drawField(field, text, fontSize),

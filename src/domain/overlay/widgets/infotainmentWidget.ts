@@ -2,13 +2,13 @@ import type { EventData } from '../../edit/eventData';
 import type { DisplayFormat } from '../../format/displayFormat';
 import { getSpeedUnitLabel, MISSING_VALUE_TEXT } from '../../format/formatMeasurement';
 import { clamp } from '../../math/clamp';
-import type { Point, Rect } from '../../math/geometry';
+import type { Rect } from '../../math/geometry';
 import { expandRect } from '../../math/rect';
 import { findSampleAt, type AssistState } from '../../telemetry/telemetrySample';
 import { findSnapshotAt } from '../../vehicleData/eventSnapshots';
 import type { VehicleDataSnapshot } from '../../vehicleData/vehicleDataSnapshot';
-import { applyOpacity, colors } from '../colors';
-import type { DrawCommand, PathSegment } from '../drawCommand';
+import { colors } from '../colors';
+import type { DrawCommand } from '../drawCommand';
 import { createStaticDrawing, type WidgetPart } from '../layer';
 import { measureText } from '../measureText';
 import { memoizeLast } from '../memoizeLast';
@@ -19,7 +19,6 @@ import {
   fillPath,
   FONT,
   parsePath,
-  roundCoordinate,
   strokePath,
   transformCommands,
 } from '../shapes';
@@ -27,51 +26,19 @@ import { VEHICLE_DATA_ICONS } from '../symbols';
 import { getPillWidth } from '../widgetSizes';
 import { drawAssistPill, drawPill } from './drawLabels';
 import { formatPower, formatVehicleDataField } from './drawVehicleData';
-import { getDrivenPath } from './drivenPath';
+import { CAR, CAR_POSITION, drawDrivenPath, getDrivenPath, PATH_RECT } from './drivenPath';
 import { createRouteMap } from './routeMap';
 import { ASSIST_STATE_LABELS, formatSampleSpeed } from './telemetryWidgets';
 
 // Design points of INFOTAINMENT_SIZE.
 const MAP_RECT: Rect = { x: 208, y: 13, width: 153, height: 204 };
 const ROUTE_RECT: Rect = { x: 236, y: 72, width: 98, height: 116 };
-const PATH_RECT: Rect = { x: 12, y: 96, width: 192, height: 110 };
 const STATUS_RECT: Rect = { x: 12, y: 12, width: 350, height: 86 };
 const POWER_BAR = { x: 126, y: 51, width: 70, height: 4, zeroX: 148, kilowattsPerPoint: 2.5 };
 
-/** The path is drawn in perspective: a point `HALF_DEPTH_METERS` ahead is halfway to the horizon. */
-const CAR_POSITION: Point = { x: 108, y: 166 };
-const HORIZON_Y = 84;
-const HALF_DEPTH_METERS = 16;
-const POINTS_PER_METER = 20;
-const PATH_HALF_WIDTH_METERS = 0.95;
 const PATH_INTERVAL_MS = 100;
 
 const LANE_LINES = parsePath('M20 204Q66 160 84 104M196 204Q150 160 132 104');
-const CAR_BODY = parsePath(
-  'M-22 6Q-22-3-19-7L-15-18Q-14-20-11-20H11Q14-20 15-18L19-7Q22-3 22 6V13Q22 16 19 16H-19Q-22 16-22 13Z',
-);
-const CAR_WINDOW = parsePath('M-12-17H12L15-8Q0-10-15-8Z');
-const CAR_LIGHTS = parsePath('M-19 2H19');
-const CAR_MATRIX = createMatrix(CAR_POSITION.x, CAR_POSITION.y + 12);
-const CAR = [
-  fillPath(
-    CAR_BODY,
-    {
-      x1: 0,
-      y1: -20,
-      x2: 0,
-      y2: 16,
-      stops: [
-        { offset: 0, color: '#F5F6F7' },
-        { offset: 1, color: '#A9ADB6' },
-      ],
-    },
-    CAR_MATRIX,
-  ),
-  fillPath(CAR_WINDOW, colors.surfaceRaised, CAR_MATRIX),
-  strokePath(CAR_LIGHTS, colors.track, 1.6, CAR_MATRIX),
-];
-
 const SECONDARY_TEXT = { color: colors.textSecondary, fontIndex: FONT.medium };
 
 function drawScreen(rect: Rect): DrawCommand[] {
@@ -80,31 +47,6 @@ function drawScreen(rect: Rect): DrawCommand[] {
     fillPath(createRoundedRectPath(expandRect(rect, -7), 10), '#0D0E11'),
     fillPath(createRoundedRectPath(MAP_RECT, 8), '#1B1D22'),
     strokePath(LANE_LINES, '#FFFFFF4D', 1.2),
-  ];
-}
-
-function drawPath(points: readonly Point[], isAssistActive: boolean): DrawCommand[] {
-  if (points.length < 2) return CAR;
-  const projectEdge = ({ x, y }: Point, side: number): [number, number] => {
-    const nearness = HALF_DEPTH_METERS / (y + HALF_DEPTH_METERS);
-    return [
-      roundCoordinate(CAR_POSITION.x + (x + side * PATH_HALF_WIDTH_METERS) * POINTS_PER_METER * nearness),
-      roundCoordinate(HORIZON_Y + (CAR_POSITION.y - HORIZON_Y) * nearness),
-    ];
-  };
-  const outline = [
-    ...points.map((point) => projectEdge(point, -1)),
-    ...points.map((point) => projectEdge(point, 1)).reverse(),
-  ];
-  const segments = outline.map(([x, y], index): PathSegment => [index === 0 ? 'M' : 'L', x, y]);
-  const color = isAssistActive ? colors.assist : colors.textSecondary;
-  const stops = [
-    { offset: 0, color: applyOpacity(color, 0.85) },
-    { offset: 1, color: applyOpacity(color, 0.15) },
-  ];
-  return [
-    fillPath([...segments, ['Z']], { x1: 0, y1: CAR_POSITION.y, x2: 0, y2: PATH_RECT.y, stops }),
-    ...CAR,
   ];
 }
 
@@ -130,7 +72,7 @@ function drawEnergy(snapshot: VehicleDataSnapshot | null, format: DisplayFormat)
       colors.textPrimary,
     ),
     ...transformCommands(
-      drawPill(Math.min(getPillWidth(batteryText, true), 166), batteryText, [batteryIcon]),
+      drawPill(Math.min(getPillWidth(batteryText, true), 166), batteryText, { icon: [batteryIcon] }),
       0.82,
       216,
       22,
@@ -146,13 +88,9 @@ function drawDrivingStatus(
   const isManual = state === null || state === 'off';
   const stateText = isManual ? (state ? 'Manual' : MISSING_VALUE_TEXT) : ASSIST_STATE_LABELS[state];
   const pillWidth = getPillWidth(stateText, !isManual);
-  const [pillBackground, ...pillContent] = isManual
-    ? drawPill(pillWidth, stateText)
-    : drawAssistPill(pillWidth, stateText);
-  const pill = [
-    { ...pillBackground, fill: isManual ? colors.surfaceRaised : '#1A2A40' } as DrawCommand,
-    ...pillContent,
-  ];
+  const pill = isManual
+    ? drawPill(pillWidth, stateText, { backgroundColor: colors.surfaceRaised })
+    : drawAssistPill(pillWidth, stateText, '#1A2A40');
   const statusCommands = transformCommands(pill, 0.82, 21, 70);
   if (speedText === null) return statusCommands;
   const fontSize = speedText.length > 2 ? 36 : 44;
@@ -188,7 +126,7 @@ export function createInfotainmentParts(
     ],
   );
   const getPath = memoizeLast((eventTimeMs: number) =>
-    drawPath(
+    drawDrivenPath(
       getDrivenPath(track, eventTimeMs),
       (findSampleAt(track, eventTimeMs)?.assistState ?? 'off') !== 'off',
     ),

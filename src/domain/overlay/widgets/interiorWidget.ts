@@ -103,5 +103,5 @@ export function createInteriorParts(
       return getWheel(Math.round((sample?.steeringDeg ?? 0) * 2) / 2, isAssistSteering);
     },
   };
-  return track.length > 0 ? [cabinPart, instrumentPart, wheelPart] : [cabinPart, wheelPart];
+  return track.length > 0 ? [cabinPart, wheelPart, instrumentPart] : [cabinPart, wheelPart];
 }

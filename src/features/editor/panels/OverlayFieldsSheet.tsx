@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { VehicleDataNotice } from '../../../components/vehicleData/VehicleDataNotice';
 import { setOverlayContent } from '../../../domain/edit/editStyle';
 import { VEHICLE_DATA_FIELDS, type OverlayField, type OverlayItem } from '../../../domain/edit/overlayItem';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -67,6 +68,9 @@ export function OverlayFieldsSheet({ isVisible, editor, item, onClose }: Overlay
           />
         ))}
       </ListSection>
+      {isVehicleData && !isLocked && (
+        <VehicleDataNotice isOnSurface status={editor.vehicleDataStatus} onNavigate={onClose} />
+      )}
     </Sheet>
   );
 }
