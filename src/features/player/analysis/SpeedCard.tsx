@@ -7,7 +7,7 @@ import { SeekSurface } from '../../../components/timeline/SeekSurface';
 import { SpeedCurve } from '../../../components/timeline/SpeedCurve';
 import { TimeAxis } from '../../../components/timeline/TimeAxis';
 import type { DriveAnalysis } from '../../../domain/analysis/analyzeDrive';
-import { computeSpeedAxis } from '../../../domain/analysis/speedAxis';
+import { computeSpeedAxis } from '../../../domain/analysis/speedChart';
 import { formatSpeedValue, getSpeedUnitLabel } from '../../../domain/format/formatMeasurement';
 import { colors } from '../../../domain/overlay/colors';
 import type { TelemetryTrack } from '../../../domain/telemetry/telemetrySample';

@@ -1,4 +1,4 @@
-import { computeSpeedAxis } from './speedAxis';
+import { computeSpeedAxis } from './speedChart';
 
 const METRIC = { distanceUnit: 'kilometer', temperatureUnit: 'celsius', hourCycle: '24' } as const;
 
