@@ -20,12 +20,19 @@ export const QUALITY = { resolution: '720p', frameRate: 30 } as const;
 type FixtureOptions = {
   event?: EventOptions;
   importMode?: 'copy' | 'link';
+  sourceKind?: 'drive' | 'cloud';
   taskMode?: 'unlimited' | 'timeLimited';
   overrides?: Partial<Services>;
 };
 
 /** A library with one event, by default of three 1 s segments, and the request that exports all of it. */
-export async function createExportFixture({ event, importMode, taskMode, overrides }: FixtureOptions = {}) {
+export async function createExportFixture({
+  event,
+  importMode,
+  sourceKind,
+  taskMode,
+  overrides,
+}: FixtureOptions = {}) {
   const device = createFakeDevice();
   const backgroundTask = createFakeBackgroundTask(taskMode);
   const nodeServices = createTestServices({ device, backgroundTask, ...overrides });
@@ -36,7 +43,7 @@ export async function createExportFixture({ event, importMode, taskMode, overrid
   const driveDirectory = writeDrive(createTemporaryDirectory(), [
     { cameras: FOUR_CAMERAS, segmentDurationsMs: [1000, 1000, 1000], ...event },
   ]);
-  const [{ id: eventId }] = await importDrive(store, driveDirectory, importMode);
+  const [{ id: eventId }] = await importDrive(store, driveDirectory, importMode, sourceKind);
   const { timeline } = await store.set(requireOpenedEventAtom, eventId);
   const project = createDefaultProject(timeline);
   const request = { title: 'Broadway', parts: [{ eventId, project }] };

@@ -2,21 +2,11 @@ import { createDefaultProject } from '../../src/domain/edit/createProject';
 import type { EventData } from '../../src/domain/edit/eventData';
 import type { ResolvedPart } from '../../src/domain/export/splitOutput';
 import { toStoredRange } from '../../src/domain/recording/storedTime';
-import { buildTimeline } from './buildTimeline';
+import { buildEventData } from './buildEventData';
 
 /** An event with its default project. */
 export function buildPart(overrides: Partial<EventData> = {}): ResolvedPart {
-  const eventData: EventData = {
-    timeline: buildTimeline(),
-    track: [],
-    cuts: [],
-    annotations: [],
-    snapshots: [],
-    location: { city: 'Oakland', street: 'Broadway', lat: 37.8, lon: -122.27 },
-    format: { distanceUnit: 'kilometer', temperatureUnit: 'celsius', hourCycle: '24' },
-    settings: { areRearCamerasMirrored: false, assistVersion: '' },
-    ...overrides,
-  };
+  const eventData = buildEventData(overrides);
   return { eventData, project: createDefaultProject(eventData.timeline) };
 }
 

@@ -71,7 +71,7 @@ test(
     await getButton(app, 'Add speed range').click();
     await seekEditor(app, 40_000, 42_000);
     await app.page.getByLabel('End here').click();
-    await app.page.getByRole('checkbox', { name: '8×', exact: true }).click();
+    await app.page.getByRole('radio', { name: '8×', exact: true }).click();
 
     await openExportScreen(app);
     const video = await exportVideo(app);

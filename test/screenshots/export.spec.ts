@@ -1,5 +1,6 @@
 import { SAMPLE_DRIVE_DIRECTORY } from '../../dev/paths';
 import { StorageError } from '../../src/domain/files/storageError';
+import { openEditor } from '../e2e/support/editor';
 import { shareExportedVideo, startExport } from '../e2e/support/exportedVideo';
 import { getBackgroundTaskSystem, holdSegment, openExportScreen } from '../e2e/support/exportJob';
 import { test } from '../e2e/support/fixtures';
@@ -10,6 +11,7 @@ test('an export from its settings to the list of past exports', async ({ launch 
   const app = await launch(SCREENSHOT_LAUNCH_OPTIONS);
   const { page } = app;
   await importDrive(app, SAMPLE_DRIVE_DIRECTORY);
+  await page.getByText('6 events copied').waitFor({ state: 'hidden' });
   await openEvent(app, { tab: 'Recent' });
   await openExportScreen(app);
   await captureScreen(app, 'export-settings');
@@ -55,4 +57,27 @@ test('an export from its settings to the list of past exports', async ({ launch 
 
   await page.getByRole('button', { name: 'Past exports' }).click();
   await captureScreen(app, 'export-history');
+});
+
+test('a portrait export with Pro and no access to Photos', async ({ launch }) => {
+  const app = await launch({
+    ...SCREENSHOT_LAUNCH_OPTIONS,
+    ownedSource: 'purchase',
+    photoPermission: 'denied',
+  });
+  await importDrive(app, SAMPLE_DRIVE_DIRECTORY);
+  await openEditor(app, { tab: 'Saved' });
+  await app.page.getByRole('button', { name: 'Switch to portrait' }).click();
+  await app.page.getByText('6 events copied').waitFor({ state: 'hidden' });
+  await openExportScreen(app);
+  await captureScreen(app, 'export-settings-portrait');
+
+  const heldSegment = holdSegment(app, 150);
+  await startExport(app);
+  await heldSegment.arrival;
+  await captureScreen(app, 'export-progress-portrait');
+
+  heldSegment.release();
+  await shareExportedVideo(app);
+  await captureScreen(app, 'export-done-portrait');
 });

@@ -90,7 +90,7 @@ export function planSegments(parts: readonly ResolvedPart[], config: EncoderConf
 }
 
 /** Returns each clip of `segments` that lies outside the container, once. */
-export function listLinkedClips(segments: readonly PlannedSegment[]): TimelineClip[] {
+export function listClipsToCopy(segments: readonly PlannedSegment[]): TimelineClip[] {
   const clips = new Set(segments.flatMap((segment) => segment.clips));
   return [...clips].filter(({ location }) => location.rootId !== CONTAINER_ROOT_ID);
 }

@@ -5,11 +5,10 @@ import { getStorageErrorCode } from '../../domain/files/transfer';
 import type { TimelineClip } from '../../domain/recording/eventTimeline';
 import { getServices } from '../../services/services';
 import { copyToContainerAtom } from '../library/mediaAccess';
+import { getLocationKey } from '../library/probeStoredClips';
 import type { StoreAccess } from '../storeAccess';
 
 type CopyOptions = { directory: string; signal: AbortSignal; onProgress: (progressFraction: number) => void };
-
-const getLocationKey = ({ rootId, filePath }: FileLocation): string => `${rootId}/${filePath}`;
 
 /** Systems report a drive that is unplugged during a read as a missing file or an I/O error. */
 function throwCopyError(error: unknown): never {

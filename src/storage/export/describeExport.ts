@@ -4,7 +4,7 @@ import { findCopyableAudioTrack } from '../../domain/export/audioCopy';
 import { getEncoderConfig } from '../../domain/export/exportQuality';
 import { getRequestOrientation, type ExportRequest } from '../../domain/export/exportRequest';
 import { withMediaInput } from '../../domain/export/mediaInput';
-import { listLinkedClips, planSegments } from '../../domain/export/planSegments';
+import { listClipsToCopy, planSegments } from '../../domain/export/planSegments';
 import { planSound, type SoundOmissionReason } from '../../domain/export/planSound';
 import { getOutputDurationMs, type ResolvedPart } from '../../domain/export/splitOutput';
 import { readEventData } from '../eventData';
@@ -30,7 +30,7 @@ export const describeExportAtom = atom(
     }
     // Every quality shows the same clips.
     const config = getEncoderConfig({ resolution: '720p', frameRate: 60 }, getRequestOrientation(request));
-    const linkedClips = listLinkedClips(planSegments(parts, config));
+    const linkedClips = listClipsToCopy(planSegments(parts, config));
 
     const sound = planSound(parts);
     const isSoundUnsupported =

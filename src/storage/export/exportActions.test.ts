@@ -54,6 +54,25 @@ test('plays the parts of a request back to back', async () => {
   expect(frames.filter(({ texts }) => texts.includes(WATERMARK_TEXT))).toHaveLength(30);
 });
 
+test('downloads only the trimmed segments of a cloud event', async () => {
+  const event = { segmentDurationsMs: [2000, 2000, 2000], triggerEventTimeMs: 0 };
+  const { store, services, eventId, timeline } = await createExportFixture({
+    event,
+    importMode: 'link',
+    sourceKind: 'cloud',
+  });
+  const { startMs } = timeline.segments[2];
+  const range = { startMs: startMs + 500, endMs: startMs + 1500 };
+  const project = createSingleCameraProject(timeline, { camera: 'back', range, label: 'Back' });
+  const copyFile = jest.spyOn(services.externalStorage, 'copyFile');
+
+  const jobId = await store.set(startExportAtom, { title: '', parts: [{ eventId, project }] }, QUALITY);
+
+  const frames = await readJobFrames(store, services, jobId);
+  expect([frames.length, frames[0].sources]).toEqual([30, ['back@500']]);
+  expect(copyFile.mock.calls.filter(([sourceUri]) => !sourceUri.includes('_09-00-04-'))).toEqual([]);
+});
+
 test('keeps the entitlement that the job started with', async () => {
   const { store, services, videoExporter, request } = await createExportFixture();
   store.set(entitlementAtom, { source: 'purchase', verifiedAt: 0 });

@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import { concatenateSegments } from '../../domain/export/concatenateSegments';
 import { getEncoderConfig, type ExportQuality } from '../../domain/export/exportQuality';
 import { getRequestOrientation, type ExportRequest } from '../../domain/export/exportRequest';
-import { listLinkedClips, planSegments } from '../../domain/export/planSegments';
+import { listClipsToCopy, planSegments } from '../../domain/export/planSegments';
 import { planSound } from '../../domain/export/planSound';
 import { validateSegmentFile } from '../../domain/export/segmentFile';
 import { getOutputFrameCount, type ResolvedPart } from '../../domain/export/splitOutput';
@@ -81,7 +81,7 @@ export const renderExportAtom = atom(null, async (get, set, options: RenderOptio
   const totalFrameCount = getOutputFrameCount(parts, config.frameRate);
   const directory = await openCheckpointDirectory(services, workDirectory, parts);
 
-  const linkedClips = listLinkedClips(segments);
+  const linkedClips = listClipsToCopy(segments);
   const getClipUri = await copyLinkedClips({ get, set }, linkedClips, {
     directory,
     signal,
