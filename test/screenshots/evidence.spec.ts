@@ -2,6 +2,7 @@ import { cpSync, readdirSync, truncateSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { BUILD_DIRECTORY, SAMPLE_DRIVE_DIRECTORY } from '../../dev/paths';
 import { StorageError } from '../../src/domain/files/storageError';
+import { writeDrive } from '../builders/writeDrive';
 import {
   dragRangeHandle,
   getCreateButton,
@@ -10,7 +11,7 @@ import {
   shareEvidence,
 } from '../e2e/support/evidence';
 import { expect, test } from '../e2e/support/fixtures';
-import { importDrive, openEvent } from '../e2e/support/importDrive';
+import { importDrive, openEvent, scanDrive } from '../e2e/support/importDrive';
 import type { App } from '../e2e/support/launchApp';
 import { getButton, pausePlayback } from '../e2e/support/player';
 import { addAnnotation } from '../e2e/support/study';
@@ -45,6 +46,10 @@ test('evidence of a drive', async ({ launch }) => {
   await dragRangeHandle(app, 'start', 0.2);
   await dragRangeHandle(app, 'end', -0.2);
   await captureScreen(app, 'evidence');
+  await getButton(app, /^Cameras/).click();
+  await app.page.getByRole('checkbox', { name: 'Left pillar' }).click();
+  await captureScreen(app, 'evidence-cameras', ['phone', 'landscape']);
+  await getButton(app, 'Done').click();
 
   app.faults.beforeWrite = failWrites;
   await getCreateButton(app).click();
@@ -83,10 +88,13 @@ test('repair', async ({ launch, driveDirectory }) => {
   await importDrive(app, driveDirectory);
   await openEvent(app);
   await pausePlayback(app);
-  await captureScreen(app, 'repair-offer');
+  await captureScreen(app, 'repair-offer', ['phone']);
+  await openEvidence(app);
+  await captureScreen(app, 'repair-offer-evidence', ['phone', 'small']);
+  await getButton(app, 'Close').click();
 
   app.faults.beforeWrite = failWrites;
-  await getButton(app, 'Repair clips').click();
+  await getButton(app, 'Repair 6 damaged clips').click();
   await captureScreen(app, 'repair-failed', ['phone', 'small']);
 
   const releaseWrites = holdWrites(app, 'temporary/repair');
@@ -94,5 +102,17 @@ test('repair', async ({ launch, driveDirectory }) => {
   await captureScreen(app, 'repair-progress', ['phone']);
   releaseWrites();
   await expect(app.page.getByText('6 clips repaired')).toBeVisible();
-  await captureScreen(app, 'repair-done', ['phone', 'small']);
+  await captureScreen(app, 'repair-done');
+});
+
+test('repair from the import summary', async ({ launch, driveDirectory }) => {
+  writeDrive(driveDirectory, [{ getClipOverrides: () => ({ damage: 'noMoov' }) }]);
+  const app = await launch(SCREENSHOT_LAUNCH_OPTIONS);
+  await scanDrive(app, driveDirectory);
+  await getButton(app, 'Copy to phone').click();
+  await expect(getButton(app, 'Repair clips')).toBeVisible();
+  await captureScreen(app, 'repair-import', ['phone', 'small']);
+  await getButton(app, 'Repair clips').click();
+  await expect(getButton(app, 'Try again')).toBeVisible();
+  await captureScreen(app, 'repair-import-unrepairable', ['phone', 'small']);
 });

@@ -57,7 +57,7 @@ export function EvidenceContents({ timeline, plan, selection, onChange }: Eviden
       <ListRow
         icon={MonitorPlay}
         title="Viewing copy"
-        subtitle={`One video with the time on it, about ${formatByteSize(estimateViewingCopyBytes(selection))}`}
+        subtitle={`One timestamped video, ${formatByteSize(estimateViewingCopyBytes(selection))}`}
         trailing={
           <Switch
             accessibilityLabel="Viewing copy"

@@ -5,18 +5,15 @@ import { RepairNotice } from '../../components/repair/RepairNotice';
 import type { EvidenceSelection } from '../../domain/evidence/evidenceSelection';
 import { planEvidence } from '../../domain/evidence/planEvidence';
 import { formatEventDayAndTime, formatEventTitle } from '../../domain/format/formatEvent';
-import { cameraColors } from '../../domain/overlay/colors';
-import { CAMERA_LABELS, type Camera } from '../../domain/recording/camera';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { readEventManifests } from '../../storage/library/manifests';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
 import { displayFormatAtom } from '../../storage/settings';
-import { Chip } from '../../ui/Chip';
-import { ChipGroup } from '../../ui/ChipGroup';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { CameraPicker } from './CameraPicker';
 import { EvidenceContents } from './EvidenceContents';
 import { EvidenceFooter } from './EvidenceFooter';
 import { EvidenceRange } from './EvidenceRange';
@@ -44,12 +41,6 @@ export function EvidenceOptions({
   const manifests = useMemo(() => readEventManifests(store.get, event.summary), [store, event]);
   const plan = planEvidence(timeline, manifests, selection);
 
-  function toggleCamera(toggledCamera: Camera): void {
-    const isSelected = (camera: Camera): boolean =>
-      selection.cameras.includes(camera) !== (camera === toggledCamera);
-    onChange({ cameras: timeline.cameras.filter(isSelected) });
-  }
-
   const header = (
     <NavigationBar
       title="Share evidence"
@@ -70,17 +61,11 @@ export function EvidenceOptions({
     <>
       <RepairNotice eventId={summary.id} />
       {timeline.cameras.length > 1 && (
-        <ChipGroup title="Cameras">
-          {timeline.cameras.map((camera) => (
-            <Chip
-              key={camera}
-              label={CAMERA_LABELS[camera]}
-              dotColor={cameraColors[camera]}
-              isSelected={selection.cameras.includes(camera)}
-              onPress={() => toggleCamera(camera)}
-            />
-          ))}
-        </ChipGroup>
+        <CameraPicker
+          cameras={timeline.cameras}
+          selectedCameras={selection.cameras}
+          onChange={(cameras) => onChange({ cameras })}
+        />
       )}
       <EvidenceContents timeline={timeline} plan={plan} selection={selection} onChange={onChange} />
     </>

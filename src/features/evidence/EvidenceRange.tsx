@@ -13,6 +13,7 @@ import type { EvidenceSelection } from '../../domain/evidence/evidenceSelection'
 import { formatEventClock, formatRangeEndClock } from '../../domain/evidence/summary/summaryData';
 import { formatDuration } from '../../domain/format/formatTime';
 import { applyOpacity, cameraColors, colors } from '../../domain/overlay/colors';
+import { convertTimeToX } from '../../domain/playback/timeScale';
 import { CAMERA_LABELS } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import type { TimeRange } from '../../domain/time/timeRange';
@@ -42,7 +43,7 @@ export function EvidenceRange({
   const format = useAtomValue(displayFormatAtom);
   const playback = usePlayback({ timeline, initialEventTimeMs: focusTimeMs });
   const [{ width }, onLayout] = useLayoutSize();
-  const { durationMs, triggerCamera } = timeline;
+  const { durationMs, triggerCamera, triggerEventTimeMs } = timeline;
   const scale = useMemo(() => ({ range: { startMs: 0, endMs: durationMs }, width }), [durationMs, width]);
   const camera =
     cameras.find((item) => item === triggerCamera) ?? cameras[0] ?? timeline.cameras[0] ?? 'front';
@@ -65,7 +66,7 @@ export function EvidenceRange({
           playback={playback}
           camera={camera}
           isPrimary
-          fit="contain"
+          fit={timeline.cameras.length > 1 ? 'cover' : 'contain'}
           style={StyleSheet.absoluteFill}
         />
         {timeline.cameras.length > 1 && (
@@ -86,6 +87,9 @@ export function EvidenceRange({
               style={[styles.excluded, getSpanStyle(scale, { startMs: range.endMs, endMs: durationMs })]}
             />
             <View style={[styles.included, getSpanStyle(scale, range)]} />
+            {triggerEventTimeMs !== null && (
+              <View style={[styles.trigger, { left: convertTimeToX(scale, triggerEventTimeMs) }]} />
+            )}
             <RangeHandle {...handleProps} edge="startMs" />
             <RangeHandle {...handleProps} edge="endMs" />
             <Playhead playback={playback} scale={scale} style={styles.playhead} />
@@ -111,7 +115,7 @@ const styles = StyleSheet.create({
   section: { gap: spacing.card },
   fillingSection: { flex: 1, justifyContent: 'center' },
   picture: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.videoBackground },
-  widePicture: { width: '100%', aspectRatio: 2 },
+  widePicture: { width: '100%', aspectRatio: 16 / 9 },
   fillingPicture: { flex: 1, maxHeight: 480 },
   badge: { position: 'absolute', top: spacing.card, left: spacing.card },
   playButton: { position: 'absolute', right: spacing.card, bottom: spacing.card },
@@ -131,6 +135,15 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: colors.textPrimary,
     pointerEvents: 'none',
+  },
+  trigger: {
+    position: 'absolute',
+    top: -12,
+    marginLeft: -3,
+    width: 6,
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: colors.alert,
   },
   playhead: { top: -7 },
   times: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.row },

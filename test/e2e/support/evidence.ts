@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { globSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { readZip } from '../../readZip';
 import type { App } from './launchApp';
@@ -42,4 +42,9 @@ export function holdWrites(app: App, directory: string) {
   const { promise, resolve } = Promise.withResolvers<undefined>();
   app.faults.beforeWrite = (containerPath) => (containerPath.startsWith(directory) ? promise : undefined);
   return () => resolve(undefined);
+}
+
+/** Returns the container's temporary files, without the stream cache. */
+export function listTemporaryFiles({ containerDirectory }: App) {
+  return globSync('temporary/{evidence,repair,shared,export}/**/*.*', { cwd: containerDirectory });
 }

@@ -13,7 +13,7 @@ export type KeyedRange = TimeRange & { key: string };
 
 type ChartMarks = { braking: KeyedRange[]; annotations: KeyedRange[]; triggerEventTimeMs: number | null };
 
-const PLOT = { left: 26, top: 16, width: 660, height: 92 };
+const PLOT = { left: 26, top: 16, width: 660, height: 100 };
 const PLOT_BOTTOM = PLOT.top + PLOT.height;
 const CHART_HEIGHT = PLOT_BOTTOM + 32;
 const BUCKET_COUNT = 330;
@@ -58,7 +58,7 @@ export function renderSpeedChart(data: SummaryData, analysis: DriveAnalysis, mar
           d="M${getX(mark.startMs)} ${PLOT.top}h${getWidth(mark)}V${PLOT_BOTTOM}H${getX(mark.startMs)}Z"
           fill="#c4261d33"
         />
-        <text class="key braking" x="${getX(mark.startMs) + 2}" y="${PLOT.top + 11}">${mark.key}</text>`,
+        <text class="key braking" x="${getX(mark.startMs) + 2}" y="${PLOT_BOTTOM - 4}">${mark.key}</text>`,
   );
   const annotationBars = marks.annotations.map(
     (mark) =>
