@@ -11,8 +11,8 @@ import { StateView } from '../../ui/StateView';
 import { sizes, spacing } from '../../ui/tokens';
 import type { Playback } from './playback';
 
-/** An ordinary seek or segment change ends sooner, and shows no spinner. */
-const SPINNER_DELAY_MS = 700;
+/** An ordinary seek or segment change ends sooner, and shows nothing, also if the next segment's download has failed. */
+const LOADING_NOTICE_DELAY_MS = 700;
 
 const SOURCE_LOST_TEXT = {
   title: 'Can’t reach the footage',
@@ -25,14 +25,18 @@ const DISK_FULL_TEXT = {
 
 /** Covers the video while playback waits for footage or has lost its source. */
 export function PlaybackNotice({ playback }: { playback: Playback }): ReactNode {
+  const { status, isActive } = useAtomValue(playback.stateAtom);
+  if (status === 'ready' || !isActive) return null;
+  return status === 'loading' ? (
+    <LoadingNotice playback={playback} />
+  ) : (
+    <FailureNotice playback={playback} text={SOURCE_LOST_TEXT} />
+  );
+}
+
+function FailureNotice({ playback, text }: { playback: Playback; text: typeof SOURCE_LOST_TEXT }): ReactNode {
   const store = useStore();
   const eventId = getEventId(playback.getTimeline());
-  const { status, isActive } = useAtomValue(playback.stateAtom);
-  const segmentFetch = useAtomValue(getSegmentFetchAtom(eventId));
-  if (status === 'ready' || !isActive) return null;
-  if (status === 'loading' && segmentFetch?.status !== 'failed') {
-    return <LoadingIndicator progressFraction={segmentFetch?.progressFraction ?? null} />;
-  }
 
   async function reconnectSource(): Promise<void> {
     await store.set(openEventAtom, eventId);
@@ -40,33 +44,37 @@ export function PlaybackNotice({ playback }: { playback: Playback }): ReactNode 
     await store.set(prepareSegmentsAtom, eventId, playback.getEventTimeMs(), new AbortController().signal);
   }
 
-  const isDiskFull = segmentFetch?.status === 'failed' && segmentFetch.errorCode === 'diskFull';
   return (
     <View style={styles.failure}>
       <StateView
         icon={Unplug}
         isCompact
-        {...(isDiskFull ? DISK_FULL_TEXT : SOURCE_LOST_TEXT)}
+        {...text}
         actions={[{ label: 'Try again', onPress: () => void reconnectSource() }]}
       />
     </View>
   );
 }
 
-function LoadingIndicator({ progressFraction }: { progressFraction: number | null }): ReactNode {
+function LoadingNotice({ playback }: { playback: Playback }): ReactNode {
+  const segmentFetch = useAtomValue(getSegmentFetchAtom(getEventId(playback.getTimeline())));
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    const timer = setTimeout(() => setIsVisible(true), LOADING_NOTICE_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   if (!isVisible) return null;
+  if (segmentFetch?.status === 'failed') {
+    const text = segmentFetch.errorCode === 'diskFull' ? DISK_FULL_TEXT : SOURCE_LOST_TEXT;
+    return <FailureNotice playback={playback} text={text} />;
+  }
   return (
     <View style={styles.loading}>
       <View style={styles.pill}>
         <ActivityIndicator color={colors.accent} aria-label="Loading video" />
-        {progressFraction !== null && (
+        {segmentFetch && (
           <AppText variant="label" isTabular>
-            Downloading this minute · {Math.round(progressFraction * 100)}%
+            Downloading this minute · {Math.round(segmentFetch.progressFraction * 100)}%
           </AppText>
         )}
       </View>

@@ -17,7 +17,7 @@ type TimecodeProps = {
 export function Timecode({ playback, originMs = 0, durationMs }: TimecodeProps): ReactNode {
   const timeMs = Math.max(useAtomValue(playback.eventTimeAtom) - originMs, 0);
   return (
-    <View>
+    <View testID="playback-time">
       <AppText testID="timecode" variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
         {formatTimecode(timeMs)}
         <AppText variant="title" color={colors.textTertiary} isTabular>

@@ -1,10 +1,14 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { RepairNotice } from '../../../components/repair/RepairNotice';
 import { formatCount } from '../../../domain/format/formatMeasurement';
-import { getDamagedClipsAtom, getRepairStateAtom } from '../../../storage/repair/repairEvent';
+import {
+  getDamagedClipsAtom,
+  getRepairStateAtom,
+  repairEventAtom,
+} from '../../../storage/repair/repairEvent';
 import { AppPressable } from '../../../ui/AppPressable';
 import { Badge } from '../../../ui/Badge';
 import { Sheet } from '../../../ui/Sheet';
@@ -20,18 +24,21 @@ export function RepairButton({
 }): ReactNode {
   const damagedClipCount = useAtomValue(getDamagedClipsAtom(eventId)).length;
   const { status } = useAtomValue(getRepairStateAtom(eventId));
+  const repairEvent = useSetAtom(repairEventAtom);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (isSheetOpen && status === 'dismissed') setIsSheetOpen(false);
   const label =
     status === 'running' ? 'Repairing…' : `Repair ${formatCount(damagedClipCount, 'damaged clip')}`;
+
+  function startRepair(): void {
+    setIsSheetOpen(true);
+    if (status === 'idle') void repairEvent(eventId);
+  }
+
   return (
     <>
       {damagedClipCount > 0 && status !== 'dismissed' && (
-        <AppPressable
-          accessibilityLabel={label}
-          onPress={() => setIsSheetOpen(true)}
-          style={[styles.button, style]}
-        >
+        <AppPressable accessibilityLabel={label} onPress={startRepair} style={[styles.button, style]}>
           <Badge label={label} icon={Wrench} variant="accent" />
         </AppPressable>
       )}

@@ -94,7 +94,7 @@ function RateButton({ playback }: { playback: Playback }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  side: { flexGrow: 1, width: 96 },
+  side: { flexGrow: 1, width: 100 },
   center: {
     flexShrink: 1,
     width: 160,

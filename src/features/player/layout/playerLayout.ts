@@ -67,6 +67,8 @@ export const HEIGHTS = {
 /** Tile height divided by width. */
 export const TILE_SHAPE = { flattest: 0.45, preferred: 0.6, tallest: 0.8 } as const;
 
+/** A touch target, with the gaps around it. */
+const MIN_TILE_ROW_HEIGHT = 52;
 const MIN_WIDE_SIZE: Size = { width: 780, height: 560 };
 const MIN_LANDSCAPE_WIDTH = 560;
 
@@ -101,7 +103,8 @@ export function getTelemetryRowHeight({
 
 /** Returns the height of the grid at `width`, with tiles of `tileShape`. Two columns are as high as three. */
 export function getGridHeight({ cameras, columnCount }: TileGrid, width: number, tileShape: number): number {
-  return Math.ceil(cameras.length / columnCount) * (width / Math.max(columnCount, 3)) * tileShape;
+  const rowHeight = Math.max((width / Math.max(columnCount, 3)) * tileShape, MIN_TILE_ROW_HEIGHT);
+  return Math.ceil(cameras.length / columnCount) * rowHeight;
 }
 
 /** Returns the grid for `area`, which the main video and the tiles under it share. */

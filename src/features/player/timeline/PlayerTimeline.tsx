@@ -119,6 +119,11 @@ export function PlayerTimeline(props: PlayerTimelineProps): ReactNode {
             {heights.axis === AXIS_HEIGHT && <TimeAxis range={scale.range} style={styles.axis} />}
           </View>
         </GestureDetector>
+        <Playhead
+          playback={playback}
+          scale={scale}
+          style={{ top: director ? 0 : 5, bottom: heights.axis + (director ? 19 : -3) }}
+        />
         {!director && (
           <MarkerLane
             event={event}
@@ -128,11 +133,6 @@ export function PlayerTimeline(props: PlayerTimelineProps): ReactNode {
             onEditAnnotation={onEditAnnotation}
           />
         )}
-        <Playhead
-          playback={playback}
-          scale={scale}
-          style={{ top: director ? 0 : 5, bottom: heights.axis + (director ? 19 : -3) }}
-        />
       </View>
     </GestureDetector>
   );
