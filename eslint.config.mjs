@@ -20,7 +20,7 @@ const VIEW_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native/icons/.+',
   'expo-(image|linear-gradient|status-bar)',
-  'react-native-(svg|reanimated|worklets|gesture-handler|safe-area-context|screens|gifted-charts)',
+  'react-native-(svg|reanimated|worklets|gesture-handler|safe-area-context|screens)',
 ];
 
 const allowOnlyPackages = (packagePatterns, message) => [

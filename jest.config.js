@@ -18,7 +18,6 @@ const REACT_NATIVE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
-  'gifted-charts-core',
   'react-error-boundary',
 ];
 
