@@ -105,7 +105,7 @@ export async function launchApp(browser: Browser, previewUrl: string, options: L
       await page.evaluate((onLine) => {
         Object.defineProperty(navigator, 'onLine', { value: onLine, configurable: true });
         window.dispatchEvent(new Event(onLine ? 'online' : 'offline'));
-        navigator.connection.dispatchEvent(new Event('change'));
+        (navigator as Navigator & { connection: EventTarget }).connection.dispatchEvent(new Event('change'));
       }, isConnected);
     },
 
