@@ -47,6 +47,7 @@ test(
       await phone.page.getByRole('textbox', { name, exact: true }).fill(text);
     }
     await getButton(phone, 'Save').click();
+    await expect(phone.page.getByRole('heading', { name: 'New annotation' })).toBeHidden();
     await expectAnnotation(phone);
     await expect(getButton(secondPhone, 'Near miss at 0:05')).toBeHidden();
 
