@@ -92,4 +92,4 @@ export function PreferencesSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ unitControl: { marginRight: -8 } });
+const styles = StyleSheet.create({ unitControl: { minWidth: 132, marginRight: -8 } });

@@ -29,13 +29,13 @@ export function LoggerSection({ account, uploadUrl }: { account: Account; upload
         }
       >
         <ListRow
-          title="Last snapshot"
-          value={lastSnapshotReceivedAt === null ? 'None yet' : formatInstant(lastSnapshotReceivedAt)}
+          title="Last snapshot received"
+          subtitle={lastSnapshotReceivedAt === null ? 'None yet' : formatInstant(lastSnapshotReceivedAt)}
         />
         <CopyableRow title="Upload address" text={uploadUrl} />
         {newUploadKey && <CopyableRow title="Upload key" text={newUploadKey} />}
         {!newUploadKey && uploadKeyCreatedAt !== null && (
-          <ListRow title="Key created" value={formatInstant(uploadKeyCreatedAt)} />
+          <ListRow title="Upload key" subtitle={`Created: ${formatInstant(uploadKeyCreatedAt)}`} />
         )}
         {uploadKeyCreatedAt !== null && (
           <ConfirmedRequestRow
