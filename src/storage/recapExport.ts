@@ -5,6 +5,8 @@ import { planRecapClip, type RecapView } from '../domain/recap/recapClip';
 import { describeReason } from '../domain/recording/reason';
 import { openEventAtom } from './library/openedEvent';
 
+type CollectOptions = { signal: AbortSignal; onProgress: (openedCount: number) => void };
+
 /**
  * Opens each event and returns one export part for each that can be played with `view`, in order. After
  * `signal` aborts it opens no further event.
@@ -16,12 +18,13 @@ export const collectRecapPartsAtom = atom(
     set,
     eventIds: readonly string[],
     view: RecapView,
-    signal: AbortSignal,
+    { signal, onProgress }: CollectOptions,
   ): Promise<ExportPart[]> => {
     const parts: ExportPart[] = [];
-    for (const eventId of eventIds) {
+    for (const [index, eventId] of eventIds.entries()) {
       if (signal.aborted) break;
-      const state = await set(openEventAtom, eventId);
+      onProgress(index);
+      const state = await set(openEventAtom, eventId, signal);
       if (state.status !== 'ready') continue;
       const { summary, timeline } = state.event;
       const { camera, range, hasVideo } = planRecapClip(timeline, view);

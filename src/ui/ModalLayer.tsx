@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -24,6 +24,11 @@ export function ModalLayer({ isVisible, onClose, children }: ModalLayerProps): R
     const timeout = setTimeout(() => setIsMounted(false), motion.toggleMs);
     return () => clearTimeout(timeout);
   }, [isVisible, isMounted]);
+
+  // A keyboard that is already open would cover the layer.
+  useEffect(() => {
+    if (isVisible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isVisible]);
 
   if (!isMounted) return null;
   const content = (

@@ -22,6 +22,8 @@ type ScreenProps = {
   isFullWidth?: boolean;
   /** Lets `children` reach the bottom edge; they then apply the bottom inset themselves. */
   isBottomInsetIgnored?: boolean;
+  /** Lets the keyboard cover the footer, where the only field is at the top and a list needs the height. */
+  isKeyboardIgnored?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -32,6 +34,7 @@ export function Screen({
   isScrollable = false,
   isFullWidth = false,
   isBottomInsetIgnored = false,
+  isKeyboardIgnored = false,
   contentStyle,
   children,
 }: ScreenProps): ReactNode {
@@ -45,7 +48,7 @@ export function Screen({
   };
   return (
     <View style={[styles.screen, insetStyle]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" enabled={!isKeyboardIgnored} style={styles.fill}>
         {header && <View style={columnStyle}>{header}</View>}
         {isScrollable ? (
           <ScrollView

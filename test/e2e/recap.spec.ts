@@ -120,13 +120,31 @@ test('a held camera that an event lacks is named, and its export asks before lea
 
 test('an absent drive is named, and the recap plays once it is back', async ({ launch, driveDirectory }) => {
   const app = await launch(LAUNCH_OPTIONS);
-  await importDrive(app, writeDrive(driveDirectory, [EVENTS[0]]), 'link');
+  await importDrive(app, writeDrive(driveDirectory, EVENTS.slice(0, 2)), 'link');
   renameSync(driveDirectory, `${driveDirectory}-unplugged`);
 
   await getButton(app, 'Recap').click();
   await expect(app.page.getByRole('heading', { name: 'Connect the drive' })).toBeVisible();
   renameSync(`${driveDirectory}-unplugged`, driveDirectory);
+  await getButton(app, 'Pause').click();
   await getButton(app, 'Try again').click();
 
   await expectPicture(app, 'leftRepeater', 17_500, 22_500);
+  await getButton(app, 'Next event').click();
+  await expectPicture(app, 'back', 117_500, 122_500);
+});
+
+test('exports linked events that were never opened', async ({ launch, driveDirectory }) => {
+  const app = await launch(LAUNCH_OPTIONS);
+  const events = ['01', '02', '03', '04', '05'].map((hour) => ({
+    ...EVENTS[0],
+    startLocalTime: `2026-11-15T${hour}:00:00`,
+    cameras: ['leftRepeater'],
+  }));
+  await importDrive(app, writeDrive(driveDirectory, events), 'link');
+  await getButton(app, 'Recap').click();
+
+  await getButton(app, 'Export recap').click();
+
+  await expect(app.page.getByText(/^0:25 · about/)).toBeVisible();
 });

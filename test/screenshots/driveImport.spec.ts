@@ -16,16 +16,19 @@ test('drive import', async ({ launch }) => {
   await page.getByRole('checkbox', { name: /Door handle/ }).click();
   await captureScreen(app, 'import-drive');
 
-  const copyFailure = Promise.withResolvers<undefined>();
-  app.faults.beforeCopy = (sourcePath) =>
-    sourcePath.includes('SentryClips') ? copyFailure.promise : undefined;
+  const unplugging = Promise.withResolvers<undefined>();
+  app.faults.beforeCopy = async (sourcePath) => {
+    if (!sourcePath.includes('SentryClips')) return;
+    await unplugging.promise;
+    throw new StorageError('sourceUnavailable', `sourcePath ${sourcePath} is absent`);
+  };
   await page.getByRole('button', { name: 'Copy to phone' }).click();
   await expect(page.getByText(/^Copying [2-5] of 5/).filter({ visible: true })).toBeVisible();
   await captureScreen(app, 'import-copying', ['phone']);
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   await captureScreen(app, 'library-importing', ['phone']);
 
-  copyFailure.reject(new StorageError('sourceUnavailable', 'sourcePath is absent'));
+  unplugging.resolve(undefined);
   await page.getByRole('button', { name: /^The drive was unplugged/ }).click();
   await captureScreen(app, 'import-unplugged', ['phone']);
   await page.getByRole('button', { name: 'Not now' }).click();

@@ -5,6 +5,8 @@ import { expect, test } from '../e2e/support/fixtures';
 import { importDrive, openEvent } from '../e2e/support/importDrive';
 import { captureScreen, SCREENSHOT_LAUNCH_OPTIONS } from './support/screenshots';
 
+const FIRST_FRAME_DELAY_MS = 2_000;
+
 test('recap', async ({ launch }) => {
   const app = await launch(SCREENSHOT_LAUNCH_OPTIONS);
   const { page } = app;
@@ -14,6 +16,11 @@ test('recap', async ({ launch }) => {
   await captureScreen(app, 'recap-playing', ['phone']);
   await page.getByRole('button', { name: 'Pause' }).click();
   await captureScreen(app, 'recap');
+  await page.getByRole('button', { name: 'Export recap' }).click();
+  await expect(page.getByRole('button', { name: 'Export video' })).toBeVisible();
+  await page.waitForTimeout(FIRST_FRAME_DELAY_MS);
+  await captureScreen(app, 'recap-export', ['phone']);
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await page.getByRole('button', { name: /^Camera:/ }).click();
   await captureScreen(app, 'recap-camera', ['phone']);
@@ -45,6 +52,7 @@ test('linked events without their drive', async ({ launch, driveDirectory }) => 
   await expect(app.page.getByRole('alert')).toBeHidden();
   await captureScreen(app, 'library-linked', ['phone']);
   await openEvent(app);
+  await expect(app.page.getByTestId('timecode')).toHaveText(/^0:0[1-9]/);
   await captureScreen(app, 'library-sidebar', ['tablet']);
 
   renameSync(driveDirectory, `${driveDirectory}-unplugged`);

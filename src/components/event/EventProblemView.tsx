@@ -4,6 +4,7 @@ import { reconnectEventAtom } from '../../storage/import/startImport';
 import { openEventAtom } from '../../storage/library/openedEvent';
 import type { ButtonProps } from '../../ui/Button';
 import { StateView } from '../../ui/StateView';
+import { RepairNotice } from '../repair/RepairNotice';
 import { describeEventProblem, type EventProblem } from './describeEventProblem';
 
 type EventProblemViewProps = { eventId: string; problem: EventProblem; isCompact?: boolean };
@@ -13,6 +14,7 @@ export function EventProblemView({ eventId, problem, isCompact = false }: EventP
   const reconnectEvent = useSetAtom(reconnectEventAtom);
   const { canRetry, icon, ...text } = describeEventProblem(problem);
 
+  const isDamaged = problem.status === 'failed' && problem.reason === 'noReadableClip';
   const actions: ButtonProps[] = canRetry
     ? [{ label: 'Try again', onPress: () => void openEvent(eventId) }]
     : [];
@@ -30,6 +32,8 @@ export function EventProblemView({ eventId, problem, isCompact = false }: EventP
       icon={isCompact ? undefined : icon}
       actions={isCompact ? actions.slice(0, 1) : actions}
       isCompact={isCompact}
-    />
+    >
+      {isDamaged && !isCompact && <RepairNotice eventId={eventId} />}
+    </StateView>
   );
 }

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   bottomPanel: { maxHeight: '70%', marginTop: spacing.card },
-  sidePanel: { width: 300, marginTop: spacing.card },
+  sidePanel: { width: '45%', marginTop: spacing.card },
   panelContent: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -14,6 +14,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { useRunAction } from '../../ui/toast';
 import { radius, spacing } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
 import { describeImportJob, getImportFraction, hasImportProblems } from './describeImportJob';
 import { ImportProblemList } from './ImportProblemList';
 
@@ -35,6 +36,7 @@ export function ImportJobPanel({
   const dismissImport = useSetAtom(dismissImportAtom);
   const runAction = useRunAction();
   const { title, message } = describeImportJob(job);
+  const isLandscape = useWindowClass() === 'phoneLandscape';
   const isRunning = job.status === 'running';
 
   return (
@@ -55,7 +57,11 @@ export function ImportJobPanel({
         </AppText>
       </View>
       {!isRunning && hasImportProblems(job) && (
-        <ScrollView nestedScrollEnabled indicatorStyle="white" style={styles.problems}>
+        <ScrollView
+          nestedScrollEnabled
+          indicatorStyle="white"
+          style={[styles.problems, isLandscape && styles.lowProblems]}
+        >
           <ImportProblemList job={job} />
         </ScrollView>
       )}
@@ -76,5 +82,6 @@ export function ImportJobPanel({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.card },
-  problems: { flexGrow: 0, maxHeight: 210, borderRadius: radius.card },
+  lowProblems: { maxHeight: 140 },
+  problems: { flexGrow: 0, maxHeight: 260, borderRadius: radius.card },
 });

@@ -3,13 +3,15 @@ import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import Lock from 'lucide-react-native/icons/lock';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatEventDayAndTime } from '../../domain/format/formatEvent';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import type { ImportOutcome } from '../../storage/import/importListedEvent';
 import { displayFormatAtom } from '../../storage/settings';
-import { ListRow } from '../../ui/ListRow';
-import { ListSection } from '../../ui/ListSection';
+import { Notice } from '../../ui/Notice';
+import { spacing } from '../../ui/tokens';
+import { RepairNotice } from '../repair/RepairNotice';
 
 const MAX_LISTED_EVENT_COUNT = 20;
 
@@ -20,42 +22,63 @@ const SKIP_EXPLANATIONS = {
   unreadable: "Not imported: its files couldn't be read.",
 } as const;
 
+/** What an import left out or found damaged, with the offer to repair where there is data. */
 export function ImportProblemList({ job }: { job: ImportOutcome }): ReactNode {
   const format = useAtomValue(displayFormatAtom);
   const currentLocalMs = useAtomValue(currentLocalMsAtom);
-  const unlistedCount = job.skippedEvents.length - MAX_LISTED_EVENT_COUNT;
+  const listedEvents = job.skippedEvents.slice(0, MAX_LISTED_EVENT_COUNT);
+  const unlistedCount = job.skippedEvents.length - listedEvents.length;
   return (
-    <ListSection isOnSurface>
+    <View style={styles.list}>
+      {listedEvents.map((event) => {
+        const title = formatEventDayAndTime(event, format, currentLocalMs);
+        return event.repairableEventId ? (
+          <RepairNotice key={event.key} isOnSurface eventId={event.repairableEventId} title={title} />
+        ) : (
+          <Notice
+            key={event.key}
+            isOnSurface
+            icon={event.reason === 'encrypted' ? Lock : VideoOff}
+            title={title}
+            message={SKIP_EXPLANATIONS[event.reason]}
+          />
+        );
+      })}
+      {unlistedCount > 0 && (
+        <Notice
+          isOnSurface
+          icon={VideoOff}
+          title={`${formatCount(unlistedCount, 'more event')} not imported`}
+        />
+      )}
       {job.damagedClipCount > 0 && (
-        <ListRow
+        <Notice
+          isOnSurface
           icon={VideoOff}
           title={formatCount(job.damagedClipCount, 'damaged clip')}
-          subtitle="Those cameras show “No video”."
+          message="Those cameras show “No video”. Open the event to repair it."
         />
       )}
       {job.encryptedClipCount > 0 && (
-        <ListRow
+        <Notice
+          isOnSurface
           icon={Lock}
           title={formatCount(job.encryptedClipCount, 'encrypted clip')}
-          subtitle="Left out. Decrypt at dashcam.tesla.com, then import again."
+          message="Left out. Decrypt at dashcam.tesla.com, then import again."
         />
       )}
       {job.unreadableClipCount > 0 && (
-        <ListRow
+        <Notice
+          isOnSurface
           icon={FileWarning}
           title={formatCount(job.unreadableClipCount, 'unreadable clip')}
-          subtitle="Left out. Import again to retry."
+          message="Left out. Import again to retry."
         />
       )}
-      {job.skippedEvents.slice(0, MAX_LISTED_EVENT_COUNT).map((event) => (
-        <ListRow
-          key={event.key}
-          icon={event.reason === 'encrypted' ? Lock : VideoOff}
-          title={formatEventDayAndTime(event, format, currentLocalMs)}
-          subtitle={SKIP_EXPLANATIONS[event.reason]}
-        />
-      ))}
-      {unlistedCount > 0 && <ListRow title={`${formatCount(unlistedCount, 'more event')} not imported`} />}
-    </ListSection>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.card },
+});

@@ -84,15 +84,17 @@ export function ScanResults({
       {hasImportJob ? (
         <CurrentImportJob />
       ) : (
-        <SelectionSummary
-          events={selectedEvents}
-          linkLabel={linkLabel}
-          copyLabel={copyLabel}
-          isDisabled={scan.status === 'scanning'}
-          onImport={(mode) =>
-            void runAction(() => importSelection(mode), "Couldn't start the import. Try again.")
-          }
-        />
+        selection.selectableEvents.length > 0 && (
+          <SelectionSummary
+            events={selectedEvents}
+            linkLabel={linkLabel}
+            copyLabel={copyLabel}
+            isDisabled={scan.status === 'scanning'}
+            onImport={(mode) =>
+              void runAction(() => importSelection(mode), "Couldn't start the import. Try again.")
+            }
+          />
+        )
       )}
     </ImportFooter>
   );

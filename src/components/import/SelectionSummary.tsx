@@ -4,6 +4,7 @@ import { formatByteSize, formatCount } from '../../domain/format/formatMeasureme
 import { applyOpacity, colors } from '../../domain/overlay/colors';
 import type { StorageCapacity } from '../../services/containerFiles';
 import type { ScannedEvent } from '../../storage/import/scan';
+import { RESERVED_BYTES } from '../../storage/sources/copySourceFile';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -30,14 +31,14 @@ export function SelectionSummary({
   const capacity = useStorageCapacity();
   const selectedBytes = sumSizeBytes(events);
   const remainingBytes = capacity && selectedBytes !== null ? capacity.availableBytes - selectedBytes : null;
-  const isTooLarge = remainingBytes !== null && remainingBytes < 0;
+  const isTooLarge = remainingBytes !== null && events.length > 0 && remainingBytes < RESERVED_BYTES;
   const canImport = !isDisabled && events.length > 0;
 
   return (
     <>
       <View style={styles.summary}>
         <View style={styles.figures}>
-          {selectedBytes !== null && <AppText variant="title">{formatByteSize(selectedBytes)}</AppText>}
+          {!!selectedBytes && <AppText variant="title">{formatByteSize(selectedBytes)}</AppText>}
           <AppText variant="footnote" color={colors.textSecondary} style={styles.count}>
             {`${formatCount(events.length, 'event')} selected`}
           </AppText>
@@ -56,7 +57,7 @@ export function SelectionSummary({
             color={isTooLarge ? colors.textPrimary : colors.textSecondary}
           >
             {isTooLarge
-              ? `Not enough space to copy: ${formatByteSize(-remainingBytes)} too much. Select fewer events, or watch without copying.`
+              ? `Not enough space to copy: ${formatByteSize(RESERVED_BYTES - remainingBytes)} too much. Select fewer events, or watch without copying.`
               : `${formatByteSize(remainingBytes)} free after copying`}
           </AppText>
         )}

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EventCard } from '../../components/event/EventCard';
 import type { LibraryRow } from '../../domain/library/libraryRows';
 import { isEventReviewed, isEventStarred } from '../../domain/library/review';
@@ -13,13 +13,16 @@ import {
   libraryTabAtom,
 } from '../../storage/libraryView';
 import { reviewIndexAtom } from '../../storage/reviewState';
-import { spacing } from '../../ui/tokens';
+import { maxFontScales, spacing } from '../../ui/tokens';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { DayHeader } from './DayHeader';
 import { DeleteReviewedButton } from './DeleteReviewedButton';
 import { LibraryNotices } from './LibraryNotices';
 import { isSelectingAtom, selectedEventIdsAtom, toggleEventSelectionAtom } from './librarySelection';
 import { NoEventsView } from './NoEventsView';
+
+/** Without a limit, a jump through a long list leaves hundreds of unused cards mounted. */
+const MAX_RECYCLED_ROW_COUNT = 30;
 
 type EventListProps = {
   /** Several columns show every event as a large card. */
@@ -38,6 +41,7 @@ export function EventList({
 }: EventListProps): ReactNode {
   const navigation = useAppNavigation();
   const store = useStore();
+  const isTextLarge = useWindowDimensions().fontScale > maxFontScales.control;
   const listRef = useRef<FlashListRef<LibraryRow>>(null);
   const rows = useAtomValue(libraryRowsAtom);
   const reviewIndex = useAtomValue(reviewIndexAtom);
@@ -58,10 +62,11 @@ export function EventList({
   function renderRow(row: LibraryRow): ReactNode {
     if (row.type === 'day') return <DayHeader day={row} />;
     const { summary } = row.entry;
+    const size = columnCount > 1 || (hasHero && row.type === 'hero') ? 'large' : cardSize;
     return (
       <EventCard
         entry={row.entry}
-        size={columnCount > 1 || (hasHero && row.type === 'hero') ? 'large' : cardSize}
+        size={isTextLarge ? 'narrow' : size}
         isRanked={filter.sortOrder === 'impact'}
         isCurrent={currentEventId !== undefined && summary.mergedFrom.includes(currentEventId)}
         isChecked={selectedIds?.has(summary.id)}
@@ -84,6 +89,7 @@ export function EventList({
       overrideItemLayout={(layout, row) => void (layout.span = row.type === 'day' ? columnCount : 1)}
       renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
@@ -104,7 +110,7 @@ export function EventList({
 const CELL_PADDING = spacing.card / 2;
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen - CELL_PADDING, paddingTop: spacing.card },
+  content: { paddingHorizontal: spacing.screen - CELL_PADDING },
   header: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.card },
 });

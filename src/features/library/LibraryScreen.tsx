@@ -42,7 +42,7 @@ function StackedLibrary(): ReactNode {
     </View>
   );
   return (
-    <Screen isFullWidth header={header} footer={footer}>
+    <Screen isFullWidth isKeyboardIgnored header={header} footer={footer}>
       <EventList columnCount={columnCount} hasHero={height >= MIN_HERO_WINDOW_HEIGHT} />
     </Screen>
   );
@@ -51,7 +51,7 @@ function StackedLibrary(): ReactNode {
 /** A phone in landscape has no height to spare, so the controls go beside the list. */
 function TwoPaneLibrary(): ReactNode {
   return (
-    <Screen isFullWidth contentStyle={styles.panes}>
+    <Screen isFullWidth isKeyboardIgnored contentStyle={styles.panes}>
       <View style={styles.controlPane}>
         <LibraryTitleBar />
         <LibraryTabs />
@@ -59,7 +59,7 @@ function TwoPaneLibrary(): ReactNode {
         <View style={styles.fill} />
         <LibraryActions />
       </View>
-      <View style={styles.fill}>
+      <View style={styles.listPane}>
         <EventList />
       </View>
     </Screen>
@@ -68,11 +68,17 @@ function TwoPaneLibrary(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { paddingHorizontal: spacing.screen, paddingTop: 4, gap: spacing.card },
+  header: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: 4,
+    paddingBottom: spacing.card,
+    gap: spacing.card,
+  },
   controls: { gap: spacing.card },
   controlRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.screen },
   actions: { width: '100%', maxWidth: layout.sheetWidth, alignSelf: 'center' },
   panes: { flexDirection: 'row' },
+  listPane: { flex: 1, paddingTop: spacing.card },
   controlPane: {
     width: layout.sidebarWidth,
     paddingLeft: spacing.screen,

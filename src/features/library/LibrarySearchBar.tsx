@@ -1,7 +1,7 @@
 import { useAtom, useAtomValue } from 'jotai';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { libraryFilterAtom, libraryQueryAtom } from '../../storage/libraryView';
 import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
@@ -25,10 +25,7 @@ export function LibrarySearchBar({ style }: { style?: StyleProp<ViewStyle> }): R
         variant={isFiltered ? 'accent' : 'surface'}
         icon={SlidersHorizontal}
         accessibilityLabel="Filter and sort"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetVisible(true);
-        }}
+        onPress={() => setIsSheetVisible(true)}
       />
       <FilterSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </View>

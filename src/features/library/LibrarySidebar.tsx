@@ -39,5 +39,5 @@ export function LibrarySidebar({ selectedEventId }: { selectedEventId?: string }
 const styles = StyleSheet.create({
   sidebar: { width: layout.sidebarWidth, borderRightWidth: 1, borderRightColor: colors.divider },
   controls: { paddingHorizontal: spacing.screen, paddingTop: spacing.card, gap: spacing.card },
-  list: { flex: 1 },
+  list: { flex: 1, marginTop: spacing.card },
 });

@@ -1,9 +1,9 @@
 import { useSetAtom } from 'jotai';
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ExportPart } from '../../domain/export/exportRequest';
-import { formatCount } from '../../domain/format/formatMeasurement';
+import { formatCount, formatInteger } from '../../domain/format/formatMeasurement';
 import type { RecapView } from '../../domain/recap/recapClip';
 import type { RecapEntry } from '../../domain/recap/recapEntries';
 import { useAppNavigation } from '../../navigation/routes';
@@ -28,12 +28,21 @@ export function RecapExportButton({ entries, view, onPress, style }: RecapExport
   const setPendingRequest = useSetAtom(pendingExportRequestAtom);
   const showToast = useSetAtom(toastAtom);
   const runAction = useRunAction();
-  const [isCollecting, setIsCollecting] = useState(false);
+  const [openedCount, setOpenedCount] = useState<number | null>(null);
   const [incompleteParts, setIncompleteParts] = useState<ExportPart[] | null>(null);
 
   // Leaving the recap, or changing what it holds, abandons the parts that are being collected.
+  // Opening a linked event replaces `entries`, so the effect compares their ids.
+  const eventIdsKey = useMemo(
+    () =>
+      entries
+        .map((entry) => entry.summary.id)
+        .sort()
+        .join(),
+    [entries],
+  );
   const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), [entries, view]);
+  useEffect(() => () => controllerRef.current?.abort(), [eventIdsKey, view]);
 
   function openExport(parts: ExportPart[]): void {
     setIncompleteParts(null);
@@ -47,7 +56,7 @@ export function RecapExportButton({ entries, view, onPress, style }: RecapExport
     const parts = await collectRecapParts(
       entries.map((entry) => entry.summary.id),
       view,
-      signal,
+      { signal, onProgress: setOpenedCount },
     );
     if (signal.aborted || !navigation.isFocused()) return;
     if (parts.length === entries.length) openExport(parts);
@@ -63,14 +72,18 @@ export function RecapExportButton({ entries, view, onPress, style }: RecapExport
     <>
       <Button
         icon={Share}
-        label="Export recap"
-        isLoading={isCollecting}
+        label={
+          openedCount === null
+            ? 'Export recap'
+            : `${formatInteger(openedCount + 1)} of ${formatInteger(entries.length)}`
+        }
+        isLoading={openedCount !== null}
         style={style}
         onPress={() => {
           onPress();
-          setIsCollecting(true);
+
           void runAction(prepareExport, "Couldn't prepare the recap. Try again.").then(() =>
-            setIsCollecting(false),
+            setOpenedCount(null),
           );
         }}
       />

@@ -17,6 +17,7 @@ import { Chip } from '../../ui/Chip';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { Sheet } from '../../ui/Sheet';
 import { spacing } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
 
 const ALL_REASONS_LABEL = 'All reasons';
 const TRIGGER_CAMERA_LABEL = 'Trigger camera';
@@ -51,6 +52,7 @@ export function RecapSettingsBar({
   openSheet,
   onOpenSheetChange,
 }: RecapSettingsBarProps): ReactNode {
+  const isWrapped = useWindowClass() === 'wide';
   const closeSheet = (): void => onOpenSheetChange(null);
   const eventLocalTimesMs = useMemo(
     () => allEntries.map((entry) => entry.triggerLocalMs).reverse(),
@@ -84,7 +86,11 @@ export function RecapSettingsBar({
 
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal={!isWrapped}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.chips, isWrapped && styles.wrappedChips]}
+      >
         {chips.map(({ sheet, name, icon, label }) => (
           <Chip
             key={sheet}
@@ -137,5 +143,6 @@ export function RecapSettingsBar({
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: spacing.screen, gap: spacing.card },
+  chips: { paddingHorizontal: spacing.screen, columnGap: spacing.card },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { isCameraMirrored } from '../../domain/playback/mirroring';
 import { planRecapClip, type RecapClip, type RecapView } from '../../domain/recap/recapClip';
 import { CAMERA_LABELS } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import { openEventAtom } from '../../storage/library/openedEvent';
 import { settingsAtom } from '../../storage/settings';
 import { StateView } from '../../ui/StateView';
 import { RecapVideoControls, VIDEO_LABELS_HEIGHT } from './RecapVideoControls';
@@ -40,6 +41,11 @@ export function RecapSlide({
   useEffect(() => {
     if (isCurrent) progressValue.set(0);
   }, [isCurrent, progressValue]);
+
+  // The source may have been connected since this slide was preloaded.
+  const openEvent = useSetAtom(openEventAtom);
+  const reopenIfAbsent = useEffectEvent(() => state.status === 'sourceAbsent' && openEvent(eventId));
+  useEffect(() => void (isCurrent && reopenIfAbsent()), [isCurrent]);
 
   function renderContent(): ReactNode {
     if (state.status === 'loading')
