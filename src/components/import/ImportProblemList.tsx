@@ -22,6 +22,27 @@ const SKIP_EXPLANATIONS = {
   unreadable: "Not imported: its files couldn't be read.",
 } as const;
 
+const CLIP_PROBLEMS = [
+  {
+    countName: 'damagedClipCount',
+    noun: 'damaged clip',
+    icon: VideoOff,
+    message: 'Those cameras show “No video”. Open the event to repair it.',
+  },
+  {
+    countName: 'encryptedClipCount',
+    noun: 'encrypted clip',
+    icon: Lock,
+    message: 'Left out. Decrypt at dashcam.tesla.com, then import again.',
+  },
+  {
+    countName: 'unreadableClipCount',
+    noun: 'unreadable clip',
+    icon: FileWarning,
+    message: 'Left out. Import again to retry.',
+  },
+] as const;
+
 /** What an import left out or found damaged, with the offer to repair where there is data. */
 export function ImportProblemList({ job }: { job: ImportOutcome }): ReactNode {
   const format = useAtomValue(displayFormatAtom);
@@ -51,29 +72,10 @@ export function ImportProblemList({ job }: { job: ImportOutcome }): ReactNode {
           title={`${formatCount(unlistedCount, 'more event')} not imported`}
         />
       )}
-      {job.damagedClipCount > 0 && (
-        <Notice
-          isOnSurface
-          icon={VideoOff}
-          title={formatCount(job.damagedClipCount, 'damaged clip')}
-          message="Those cameras show “No video”. Open the event to repair it."
-        />
-      )}
-      {job.encryptedClipCount > 0 && (
-        <Notice
-          isOnSurface
-          icon={Lock}
-          title={formatCount(job.encryptedClipCount, 'encrypted clip')}
-          message="Left out. Decrypt at dashcam.tesla.com, then import again."
-        />
-      )}
-      {job.unreadableClipCount > 0 && (
-        <Notice
-          isOnSurface
-          icon={FileWarning}
-          title={formatCount(job.unreadableClipCount, 'unreadable clip')}
-          message="Left out. Import again to retry."
-        />
+      {CLIP_PROBLEMS.filter(({ countName }) => job[countName] > 0).map(
+        ({ countName, noun, ...noticeProps }) => (
+          <Notice key={countName} {...noticeProps} isOnSurface title={formatCount(job[countName], noun)} />
+        ),
       )}
     </View>
   );
