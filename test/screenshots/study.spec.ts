@@ -50,7 +50,7 @@ test('analysis and map with a gap in telemetry', async ({ launch, driveDirectory
       kind: 'saved',
       cameras: FOUR_CAMERAS,
       segmentDurationsMs: [60_000, 60_000, 60_000],
-      triggerEventTimeMs: 120_000,
+      triggerEventTimeMs: 135_000,
       telemetry,
     },
   ]);

@@ -29,6 +29,14 @@ test.each([
   expect(playback.seek).toHaveBeenCalledWith(eventTimeMs);
 });
 
+test('names the assist state only while it is on', async () => {
+  const { setEventTime } = await renderStudyPanel(AnalysisPanel, { telemetry });
+  const initialCount = screen.getAllByText('Self-driving').length;
+  await setEventTime(3300);
+
+  expect(screen.getAllByText('Self-driving')).toHaveLength(initialCount - 1);
+});
+
 test('says so if there was no hard braking', async () => {
   await renderStudyPanel(AnalysisPanel, { telemetry: () => ({}) });
 
@@ -43,7 +51,7 @@ test('says so if there is no telemetry', async () => {
 
 test('a new frame renders only the G-force bubble and its figure', async () => {
   const { setEventTime } = await renderStudyPanel(AnalysisPanel, { telemetry });
-  await setEventTime(3100);
+  await setEventTime(3400);
   const renderedElements = await setEventTime(3900);
 
   expect(screen.getByText('0.04')).toBeOnTheScreen();

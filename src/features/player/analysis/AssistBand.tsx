@@ -9,7 +9,7 @@ import { typography } from '../../../ui/tokens';
 import { ASSIST_COLORS } from './assistColors';
 
 const RANGE_GAP = 1.5;
-const MIN_LABEL_MARGIN = 1.5;
+const MIN_LABEL_MARGIN = 0.5;
 const MAX_LABEL_MARGIN = 6;
 
 /** A range narrower than the gap between ranges is left out, which bounds the number of views. */

@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Playback } from '../../../components/playback/playback';
+import { useEventTimeSelector } from '../../../components/playback/useEventTimeSelector';
 import { Playhead } from '../../../components/timeline/Playhead';
 import { SeekSurface } from '../../../components/timeline/SeekSurface';
 import { SpeedCurve } from '../../../components/timeline/SpeedCurve';
@@ -10,7 +11,8 @@ import type { DriveAnalysis } from '../../../domain/analysis/analyzeDrive';
 import { computeSpeedAxis } from '../../../domain/analysis/speedChart';
 import { formatSpeedValue, getSpeedUnitLabel } from '../../../domain/format/formatMeasurement';
 import { colors } from '../../../domain/overlay/colors';
-import type { TelemetryTrack } from '../../../domain/telemetry/telemetrySample';
+import { ASSIST_STATE_LABELS } from '../../../domain/overlay/widgets/telemetryWidgets';
+import { findSampleAt, type TelemetryTrack } from '../../../domain/telemetry/telemetrySample';
 import { displayFormatAtom } from '../../../storage/settings';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
@@ -39,6 +41,7 @@ export function SpeedCard({ track, analysis, durationMs, playback }: SpeedCardPr
         <AppText role="heading" variant="label">
           Speed
         </AppText>
+        <CurrentAssistState track={track} playback={playback} />
         <AppText variant="footnote" color={colors.textSecondary}>
           Avg <AppText variant="label">{formatSpeedValue(analysis.meanSpeedKph, format)}</AppText>
           {'   '}Max <AppText variant="label">{formatSpeedValue(analysis.topSpeed.speedKph, format)}</AppText>{' '}
@@ -71,6 +74,20 @@ export function SpeedCard({ track, analysis, durationMs, playback }: SpeedCardPr
   );
 }
 
+/** Names the state under the playhead, because a short range of the band has no room for its label. */
+function CurrentAssistState({ track, playback }: Pick<SpeedCardProps, 'track' | 'playback'>): ReactNode {
+  const getAssistState = useCallback(
+    (eventTimeMs: number) => findSampleAt(track, eventTimeMs)?.assistState ?? 'off',
+    [track],
+  );
+  const assistState = useEventTimeSelector(playback, getAssistState);
+  return (
+    <AppText variant="footnote" color={colors.assistText} numberOfLines={1} style={styles.assistState}>
+      {assistState !== 'off' && ASSIST_STATE_LABELS[assistState]}
+    </AppText>
+  );
+}
+
 function SpeedRules({ labels }: { labels: readonly number[] }): ReactNode {
   return (
     <View aria-hidden style={styles.rules}>
@@ -93,7 +110,8 @@ function SpeedRules({ labels }: { labels: readonly number[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 12, paddingBottom: 9 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  assistState: { flex: 1 },
   surface: { marginRight: AXIS_WIDTH, gap: 3 },
   plot: { marginTop: 10, pointerEvents: 'none' },
   rules: { position: 'absolute', inset: 0, justifyContent: 'space-between' },
