@@ -16,7 +16,7 @@ const LOADING_NOTICE_DELAY_MS = 700;
 
 const SOURCE_LOST_TEXT = {
   title: 'Can’t reach the footage',
-  message: 'Reconnect the drive or the network, then try again.',
+  message: 'Reconnect the drive or the network.',
 };
 const DISK_FULL_TEXT = {
   title: 'This phone is out of storage',

@@ -14,9 +14,10 @@ export function convertTimeToX({ range, width }: TimeScale, eventTimeMs: number)
   return ((eventTimeMs - range.startMs) / Math.max(range.endMs - range.startMs, 1)) * width;
 }
 
+/** Returns whole milliseconds. */
 export function convertXToTime({ range, width }: TimeScale, x: number): number {
   'worklet';
-  return range.startMs + (x / Math.max(width, 1)) * (range.endMs - range.startMs);
+  return Math.round(range.startMs + (x / Math.max(width, 1)) * (range.endMs - range.startMs));
 }
 
 /** Returns the range of `spanMs` inside the event that has `anchorMs` at `anchorFraction` of its width. */

@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Playback } from '../../../components/playback/playback';
 import {
@@ -28,8 +29,7 @@ type PlayerHeaderProps = { event: OpenedEvent; playback: Playback; mainCamera: C
 
 export function PlayerHeader({ event, playback, mainCamera, isWide }: PlayerHeaderProps): ReactNode {
   const { summary, timeline } = event;
-  const navigation = useAppNavigation();
-  const sidebar = useLibrarySidebar();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const dayAndTime = formatEventDayAndTime(
     summary,
     useAtomValue(displayFormatAtom),
@@ -38,17 +38,55 @@ export function PlayerHeader({ event, playback, mainCamera, isWide }: PlayerHead
   const title = formatEventTitle(summary);
   const subtitle = `${dayAndTime} · ${EVENT_KIND_LABELS[summary.kind]}`;
   const variant = isWide ? 'surface' : 'plain';
+
+  // The menu's actions apply to the frame on screen.
+  function openMenu(): void {
+    playback.pause();
+    setIsMenuVisible(true);
+  }
+
   const actions = (
     <>
       {/* Sentry events are reviewed by the dozen, so the next one is a single tap away. */}
       {summary.kind === 'sentry' && (
         <AdjacentEventButton eventId={summary.id} direction="next" variant={variant} />
       )}
-      <PlayerMenu event={event} playback={playback} camera={mainCamera} variant={variant} />
+      <IconButton icon={Ellipsis} variant={variant} accessibilityLabel="More" onPress={openMenu} />
     </>
   );
-  if (!isWide) return <NavigationBar title={title} subtitle={subtitle} actions={actions} />;
+  const wideSubtitle =
+    summary.kind === 'imported'
+      ? subtitle
+      : `${subtitle} · ${formatCount(timeline.cameras.length, 'camera')}`;
+  return (
+    <>
+      {isWide ? (
+        <WideBar title={title} subtitle={wideSubtitle} actions={actions} />
+      ) : (
+        <NavigationBar title={title} subtitle={subtitle} actions={actions} />
+      )}
+      <PlayerMenu
+        event={event}
+        playback={playback}
+        camera={mainCamera}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+}
 
+function WideBar({
+  title,
+  subtitle,
+  actions,
+}: {
+  title: string;
+  subtitle: string;
+  actions: ReactNode;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const sidebar = useLibrarySidebar();
   return (
     <View style={styles.bar}>
       <IconButton
@@ -67,9 +105,7 @@ export function PlayerHeader({ event, playback, mainCamera, isWide }: PlayerHead
           numberOfLines={1}
           maxFontSizeMultiplier={maxFontScales.control}
         >
-          {summary.kind === 'imported'
-            ? subtitle
-            : `${subtitle} · ${formatCount(timeline.cameras.length, 'camera')}`}
+          {subtitle}
         </AppText>
       </View>
       {sidebar.isAvailable && (

@@ -1,10 +1,9 @@
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Playback } from '../../../components/playback/playback';
 import { useKeyboardShortcuts } from '../../../components/playback/useKeyboardShortcuts';
 import { formatInteger } from '../../../domain/format/formatMeasurement';
@@ -14,7 +13,6 @@ import type { OpenedEvent } from '../../../storage/library/openedEvent';
 import { getAdjacentEventsAtom } from '../../../storage/libraryView';
 import { getReviewStateAtom, setReviewStateAtom } from '../../../storage/reviewState';
 import { settingsAtom } from '../../../storage/settings';
-import { IconButton } from '../../../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../../../ui/MenuSheet';
 import { toastAtom, useRunAction } from '../../../ui/toast';
 import { useAdjacentEvent } from '../controls/useAdjacentEvent';
@@ -26,7 +24,8 @@ type PlayerMenuProps = {
   playback: Playback;
   /** The camera whose frame is saved or shared. */
   camera: Camera;
-  variant: 'plain' | 'surface';
+  isVisible: boolean;
+  onClose: () => void;
 };
 
 function useStarItem(eventId: string): MenuItem {
@@ -55,11 +54,10 @@ function useMirrorItem(): MenuItem {
   };
 }
 
-/** The "More" button and its sheet. Opening it pauses, so that its actions apply to the frame on screen. */
-export function PlayerMenu({ event, playback, camera, variant }: PlayerMenuProps): ReactNode {
+/** The sheet of the "More" button. Its keyboard shortcuts also work while it is closed. */
+export function PlayerMenu({ event, playback, camera, ...sheetProps }: PlayerMenuProps): ReactNode {
   const eventId = event.summary.id;
   const navigation = useAppNavigation();
-  const [isVisible, setIsVisible] = useState(false);
   const { position, eventCount } = useAtomValue(getAdjacentEventsAtom(eventId));
   const previousItem = useAdjacentEvent(eventId, 'previous');
   const nextItem = useAdjacentEvent(eventId, 'next');
@@ -81,22 +79,7 @@ export function PlayerMenu({ event, playback, camera, variant }: PlayerMenuProps
     ...(event.timeline.cameras.length > 1 ? [mirrorItem] : []),
   ];
 
-  function openMenu(): void {
-    playback.pause();
-    setIsVisible(true);
-  }
-
-  return (
-    <>
-      <IconButton icon={Ellipsis} variant={variant} accessibilityLabel="More" onPress={openMenu} />
-      <MenuSheet
-        isVisible={isVisible}
-        title={
-          eventCount > 1 ? `Event ${formatInteger(position)} of ${formatInteger(eventCount)}` : 'This event'
-        }
-        items={items}
-        onClose={() => setIsVisible(false)}
-      />
-    </>
-  );
+  const title =
+    eventCount > 1 ? `Event ${formatInteger(position)} of ${formatInteger(eventCount)}` : 'This event';
+  return <MenuSheet {...sheetProps} title={title} items={items} />;
 }
