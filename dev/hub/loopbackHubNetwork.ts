@@ -7,7 +7,7 @@ import type { HubNetwork } from '../../src/services/hubNetwork';
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 /** A write is a request in the preview, so chunks are collected first. */
-const WRITE_BATCH_BYTES = 1 << 20;
+const WRITE_BUFFER_BYTES = 1 << 20;
 
 function assertLoopback(url: string): void {
   if (!LOOPBACK_HOSTNAMES.includes(new URL(url).hostname)) {
@@ -22,33 +22,35 @@ async function writeBody(
   onProgress: (transferredBytes: number) => void,
 ): Promise<void> {
   const sink = await files.openByteSink(destinationPath);
-  let batch: Uint8Array[] = [];
-  let batchOffset = 0;
-  let receivedBytes = 0;
+  // One buffer fills while the other is written.
+  let [fillingBuffer, writingBuffer] = [
+    new Uint8Array(WRITE_BUFFER_BYTES),
+    new Uint8Array(WRITE_BUFFER_BYTES),
+  ];
+  let filledBytes = 0;
+  let writtenBytes = 0;
   let pendingWrite = Promise.resolve();
 
-  /** One write runs while the next batch arrives. */
   async function startWrite(): Promise<void> {
-    const bytes = new Uint8Array(receivedBytes - batchOffset);
-    let chunkOffset = 0;
-    for (const chunk of batch) {
-      bytes.set(chunk, chunkOffset);
-      chunkOffset += chunk.length;
-    }
     await pendingWrite;
-    pendingWrite = sink.writeBytes(batchOffset, bytes);
+    [fillingBuffer, writingBuffer] = [writingBuffer, fillingBuffer];
+    pendingWrite = sink.writeBytes(writtenBytes, writingBuffer.subarray(0, filledBytes));
     // The failure surfaces at the next `await pendingWrite`.
     pendingWrite.catch(() => undefined);
-    batch = [];
-    batchOffset = receivedBytes;
+    writtenBytes += filledBytes;
+    filledBytes = 0;
   }
 
   try {
-    for await (const chunk of body) {
-      batch.push(chunk);
-      receivedBytes += chunk.length;
-      onProgress(receivedBytes);
-      if (receivedBytes - batchOffset >= WRITE_BATCH_BYTES) await startWrite();
+    for await (let chunk of body) {
+      while (chunk.length > 0) {
+        const fittingBytes = chunk.subarray(0, WRITE_BUFFER_BYTES - filledBytes);
+        fillingBuffer.set(fittingBytes, filledBytes);
+        filledBytes += fittingBytes.length;
+        chunk = chunk.subarray(fittingBytes.length);
+        if (filledBytes === WRITE_BUFFER_BYTES) await startWrite();
+      }
+      onProgress(writtenBytes + filledBytes);
     }
     await startWrite();
   } finally {

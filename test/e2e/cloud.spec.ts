@@ -12,7 +12,7 @@ const CAMERAS = ['front', 'back'] as const;
 
 async function chooseCloudDirectory(app: App, directory: string) {
   await getButton(app, /^Cloud drive/).click();
-  await getButton(app, 'Choose cloud folder').click();
+  await getButton(app, 'Choose folder').click();
   await app.chooseDirectory(directory);
   await expect(app.page.getByRole('heading', { name: '1 event found' })).toBeVisible();
 }

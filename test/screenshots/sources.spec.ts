@@ -77,7 +77,7 @@ test('hub permission, cloud and Photos', async ({ launch }) => {
   await captureScreen(app, 'photos');
   await app.page.getByRole('tab', { name: 'Cloud' }).click();
   await captureScreen(app, 'cloud-introduction');
-  await getButton(app, 'Choose cloud folder').click();
+  await getButton(app, 'Choose folder').click();
   await app.chooseDirectory(SAMPLE_DRIVE_DIRECTORY);
   await captureScreen(app, 'cloud-events');
 });

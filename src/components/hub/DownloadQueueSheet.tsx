@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatEventDayAndTime } from '../../domain/format/formatEvent';
 import { formatByteSize, formatCount } from '../../domain/format/formatMeasurement';
+import { formatRemainingTime } from '../../domain/format/formatTime';
 import { colors } from '../../domain/overlay/colors';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import {
@@ -44,8 +45,10 @@ function describeDownload(
 ): string {
   const errorCode = errorCodesById.get(id);
   if (errorCode) return describeDownloadFailure(errorCode);
-  const statusText = active?.downloadId === id ? 'Downloading' : 'Waiting';
-  return sizeBytes === null ? statusText : `${statusText} · ${formatByteSize(sizeBytes)}`;
+  if (active?.downloadId !== id)
+    return sizeBytes === null ? 'Waiting' : `Waiting · ${formatByteSize(sizeBytes)}`;
+  const remainingMs = active.progress?.remainingMs ?? null;
+  return remainingMs === null ? 'Downloading' : formatRemainingTime(remainingMs);
 }
 
 export function DownloadQueueSheet({

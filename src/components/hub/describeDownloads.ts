@@ -1,6 +1,6 @@
 import type { StorageErrorCode } from '../../domain/files/storageError';
-import { formatByteSize, formatCount } from '../../domain/format/formatMeasurement';
-import { formatRemainingTime } from '../../domain/format/formatTime';
+import { formatByteSize, formatCount, formatInteger } from '../../domain/format/formatMeasurement';
+
 import type { DownloadQueue } from '../../storage/hub/downloadQueue';
 import type { DownloadProgress } from '../../storage/hub/runDownload';
 import { hasImportProblems } from '../import/describeImportJob';
@@ -12,8 +12,8 @@ export type QueueDescription = {
 };
 
 const FAILURE_TEXTS: Partial<Record<StorageErrorCode, string>> = {
-  sourceUnavailable: "The hub isn't answering. Check your Wi-Fi.",
-  accessDenied: 'The hub refused the password. Change it in Settings.',
+  sourceUnavailable: "The hub isn't answering.",
+  accessDenied: 'The hub refused the password. Open the hub to enter it again.',
   diskFull: 'This phone is full. Free up some space.',
 };
 
@@ -21,13 +21,12 @@ export function describeDownloadFailure(errorCode: StorageErrorCode): string {
   return FAILURE_TEXTS[errorCode] ?? "A file didn't arrive complete.";
 }
 
-export function describeDownloadProgress(progress: DownloadProgress | null): string {
+function describeDownloadProgress(progress: DownloadProgress | null): string {
   if (!progress) return 'Connecting…';
-  const { transferredBytes, totalBytes, bytesPerSecond, remainingMs } = progress;
+  const { transferredBytes, totalBytes, bytesPerSecond } = progress;
   return [
     `${formatByteSize(transferredBytes)} of ${formatByteSize(totalBytes)}`,
     bytesPerSecond !== null && `${formatByteSize(bytesPerSecond)}/s`,
-    remainingMs !== null && formatRemainingTime(remainingMs),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -63,9 +62,10 @@ export function describeQueue({
       message: describeDownloadFailure(errorCodes[0]),
     };
   }
+  const waitingCount = downloads.length - errorCodes.length - 1;
   return {
     status: 'running',
-    title: `Downloading ${countText}`,
+    title: `Downloading 1 event${waitingCount > 0 ? `, ${formatInteger(waitingCount)} waiting` : ''}`,
     message: describeDownloadProgress(active?.progress ?? null),
   };
 }

@@ -12,7 +12,7 @@ const PROBLEMS = {
   offline: {
     icon: WifiOff,
     title: "You're offline",
-    message: 'Turn on Wi-Fi and join the network that your hub is on.',
+    message: "Turn on Wi-Fi and join your hub's network.",
   },
   notFound: {
     icon: Router,

@@ -13,7 +13,7 @@ export function CloudImportScreen(): ReactNode {
         title: 'Choose your cloud folder',
         message:
           'Pick a folder of dashcam footage in iCloud Drive or another service in your Files app. Only the minutes you watch or download are fetched.',
-        pickLabel: 'Choose cloud folder',
+        pickLabel: 'Choose folder',
       }}
     />
   );

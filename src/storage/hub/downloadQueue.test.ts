@@ -141,18 +141,20 @@ test('leaves out a file that has vanished and reports it', async () => {
   ]);
 });
 
-test.each(['kill', 'diskFull'] as const)(
+test.each(['kill', 'diskFull', 'hubOffline'] as const)(
   'after %s at any step, the next launch completes the download',
-  async (fault) => {
+  async (faultName) => {
     const hub = await startTestHub({ driveDirectory, protocol: 'events' });
+    const fault = faultName === 'hubOffline' ? { action: () => (hub.faults.isOffline = true) } : faultName;
 
     const stepCount = await runForEachStep(async (stepIndex) => {
       const services = createLibraryServices();
       const { events } = await scanHub(createAppStore(services), hub);
-      hub.requests.length = 0;
+
       // The first step stores the queue, and its failure is shown to the user.
       const faulty = injectFault(services, fault, stepIndex + 1);
       await createAppStore(faulty.services).set(enqueueDownloadsAtom, events.slice(0, 1));
+      hub.faults.isOffline = false;
 
       const store = await launchLibrary(services);
       await store.set(retryDownloadsAtom);
