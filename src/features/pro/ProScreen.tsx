@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import proBannerImage from '../../../assets/images/pro-banner.jpg';
+import interiorImage from '../../../assets/images/pro-interior.jpg';
 import { colors } from '../../domain/overlay/colors';
 import { useAppNavigation } from '../../navigation/routes';
 import { isProAtom } from '../../storage/entitlement';
@@ -31,7 +31,7 @@ export function ProScreen(): ReactNode {
     <View style={[styles.screen, { paddingTop: insets.top + 4 }]}>
       <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.row) }]}>
         <ScrollView indicatorStyle="white">
-          <Image source={proBannerImage} contentPosition="bottom" style={{ height: bannerHeight }} />
+          <Image source={interiorImage} contentPosition="bottom" style={{ height: bannerHeight }} />
           <View style={styles.content}>
             <View style={styles.product}>
               <Logo size={24} />
