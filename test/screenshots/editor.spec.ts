@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { BUILD_DIRECTORY, SAMPLE_DRIVE_DIRECTORY } from '../../dev/paths';
 import { getLayoutName, LAYOUT_IDS } from '../../src/domain/edit/layout';
+import { buildClip } from '../builders/buildClip';
 import {
   chooseLayout,
   dragCanvasItem,
@@ -14,6 +15,7 @@ import {
 import { test } from '../e2e/support/fixtures';
 import { importDrive } from '../e2e/support/importDrive';
 import type { App } from '../e2e/support/launchApp';
+import { getButton } from '../e2e/support/player';
 import { captureScreen, SCREENSHOT_LAUNCH_OPTIONS } from './support/screenshots';
 
 const SAVED_EVENT = { tab: 'Saved', name: 'Honk' } as const;
@@ -24,8 +26,8 @@ async function captureCanvas(app: App, name: string) {
   await getCanvas(app).screenshot({ path: path.join(BUILD_DIRECTORY, 'screenshots', `${name}.png`) });
 }
 
-function pressButton({ page }: App, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
+function pressButton(app: App, name: string) {
+  return getButton(app, name).click();
 }
 
 async function switchOnOverlays(app: App, names: string[]) {
@@ -138,4 +140,22 @@ test('editor without telemetry', async ({ launch }) => {
   await switchOnOverlays(app, ['Vehicle data']);
   await pressButton(app, 'Choose fields');
   await captureScreen(app, 'editor-vehicle-data-pro', ['phone']);
+});
+
+test('editor with a vertical video from Photos', async ({ launch }) => {
+  const app = await launch(SCREENSHOT_LAUNCH_OPTIONS);
+  const file = {
+    name: 'holiday.mp4',
+    buffer: buildClip({ durationMs: 8_000, rotationDeg: 90 }),
+    mimeType: 'video/mp4',
+  };
+  await getButton(app, /^Photos/).click();
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    pressButton(app, 'Choose videos'),
+  ]);
+  await fileChooser.setFiles(file);
+  await openEditor(app);
+  await selectTool(app, 'Layout');
+  await captureScreen(app, 'editor-photos-video', ['phone']);
 });
