@@ -13,41 +13,53 @@ import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';
 import { Logo } from '../../ui/Logo';
 import { layout, radius, spacing } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
 import { ProBenefits } from './ProBenefits';
 import { PurchaseActions } from './PurchaseActions';
 import { TrialLink } from './TrialLink';
 
 /** In a lower window the picture would push the benefits out of view. */
-const MIN_WINDOW_HEIGHT_FOR_BANNER = 760;
+const MIN_WINDOW_HEIGHT_FOR_IMAGE = 800;
+const IMAGE_HEIGHT = 220;
 
 export function ProScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isPro = useAtomValue(isProAtom);
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
-  const bannerHeight = windowHeight >= MIN_WINDOW_HEIGHT_FOR_BANNER ? 212 : 0;
+  const hasImage = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_IMAGE;
+  const hasTwoColumns = useWindowClass() === 'phoneLandscape';
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top + 4 }]}>
-      <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.row) }]}>
-        <ScrollView indicatorStyle="white">
-          <Image source={interiorImage} contentPosition="bottom" style={{ height: bannerHeight }} />
-          <View style={styles.content}>
-            <View style={styles.product}>
-              <Logo size={24} />
-              <AppText style={styles.productName}>Dashcam Video Viewer</AppText>
-              <Badge label="PRO" variant="accent" />
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top + 4, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.sheet, hasTwoColumns && styles.wideSheet]}>
+        <ScrollView
+          indicatorStyle="white"
+          contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.row) }]}
+        >
+          {hasImage && <Image source={interiorImage} contentPosition="bottom" style={styles.image} />}
+          <View style={[styles.sections, hasTwoColumns && styles.columns]}>
+            <View style={[styles.offer, hasTwoColumns && styles.column]}>
+              <View style={styles.product}>
+                <Logo size={24} />
+                <AppText style={styles.productName}>Dashcam Video Viewer</AppText>
+                <Badge label="PRO" variant="accent" />
+              </View>
+              <AppText role="heading" variant="titleLarge">
+                {isPro ? 'Pro is yours.\nThank you.' : 'Pay once.\nKeep it for good.'}
+              </AppText>
+              <ProBenefits />
             </View>
-            <AppText role="heading" variant="titleLarge">
-              {isPro ? 'Pro is yours.\nThank you.' : 'Pay once.\nKeep it for good.'}
-            </AppText>
-            <ProBenefits />
-          </View>
-          <View style={styles.trial}>
-            <TrialLink />
+            <View style={[styles.purchase, hasTwoColumns && styles.column]}>
+              <TrialLink />
+              <PurchaseActions isPro={isPro} onDone={navigation.goBack} />
+            </View>
           </View>
         </ScrollView>
-        <PurchaseActions isPro={isPro} onDone={navigation.goBack} />
         <IconButton
           icon={X}
           variant="onVideo"
@@ -71,9 +83,15 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { padding: 24, paddingTop: 20, paddingBottom: spacing.screen, gap: spacing.cardPadding },
+  wideSheet: { maxWidth: '100%' },
+  content: { flexGrow: 1 },
+  image: { height: IMAGE_HEIGHT },
+  sections: { flexGrow: 1, justifyContent: 'space-between' },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+  offer: { paddingHorizontal: 24, paddingVertical: 20, gap: spacing.screen },
   product: { flexDirection: 'row', alignItems: 'center', gap: spacing.card, marginRight: 36 },
   productName: { flexShrink: 1 },
-  trial: { paddingHorizontal: spacing.screen, paddingBottom: spacing.card },
+  purchase: { paddingHorizontal: spacing.screen, gap: spacing.screen },
   close: { position: 'absolute', top: spacing.card, right: spacing.card },
 });

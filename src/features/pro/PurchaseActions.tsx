@@ -42,6 +42,6 @@ export function PurchaseActions({ isPro, onDone }: { isPro: boolean; onDone: () 
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.screen, paddingTop: spacing.card, gap: 2 },
+  actions: { gap: 2 },
   status: { marginBottom: spacing.card },
 });
