@@ -13,7 +13,8 @@ import { radius } from '../../ui/tokens';
 export const FILMSTRIP_HEIGHT = 52;
 
 const FRAME_WIDTH = 56;
-const MAX_FRAME_COUNT = 9;
+/** A phone shows this many, so a rotation or a wider window reuses the cached stills. */
+const MAX_FRAME_COUNT = 6;
 const STILL_WIDTH = 240;
 
 type FilmstripProps = TimeRange & { timeline: EventTimeline; camera: Camera; width: number };

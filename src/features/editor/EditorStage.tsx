@@ -34,7 +34,7 @@ export function EditorStage({
     <View style={styles.stage}>
       <View
         testID="editor-stage"
-        style={[styles.area, hasSideActions && styles.areaBetweenActions]}
+        style={[styles.area, !isFullBleed && styles.insetArea, hasSideActions && styles.areaBetweenActions]}
         onLayout={onAreaLayout}
       >
         {scale > 0 && (
@@ -54,5 +54,6 @@ export function EditorStage({
 const styles = StyleSheet.create({
   stage: { flex: 1, marginBottom: spacing.card, gap: spacing.card },
   area: { flex: 1, minHeight: 0, alignItems: 'center', justifyContent: 'center' },
+  insetArea: { marginHorizontal: spacing.row },
   areaBetweenActions: { marginHorizontal: ACTION_COLUMN_WIDTH },
 });

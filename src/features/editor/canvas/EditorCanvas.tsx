@@ -58,5 +58,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.videoBackground,
     pointerEvents: 'none',
   },
-  rounded: { borderRadius: radius.tool },
+  // The outline marks the frame where its picture has black bars.
+  rounded: {
+    borderRadius: radius.tool,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.surfaceRaised,
+  },
 });
