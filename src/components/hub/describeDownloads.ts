@@ -65,7 +65,7 @@ export function describeQueue({
   const waitingCount = downloads.length - errorCodes.length - 1;
   return {
     status: 'running',
-    title: `Downloading 1 event${waitingCount > 0 ? `, ${formatInteger(waitingCount)} waiting` : ''}`,
+    title: waitingCount > 0 ? `Downloading · ${formatInteger(waitingCount)} waiting` : 'Downloading 1 event',
     message: describeDownloadProgress(active?.progress ?? null),
   };
 }

@@ -133,6 +133,20 @@ test('counts an unreadable directory and lists the rest', async () => {
   });
 });
 
+test('fails if the drive starts to list as empty midway, as an unplugged one does on Android', async () => {
+  const nodeStorage = createNodeExternalStorage(() => null);
+  let listingCount = 0;
+  const listDirectory = async (uri: string) => (++listingCount > 2 ? [] : nodeStorage.listDirectory(uri));
+  const store = await launchLibrary(
+    createLibraryServices({ externalStorage: { ...nodeStorage, listDirectory } }),
+  );
+
+  expect(await scanDirectory(store, createDrive({}))).toMatchObject({
+    status: 'failed',
+    errorCode: 'sourceUnavailable',
+  });
+});
+
 test('fails a rescan after the drive is unplugged', async () => {
   const store = await launchLibrary();
   const drive = createDrive({});

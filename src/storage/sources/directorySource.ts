@@ -95,7 +95,10 @@ export function createDirectorySource(
 
     listingsByPath.clear();
     const { name } = await resolveRoot();
-    await visitDirectory('', [name], [...(await listEntries('')).values()]);
+    const rootEntries = [...(await listEntries('')).values()];
+    await visitDirectory('', [name], rootEntries);
+    // Without this check, a drive that was unplugged midway and lists as empty would look completely scanned.
+    if (rootEntries.length > 0) await connect();
   }
 
   async function skipUnlessDisconnected(): Promise<null> {
