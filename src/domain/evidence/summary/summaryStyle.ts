@@ -3,11 +3,11 @@ import type { Html } from './html';
 /** The page is for paper, so it does not use the app's dark palette. It fits both A4 and US Letter. */
 export const SUMMARY_STYLE: Html = {
   markup: `
-@page { margin: 12mm 14mm; }
+@page { margin: 11mm 14mm; }
 * { box-sizing: border-box; margin: 0; }
 html { background: #fff; color: #111317; print-color-adjust: exact; -webkit-print-color-adjust: exact;
   font: 12px/1.4 Inter, -apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif; }
-body { max-width: 182mm; margin: 0 auto; display: flex; flex-direction: column; gap: 18px;
+body { max-width: 182mm; margin: 0 auto; display: flex; flex-direction: column; gap: 12px;
   overflow-wrap: anywhere; }
 header { border-bottom: 2px solid; padding-bottom: 12px; }
 .eyebrow, h2 { font-size: 10px; font-weight: 700; letter-spacing: .09em; text-transform: uppercase; }
@@ -43,8 +43,11 @@ time { flex: none; font-variant-numeric: tabular-nums; }
 .files dt, .files dd { padding: 1px 0; border: 0; }
 code, .files dt { font: 10.5px/15px ui-monospace, Menlo, Consolas, monospace; color: #111317; }
 footer { font-size: 10px; display: grid; gap: 4px; border-top: 1px solid #c9ccd2; padding-top: 8px; }
-@media print { body { min-height: 99vh; } footer { margin-top: auto; } }
-@media screen { body { padding: 32px 16px; box-sizing: content-box; } }
+@media print {
+  body { min-height: 99vh; }
+  footer { margin-top: auto; }
+}
+@media screen { body { gap: 20px; padding: 32px 16px; box-sizing: content-box; } }
 @media screen and (max-width: 560px) { .columns { flex-direction: column; gap: 16px; } }
 `,
 };
