@@ -72,35 +72,34 @@ export function EvidenceOptions({
   );
   const footer = <EvidenceFooter plan={plan} onCreate={onCreate} />;
 
-  if (!isBeside) {
-    return (
-      <Screen isScrollable header={header} footer={footer}>
-        {rangeView}
-        {details}
-      </Screen>
-    );
-  }
+  // One element tree serves both arrangements, so that a rotation keeps the playhead and an open sheet.
   return (
-    <Screen isFullWidth header={header} contentStyle={styles.columns}>
+    <Screen
+      isScrollable
+      isFullWidth={isBeside}
+      header={header}
+      footer={!isBeside && footer}
+      contentStyle={isBeside && styles.columns}
+    >
       {rangeView}
-      <View style={styles.sideColumn}>
-        <ScrollView indicatorStyle="white" style={styles.sideScroll} contentContainerStyle={styles.details}>
+      <View style={isBeside && styles.sideColumn}>
+        <ScrollView
+          scrollEnabled={isBeside}
+          indicatorStyle="white"
+          style={styles.detailsScroll}
+          contentContainerStyle={styles.details}
+        >
           {details}
         </ScrollView>
-        {footer}
+        {isBeside && footer}
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: {
-    flexDirection: 'row',
-    gap: 24,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.card,
-  },
-  sideColumn: { width: 380, maxWidth: '50%', justifyContent: 'center', gap: spacing.card },
-  sideScroll: { flexGrow: 0 },
-  details: { gap: spacing.screen, paddingBottom: spacing.card },
+  columns: { flex: 1, flexDirection: 'row', gap: 24, paddingBottom: spacing.card },
+  sideColumn: { width: 380, maxWidth: '50%', justifyContent: 'center', gap: spacing.row },
+  detailsScroll: { flexGrow: 0 },
+  details: { gap: spacing.screen },
 });

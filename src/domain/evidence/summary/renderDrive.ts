@@ -49,7 +49,7 @@ function renderList(data: SummaryData, title: string, entries: ListEntry[], keyC
     ({ key, startMs, text }) =>
       html`<li>
         <b class="${keyClass}">${key}</b><time class="muted">${formatEventClock(data, startMs)}</time>
-        <bdi class="clamped">${text}</bdi>
+        <bdi>${text}</bdi>
       </li>`,
   );
   return html`<section>

@@ -7,7 +7,7 @@ export const SUMMARY_STYLE: Html = {
 * { box-sizing: border-box; margin: 0; }
 html { background: #fff; color: #111317; print-color-adjust: exact; -webkit-print-color-adjust: exact;
   font: 12px/1.4 Inter, -apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif; }
-body { max-width: 182mm; margin: 0 auto; display: flex; flex-direction: column; gap: 12px;
+body { max-width: 182mm; margin: 0 auto; display: flex; flex-direction: column; gap: 16px;
   overflow-wrap: anywhere; }
 header { border-bottom: 2px solid; padding-bottom: 12px; }
 .eyebrow, h2 { font-size: 10px; font-weight: 700; letter-spacing: .09em; text-transform: uppercase; }
@@ -27,7 +27,7 @@ dt, dd { padding: 5px 0; border-bottom: 1px solid #e6e8eb; }
 dt { padding-right: 16px; white-space: nowrap; }
 dt:first-of-type, dd:first-of-type { padding-top: 0; }
 dt:last-of-type, dd:last-of-type { border: 0; }
-h1, dd span, .clamped { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
+h1, dd span { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
 .figures { display: flex; flex-wrap: wrap; gap: 4px 32px; margin: 8px 0 6px; }
 .figures b { display: block; font-size: 17px; line-height: 1.25; letter-spacing: -.01em; }
 svg { display: block; width: 100%; font-size: 10px; }
@@ -36,6 +36,7 @@ svg .key { fill: #111317; font-weight: 700; }
 svg .braking { fill: #c4261d; }
 ul { list-style: none; padding: 0; display: grid; gap: 3px; font-size: 11px; }
 li { display: flex; gap: 8px; }
+li > bdi { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 li > b { flex: none; width: 10px; }
 li > b.braking { color: #c4261d; }
 time { flex: none; font-variant-numeric: tabular-nums; }
