@@ -1,13 +1,10 @@
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createExportFixture, QUALITY, waitForJob } from '../../../test/exportFixture';
 import { renderScreen } from '../../../test/renderScreen';
 import { StorageError } from '../../domain/files/storageError';
 import type { PhotoPermission } from '../../services/photoLibrary';
 import { startExportAtom } from '../../storage/export/exportActions';
 import { ExportJobScreen } from './ExportJobScreen';
-
-// The screen waits for real file operations.
-configure({ asyncUtilTimeout: 20_000 });
 
 type JobOptions = { answer?: PhotoPermission; beforeRender?: () => unknown };
 

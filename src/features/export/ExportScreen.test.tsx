@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createExportFixture, waitForJob } from '../../../test/exportFixture';
 import { renderScreen } from '../../../test/renderScreen';
 import { createOverlayItem } from '../../domain/edit/createProject';
@@ -9,9 +9,6 @@ import { exportJobsAtom } from '../../storage/export/exportJobs';
 import { saveProjectAtom } from '../../storage/projects';
 import { settingsAtom } from '../../storage/settings';
 import { ExportScreen } from './ExportScreen';
-
-// The screen waits for real file operations.
-configure({ asyncUtilTimeout: 20_000 });
 
 type Fixture = Awaited<ReturnType<typeof createExportFixture>>;
 
