@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 import { createSingleCameraProject } from '../domain/edit/createProject';
 import type { ExportPart } from '../domain/export/exportRequest';
 import { planRecapClip, type RecapView } from '../domain/recap/recapClip';
+import { CAMERA_LABELS } from '../domain/recording/camera';
 import { describeReason } from '../domain/recording/reason';
 import { openEventAtom } from './library/openedEvent';
 
@@ -28,7 +29,9 @@ export const collectRecapPartsAtom = atom(
       if (state.status !== 'ready') continue;
       const { summary, timeline } = state.event;
       const { camera, range, hasVideo } = planRecapClip(timeline, view);
-      const label = describeReason(summary.reason)?.label ?? 'Sentry event';
+      const label = [CAMERA_LABELS[camera], describeReason(summary.reason)?.label]
+        .filter(Boolean)
+        .join(' · ');
       if (hasVideo)
         parts.push({ eventId, project: createSingleCameraProject(timeline, { camera, range, label }) });
     }

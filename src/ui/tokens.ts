@@ -45,3 +45,6 @@ export const DISABLED_OPACITY = 0.4;
 
 /** Limits of the system text size: content scales up to 200 %, text inside a fixed control less. */
 export const maxFontScales = { content: 2, control: 1.3 } as const;
+
+/** Without a limit, a jump through a long list leaves hundreds of unused rows mounted. */
+export const MAX_RECYCLED_ROW_COUNT = 30;

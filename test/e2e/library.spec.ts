@@ -127,3 +127,20 @@ test('a corrupt record is reported and hides no other event', async ({ app, driv
   await expect(app.page.getByText("1 event can't be shown")).toBeVisible();
   await expect(getEventCards(app)).toHaveCount(2);
 });
+
+test('the sidebar of a wide window scrolls to the open event', async ({ launch, driveDirectory }) => {
+  const app = await launch({ viewport: 'tablet' });
+  const events = Array.from({ length: 15 }, (_, index) => ({
+    startLocalTime: `2026-11-15T09:${10 + index}:00`,
+    cameras: ['front'],
+  }));
+  await importDrive(app, writeDrive(driveDirectory, events));
+  await getEventCards(app, '9:19').hover();
+  await app.page.mouse.wheel(0, 2_000);
+
+  await getEventCards(app, '9:11').click();
+
+  const sidebar = app.page.getByRole('complementary', { name: 'Library' });
+  await expect(sidebar.getByRole('button', { name: /9:11/ })).toBeInViewport();
+  await expect(sidebar.getByRole('button', { name: /9:11/ })).toHaveAttribute('aria-selected', 'true');
+});

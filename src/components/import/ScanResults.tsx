@@ -7,7 +7,7 @@ import { importJobAtom } from '../../storage/import/importJob';
 import type { Scan, ScannedEvent } from '../../storage/import/scan';
 import { importScannedEventsAtom } from '../../storage/import/startImport';
 import { useRunAction } from '../../ui/toast';
-import { spacing } from '../../ui/tokens';
+import { MAX_RECYCLED_ROW_COUNT, spacing } from '../../ui/tokens';
 import { ImportFooter } from './ImportFooter';
 import { ImportJobPanel } from './ImportJobPanel';
 import { ScanHeader } from './ScanHeader';
@@ -57,6 +57,7 @@ export function ScanResults({
       data={scan.events}
       keyExtractor={(event) => event.key}
       maintainVisibleContentPosition={{ disabled: true }}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       indicatorStyle="white"
       contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom }}
       ListHeaderComponent={

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom, useStore } from 'jotai';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EventCard } from '../../components/event/EventCard';
 import type { LibraryRow } from '../../domain/library/libraryRows';
@@ -13,16 +13,13 @@ import {
   libraryTabAtom,
 } from '../../storage/libraryView';
 import { reviewIndexAtom } from '../../storage/reviewState';
-import { maxFontScales, spacing } from '../../ui/tokens';
+import { MAX_RECYCLED_ROW_COUNT, maxFontScales, spacing } from '../../ui/tokens';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { DayHeader } from './DayHeader';
 import { DeleteReviewedButton } from './DeleteReviewedButton';
 import { LibraryNotices } from './LibraryNotices';
 import { isSelectingAtom, selectedEventIdsAtom, toggleEventSelectionAtom } from './librarySelection';
 import { NoEventsView } from './NoEventsView';
-
-/** Without a limit, a jump through a long list leaves hundreds of unused cards mounted. */
-const MAX_RECYCLED_ROW_COUNT = 30;
 
 type EventListProps = {
   /** Several columns show every event as a large card. */
@@ -52,6 +49,24 @@ export function EventList({
   const toggleSelection = useSetAtom(toggleEventSelectionAtom);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [tab, query, filter]);
+
+  const [isLoaded, setIsLoaded] = useState(false);
+  const revealEvent = useEffectEvent((eventId: string) => {
+    const index = rows.findIndex(
+      (row) => row.type !== 'day' && row.entry.summary.mergedFrom.includes(eventId),
+    );
+    const visibleIndexes = listRef.current?.computeVisibleIndices();
+    if (
+      index < 0 ||
+      !visibleIndexes ||
+      (index >= visibleIndexes.startIndex && index < visibleIndexes.endIndex)
+    )
+      return;
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  });
+  useEffect(() => {
+    if (isLoaded && currentEventId) revealEvent(currentEventId);
+  }, [isLoaded, currentEventId]);
 
   const pressEvent = useCallback(
     (eventId: string) =>
@@ -90,6 +105,7 @@ export function EventList({
       renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
       maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
+      onLoad={() => setIsLoaded(true)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"

@@ -16,7 +16,7 @@ import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { ColorDot } from '../../ui/ColorDot';
 import { IconButton } from '../../ui/IconButton';
-import { radius, spacing } from '../../ui/tokens';
+import { MAX_RECYCLED_ROW_COUNT, radius, spacing } from '../../ui/tokens';
 import type { RecapSequence } from './useRecapSequence';
 
 type RecapEventListProps = {
@@ -43,6 +43,7 @@ export function RecapEventList({ entries, heldCamera, sequence, onOpen }: RecapE
         data={entries}
         keyExtractor={(entry) => entry.summary.id}
         maintainVisibleContentPosition={{ disabled: true }}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         indicatorStyle="white"
         renderItem={({ item: entry, index }) => (
           <View
