@@ -3,8 +3,6 @@ import { FONT_FAMILIES } from '../domain/overlay/drawCommand';
 
 const [REGULAR, MEDIUM, SEMIBOLD] = FONT_FAMILIES;
 
-export const fontFamilies = { regular: REGULAR, medium: MEDIUM, semibold: SEMIBOLD } as const;
-
 export const typography = {
   display: { fontFamily: SEMIBOLD, fontSize: 64, lineHeight: 64, letterSpacing: -1.28 },
   speed: { fontFamily: SEMIBOLD, fontSize: 40, lineHeight: 40, letterSpacing: -0.8 },
