@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Film from 'lucide-react-native/icons/film';
-import MirroredTriangles from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import CaretsToAxis from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Tag from 'lucide-react-native/icons/tag';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -52,7 +52,7 @@ export function PreferencesSection(): ReactNode {
           onPress={() => setOpenSheet('units')}
         />
         <ListRow
-          icon={MirroredTriangles}
+          icon={CaretsToAxis}
           title="Mirror rear cameras"
           trailing={
             <Switch
