@@ -184,3 +184,43 @@ test('an edit wins over an older one even if the clock went back', () => {
 
   expect(getProject(store.get, mergedTimeline).layoutId).toBe(8);
 });
+
+describe('after a repair gives a segment its duration', () => {
+  const repairedTimeline = buildTimeline({ segmentDurationsMs: [60_000, 60_000, 60_000] });
+
+  function buildDamagedTimeline(segmentDurationsMs: number[]) {
+    const timeline = buildTimeline({ segmentDurationsMs });
+    timeline.segments.forEach((segment, index) => {
+      segment.timestamp = repairedTimeline.segments[index]!.timestamp;
+    });
+    return timeline;
+  }
+
+  test.each([[[0, 60_000, 60_000]], [[60_000, 60_000, 0]]])(
+    'a mask of the whole event %j also covers that segment',
+    (segmentDurationsMs) => {
+      const { store } = createTestStore();
+
+      saveMask(store, buildDamagedTimeline(segmentDurationsMs), 'plate', { startMs: 0, endMs: 120_000 });
+
+      expect(readMasks(store, repairedTimeline)).toMatchObject([{ startMs: 0, endMs: 180_000 }]);
+    },
+  );
+
+  test('a mask across that segment still ends on the same frame', () => {
+    const { store } = createTestStore();
+
+    saveMask(store, buildDamagedTimeline([60_000, 0, 60_000]), 'plate', { startMs: 50_000, endMs: 70_000 });
+
+    expect(readMasks(store, repairedTimeline)).toMatchObject([{ startMs: 50_000, endMs: 130_000 }]);
+  });
+});
+
+test('a mask across a split that was removed in one part still covers the other after the next merge', () => {
+  const { store } = createTestStore();
+  saveMask(store, mergedTimeline, 'plate', { startMs: 50_000, endMs: 70_000 });
+
+  editProject(store, firstTimeline, (project) => removeMask(project, 'plate'));
+
+  expect(readMasks(store, mergedTimeline)).toMatchObject([{ endMs: 70_000 }]);
+});

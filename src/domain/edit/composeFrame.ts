@@ -55,7 +55,7 @@ export function createFrameComposer(eventData: EventData, frameSize: Size): Fram
       const sources = createFrameSources(eventData, frameRect, project, segment, cutCamera);
       const layers = [
         ...createNoVideoLayers(project, frameRect, sources, segment),
-        ...resolveMasks(project, timeline).flatMap((mask) => createMaskLayers(mask, sources)),
+        ...resolveMasks(project, timeline).flatMap((mask) => createMaskLayers(mask, sources, segment)),
         ...(project.layoutId === LAYOUT.interior ? getInteriorLayers(project.orientation) : []),
         ...createInsetBorderLayers(project, frameRect, sources),
         ...createCameraLabelLayers(project, frameRect, sources),

@@ -1,11 +1,11 @@
 import type { Rect } from '../math/geometry';
 import { constrainToUnitRect, createCenteredRect, getRectCenter } from '../math/rect';
 import type { EventTimeline } from '../recording/eventTimeline';
-import { toStoredRange, toStoredTime } from '../recording/storedTime';
+import { toStoredTime } from '../recording/storedTime';
 import type { TimeRange } from '../time/timeRange';
 import type { FrameSource } from './frameSources';
 import type { Project, StoredMask } from './project';
-import { locateTime } from './projectTimes';
+import { locateTime, toStoredEnds } from './projectTimes';
 
 /** Half a frame at 36 fps: a second change on the same frame replaces the first. */
 export const KEYFRAME_TOLERANCE_MS = 14;
@@ -27,8 +27,8 @@ export function addMask(
     width: (cropRect.width * DEFAULT_MASK_SIZE.width * side) / destinationRect.width,
     height: (cropRect.height * DEFAULT_MASK_SIZE.height * side) / destinationRect.height,
   });
-  const range = toStoredRange(timeline, { startMs: 0, endMs: timeline.durationMs });
-  const mask = { ...range, id, camera, keyframes: [{ ...toStoredTime(timeline, eventTimeMs), rect }] };
+  const keyframes = [{ ...toStoredTime(timeline, eventTimeMs), rect }];
+  const mask = { id, camera, start: null, end: null, keyframes };
   return { ...project, masks: [...project.masks, mask] };
 }
 
@@ -53,7 +53,7 @@ export function setMaskRange(
   id: string,
   range: TimeRange,
 ): Project {
-  return updateMask(project, id, () => toStoredRange(timeline, range));
+  return updateMask(project, id, () => toStoredEnds(timeline, range));
 }
 
 function omitKeyframeAt(

@@ -4,6 +4,7 @@ import { buildTimeline } from '../../../test/builders/buildTimeline';
 import type { Point, Rect } from '../math/geometry';
 import type { PathCommand } from '../overlay/drawCommand';
 import { CAMERAS, type Camera } from '../recording/camera';
+import type { PlayableClip } from '../recording/eventTimeline';
 import type { ComposedFrame } from './composeFrame';
 import { createDefaultProject } from './createProject';
 import { addMask, removeMaskKeyframe, setMaskKeyframe, setMaskRange } from './editMasks';
@@ -166,4 +167,46 @@ test('keeps the only keyframe', () => {
   expect(
     removeMaskKeyframe(createMaskedProject(PLATE), timeline, 'plate', 0).masks[0]!.keyframes,
   ).toHaveLength(1);
+});
+
+describe('while one source frame is held', () => {
+  // The subject crosses half of the picture, 960 px, in 500 ms.
+  const movingProject = setMaskKeyframe(
+    createMaskedProject({ ...PLATE, x: 0 }),
+    timeline,
+    'plate',
+    500,
+    PLATE,
+  );
+
+  function buildEventDataWithClip(overrides: Partial<PlayableClip>) {
+    const changedTimeline = buildTimeline();
+    Object.assign(changedTimeline.segments[0]!.clips.front!, overrides);
+    return buildEventData({ timeline: changedTimeline });
+  }
+
+  test('covers the position of a fast subject in that frame', () => {
+    // The frame of 250 ms is shown until 277.8 ms, and the subject's left edge is at 480 px in it.
+    const frame = composeReferenceFrame(movingProject, eventData, 277);
+
+    expect([481, 420].map((x) => isCovered(frame, { x, y: 560 }))).toEqual([true, false]);
+  });
+
+  test('covers every frame of its range in a video of 5 fps', () => {
+    const range = { startMs: 10_190, endMs: 20_000 };
+    const project = setMaskRange(createMaskedProject(PLATE), timeline, 'plate', range);
+
+    const frame = composeReferenceFrame(project, buildEventDataWithClip({ frameRate: 5 }), 10_000);
+
+    expect(isCovered(frame, { x: 1000, y: 560 })).toBe(true);
+  });
+
+  test('covers the first frame of a late clip for as long as it stands in for the start', () => {
+    const range = { startMs: 600, endMs: 20_000 };
+    const project = setMaskRange(createMaskedProject(PLATE), timeline, 'plate', range);
+
+    const frame = composeReferenceFrame(project, buildEventDataWithClip({ startMs: 600 }), 0);
+
+    expect(isCovered(frame, { x: 1000, y: 560 })).toBe(true);
+  });
 });

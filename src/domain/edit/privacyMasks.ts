@@ -6,6 +6,8 @@ import type { DrawCommand } from '../overlay/drawCommand';
 import type { AnimatedLayer } from '../overlay/layer';
 import { memoizeLast } from '../overlay/memoizeLast';
 import { createMatrix, createRectPath, fillPath } from '../overlay/shapes';
+import type { PlayableClip, TimelineSegment } from '../recording/eventTimeline';
+import { isTimeInRange, type TimeRange } from '../time/timeRange';
 import type { FrameSource } from './frameSources';
 import type { MaskKeyframe, TimelineMask } from './projectTimes';
 
@@ -57,8 +59,36 @@ export function convertFrameToPictureRect(rect: Rect, source: SourceGeometry): R
   return mapRect(mirrorRect(rect, source), source.destinationRect, source.cropRect);
 }
 
+/** Returns a range that contains every event time at which `clip` shows the same frame as at `eventTimeMs`. */
+function getHeldRange(segment: TimelineSegment, clip: PlayableClip | null, eventTimeMs: number): TimeRange {
+  const marginMs = Math.max(MASK_TIME_MARGIN_MS, clip ? 1000 / clip.frameRate : 0);
+  // A clip that starts late shows its first frame from the start of the segment.
+  const clipStartMs = clip?.startMs ?? segment.startMs;
+  const isLateFirstFrame = clipStartMs > segment.startMs && eventTimeMs < clipStartMs + marginMs;
+  return {
+    startMs: (isLateFirstFrame ? segment.startMs : eventTimeMs) - marginMs,
+    endMs: Math.max(eventTimeMs, clipStartMs) + marginMs,
+  };
+}
+
+/**
+ * The picture advances in frames and the mask continuously, so a mask at one instant would run ahead of a fast
+ * subject. Returns the rectangle that covers all of the mask's positions during `heldRange`.
+ */
+function getSweptRect({ keyframes }: TimelineMask, heldRange: TimeRange): Rect {
+  return getBoundingRect([
+    getMaskRectAt(keyframes, heldRange.startMs),
+    getMaskRectAt(keyframes, heldRange.endMs),
+    ...keyframes.filter(({ eventTimeMs }) => isTimeInRange(eventTimeMs, heldRange)).map(({ rect }) => rect),
+  ]);
+}
+
 /** Returns no layer if the mask's camera is not visible. Insets above that camera stay uncovered. */
-export function createMaskLayers(mask: TimelineMask, sources: readonly FrameSource[]): AnimatedLayer[] {
+export function createMaskLayers(
+  mask: TimelineMask,
+  sources: readonly FrameSource[],
+  segment: TimelineSegment,
+): AnimatedLayer[] {
   const sourceIndex = sources.findIndex(({ camera }) => camera === mask.camera);
   const source = sources[sourceIndex];
   if (!source) return [];
@@ -79,7 +109,9 @@ export function createMaskLayers(mask: TimelineMask, sources: readonly FrameSour
     ];
   });
   const getCommands = (eventTimeMs: number): DrawCommand[] => {
-    const rect = isMaskActive(mask, eventTimeMs) && getPixelRect(getMaskRectAt(mask.keyframes, eventTimeMs));
+    const heldRange = getHeldRange(segment, source.clip, eventTimeMs);
+    const isActive = heldRange.endMs >= mask.startMs && heldRange.startMs < mask.endMs;
+    const rect = isActive && getPixelRect(getSweptRect(mask, heldRange));
     return rect ? draw(rect.x, rect.y, rect.width, rect.height) : NO_COMMANDS;
   };
   return [{ id: `mask-${mask.id}`, overlayId: null, bounds, opacity: 1, getCommands }];

@@ -13,9 +13,14 @@ const speedRangeSchema = storedRangeSchema.extend({
   speed: z.union([z.literal(SLOW_MOTION_SPEEDS), z.number().min(2).max(32)]),
 });
 
-const maskSchema = storedRangeSchema.extend({
+/** Each end has its own segment, so a segment that is added or repaired between them uncovers nothing. */
+const maskSchema = z.object({
   id: z.string(),
   camera: cameraSchema,
+  /** Null is the start of the event, also after it grows. */
+  start: storedTimeSchema.nullable(),
+  /** Null is the end of the event, also after it grows. */
+  end: storedTimeSchema.nullable(),
   /** `rect` is in fractions of the camera's whole, unmirrored picture. */
   keyframes: z
     .array(

@@ -4,7 +4,7 @@ import type { EventTimeline } from '../recording/eventTimeline';
 import { toEventTimeMs, toStoredTime, type StoredRange, type StoredTime } from '../recording/storedTime';
 import { toLocalMs } from '../time/localTimestamp';
 import type { TimeRange } from '../time/timeRange';
-import type { Project } from './project';
+import type { Project, StoredMask } from './project';
 import { createTimeMapping, type SpeedRange, type TimeMapping } from './timeMapping';
 
 export type TimelineSpeedRange = SpeedRange & { id: string };
@@ -22,10 +22,15 @@ export function resolveTrimRange(project: Project, timeline: EventTimeline): Tim
 }
 
 export function setTrimRange(project: Project, timeline: EventTimeline, range: TimeRange): Project {
+  const { start, end } = toStoredEnds(timeline, range);
+  return { ...project, trimStart: start, trimEnd: end };
+}
+
+/** An end of `range` that is also an end of the event becomes null. */
+export function toStoredEnds(timeline: EventTimeline, range: TimeRange): Pick<StoredMask, 'start' | 'end'> {
   return {
-    ...project,
-    trimStart: range.startMs > 0 ? toStoredTime(timeline, range.startMs) : null,
-    trimEnd: range.endMs < timeline.durationMs ? toStoredTime(timeline, range.endMs) : null,
+    start: range.startMs > 0 ? toStoredTime(timeline, range.startMs) : null,
+    end: range.endMs < timeline.durationMs ? toStoredTime(timeline, range.endMs) : null,
   };
 }
 
@@ -51,8 +56,9 @@ export function getProjectTimeMapping(project: Project, timeline: EventTimeline)
 }
 
 export function resolveMasks(project: Project, timeline: EventTimeline): TimelineMask[] {
-  return project.masks.flatMap(({ id, camera, keyframes: storedKeyframes, ...storedRange }) => {
-    const range = locateRange(timeline, storedRange);
+  return project.masks.flatMap((mask) => {
+    const { id, camera, keyframes: storedKeyframes } = mask;
+    const range = locateMaskRange(timeline, mask);
     const keyframes = storedKeyframes
       .map((keyframe) => ({ eventTimeMs: locateTime(timeline, keyframe), rect: keyframe.rect }))
       .sort((first, second) => first.eventTimeMs - second.eventTimeMs);
@@ -60,15 +66,28 @@ export function resolveMasks(project: Project, timeline: EventTimeline): Timelin
   });
 }
 
+function clipToTimeline({ durationMs }: EventTimeline, range: TimeRange): TimeRange | null {
+  const startMs = Math.max(range.startMs, 0);
+  // Stored times are whole milliseconds, and a range that was drawn to the end must include the last frame.
+  const endMs = durationMs - range.endMs < 1 ? durationMs : range.endMs;
+  return startMs < endMs ? { startMs, endMs } : null;
+}
+
 /** Returns the part of `storedRange` that lies in `timeline`, or null. */
 export function locateRange(timeline: EventTimeline, storedRange: StoredRange): TimeRange | null {
   const segmentStartMs = locateTime(timeline, { ...storedRange, atMs: 0 });
-  const startMs = Math.max(segmentStartMs + storedRange.startMs, 0);
-  const endMs = Math.min(segmentStartMs + storedRange.endMs, timeline.durationMs);
-  // Stored times are whole milliseconds, and a mask that was drawn to the end must cover the last frame.
-  return startMs < endMs
-    ? { startMs, endMs: timeline.durationMs - endMs < 1 ? timeline.durationMs : endMs }
-    : null;
+  return clipToTimeline(timeline, {
+    startMs: segmentStartMs + storedRange.startMs,
+    endMs: segmentStartMs + storedRange.endMs,
+  });
+}
+
+/** Returns the part of the mask's range that lies in `timeline`, or null. */
+export function locateMaskRange(timeline: EventTimeline, { start, end }: StoredMask): TimeRange | null {
+  return clipToTimeline(timeline, {
+    startMs: start ? locateTime(timeline, start) : 0,
+    endMs: end ? locateTime(timeline, end) : timeline.durationMs,
+  });
 }
 
 /**

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { EventTimeline } from '../recording/eventTimeline';
-import type { StoredRange } from '../recording/storedTime';
 import { getSourceEventIds } from '../recording/timelineIds';
+import { doRangesOverlap, type TimeRange } from '../time/timeRange';
 import { projectSchema, type Project } from './project';
-import { locateRange } from './projectTimes';
+import { locateMaskRange, locateRange } from './projectTimes';
 
 /** A project as it was last edited, with the source events that its event then consisted of. */
 export const savedProjectSchema = z.object({
@@ -60,19 +60,21 @@ export function combineSavedProjects(
   const [newestRecord] = owners;
   if (!newestRecord) return null;
 
-  function isItemKept(item: StoredRange, record: SavedProject): boolean {
-    const index = sourceEventIds.indexOf(item.sourceEventId);
-    if (index >= 0 && record.sourceEventIds.includes(item.sourceEventId))
-      return ownersByIndex[index] === record;
-    // The item starts before a split, and applies if it reaches across it.
-    return locateRange(timeline, item) !== null;
+  function overlapsOwnedSegment(record: SavedProject, range: TimeRange | null): boolean {
+    return timeline.segments.some(
+      ({ sourceEventId, startMs, durationMs }) =>
+        range !== null &&
+        ownersByIndex[sourceEventIds.indexOf(sourceEventId)] === record &&
+        doRangesOverlap(range, { startMs, endMs: startMs + durationMs }),
+    );
   }
 
-  function collectItems<Item extends StoredRange & { id: string }>(
+  function collectItems<Item extends { id: string }>(
     getItems: (project: Project) => Item[],
+    locateItem: (timeline: EventTimeline, item: NoInfer<Item>) => TimeRange | null,
   ): Item[] {
     const items = owners.flatMap((record) =>
-      getItems(record.project).filter((item) => isItemKept(item, record)),
+      getItems(record.project).filter((item) => overlapsOwnedSegment(record, locateItem(timeline, item))),
     );
     const distinctItems = [...new Map(items.map((item) => [JSON.stringify(item), item])).values()];
     // An item that spans a split can have been edited in both parts, and both versions apply.
@@ -87,8 +89,8 @@ export function combineSavedProjects(
     ...newestRecord.project,
     trimStart: ownersByIndex[0]?.project.trimStart ?? null,
     trimEnd: ownersByIndex.at(-1)?.project.trimEnd ?? null,
-    speedRanges: collectItems((project) => project.speedRanges),
-    masks: collectItems((project) => project.masks),
+    speedRanges: collectItems((project) => project.speedRanges, locateRange),
+    masks: collectItems((project) => project.masks, locateMaskRange),
     isSpeedAndLocationHidden: owners.some(({ project }) => project.isSpeedAndLocationHidden),
   };
 }
