@@ -1,8 +1,19 @@
 import { z } from 'zod';
+import { assertBackendUrl } from '../src/adapters/backend/backendUrl';
 
 export type BuildVariant = 'release' | 'development';
 
 const buildNumberSchema = z.coerce.number().int().min(1);
+
+/** Applies the client's own rule, because the client throws at launch. */
+function isAcceptedBackendUrl(url: string): boolean {
+  try {
+    assertBackendUrl(url);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const environmentSchema = z
   .object({
@@ -11,7 +22,10 @@ const environmentSchema = z
       .regex(/^[a-zA-Z][\w-]*(\.[a-zA-Z][\w-]*)+$/, 'must be in reverse domain notation')
       .default('com.example.dashcamviewer'),
     BUILD_NUMBER: buildNumberSchema.default(1),
-    BACKEND_URL: z.url({ protocol: /^https?$/ }).optional(),
+    BACKEND_URL: z
+      .string()
+      .refine(isAcceptedBackendUrl, 'must be an https:// URL, or an http:// URL of a loopback host')
+      .optional(),
     SUPPORT_URL: z
       .url({ protocol: /^(https|mailto)$/, error: 'must be an https:// or mailto: URL' })
       .optional(),

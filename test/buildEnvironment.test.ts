@@ -16,6 +16,12 @@ test('accepts a cleartext loopback backend only in development', () => {
   expect(() => parseBuildEnvironment(variables, 'release')).toThrow(/https:\/\/.*\n.*BACKEND_URL/);
 });
 
+test('refuses a cleartext backend on another host in development', () => {
+  expect(() => parseBuildEnvironment({ BACKEND_URL: 'http://backend.example' }, 'development')).toThrow(
+    /loopback.*\n.*BACKEND_URL/,
+  );
+});
+
 test.each([
   ['APP_IDENTIFIER', 'viewer'],
   ['BUILD_NUMBER', '1.5'],

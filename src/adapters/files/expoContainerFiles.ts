@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { ExternalStorageModule } from '../../../modules/external-storage/externalStorageModule';
 import type { DirectoryEntry } from '../../domain/files/fileLocation';
+import { getParentPath } from '../../domain/files/filePath';
 import { StorageError } from '../../domain/files/storageError';
 import type { ContainerFiles } from '../../services/containerFiles';
 import { createByteSink, createByteSource } from './fileHandles';
@@ -28,9 +29,9 @@ export function createExpoContainerFiles(nativeModule: ExternalStorageModule): C
   const getDirectory = (path: string): Directory => new Directory(getUri(path));
 
   function prepareDestination(path: string): File {
-    const file = getFile(path);
-    file.parentDirectory.create(CREATE_DIRECTORY_OPTIONS);
-    return file;
+    // `File.parentDirectory` decodes characters such as `|`, which Android's URI parser rejects.
+    getDirectory(getParentPath(path)).create(CREATE_DIRECTORY_OPTIONS);
+    return getFile(path);
   }
 
   function createEmptyFile(path: string): File {
@@ -66,7 +67,7 @@ export function createExpoContainerFiles(nativeModule: ExternalStorageModule): C
     openByteSink: (path) =>
       runFileOperation(() => createByteSink(createEmptyFile(path).open(FileMode.WriteOnly))),
     openByteSource: (uri) => runFileOperation(() => createByteSource(new File(uri).open(FileMode.ReadOnly))),
-    computeSha256: (path) => runFileOperation(() => getFile(path).digest('SHA-256')),
+    computeSha256: (path) => runFileOperation(() => nativeModule.computeSha256(getUri(path))),
     getCapacity: () =>
       runFileOperation(async () => ({
         availableBytes: await nativeModule.getAvailableCapacity(),

@@ -12,6 +12,18 @@ test('returns null when the picker is dismissed', async () => {
   expect(await storage.pickDirectory()).toBeNull();
 });
 
+test('opens one picker at a time, also after a failure', async () => {
+  const pickDirectory = jest.fn().mockRejectedValueOnce(new Error('no activity')).mockResolvedValue(null);
+  const { storage } = createFixture({ pickDirectory });
+
+  const results = await Promise.allSettled([storage.pickDirectory(), storage.pickDirectory()]);
+  expect(results).toMatchObject([{ status: 'rejected' }, { value: null }]);
+  expect(pickDirectory).toHaveBeenCalledTimes(1);
+
+  await storage.pickDirectory();
+  expect(pickDirectory).toHaveBeenCalledTimes(2);
+});
+
 test.each([
   ['java.lang.IllegalArgumentException: Failed to determine if a is child of b', 'sourceUnavailable'],
   ['NSCocoaErrorDomain 4: The file doesn’t exist.', 'sourceUnavailable'],

@@ -6,6 +6,7 @@ import { runFileOperation, toStorageError } from './toStorageError';
 
 export function createNativeExternalStorage(nativeModule: ExternalStorageModule): ExternalStorage {
   let nextCopyId = 1;
+  let isPickerOpen = false;
 
   async function resolveDirectory(bookmark: string): Promise<ExternalDirectory> {
     try {
@@ -19,7 +20,12 @@ export function createNativeExternalStorage(nativeModule: ExternalStorageModule)
 
   return {
     async pickDirectory() {
-      const bookmark = await runFileOperation(() => nativeModule.pickDirectory());
+      // The picker appears after a delay, in which a second tap would stack another one on top of it.
+      if (isPickerOpen) return null;
+      isPickerOpen = true;
+      const bookmark = await runFileOperation(() => nativeModule.pickDirectory()).finally(() => {
+        isPickerOpen = false;
+      });
       return bookmark ? resolveDirectory(bookmark) : null;
     },
     resolveDirectory,

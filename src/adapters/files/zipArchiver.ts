@@ -1,4 +1,5 @@
 import { cancel, NO_COMPRESSION, subscribe, zip } from 'react-native-zip-archive';
+import { getParentPath } from '../../domain/files/filePath';
 import type { Archiver } from '../../services/archiver';
 import type { ContainerFiles } from '../../services/containerFiles';
 import { runCancellable } from '../runCancellable';
@@ -14,7 +15,7 @@ export function createZipArchiver(files: ContainerFiles): Archiver {
     async createZip(directoryPath, outputPath, onProgress, signal) {
       // On Android the library appends to an existing archive and creates no parent directory.
       await files.deletePath(outputPath);
-      await files.createDirectory(outputPath.split('/').slice(0, -1).join('/'));
+      await files.createDirectory(getParentPath(outputPath));
       // The library's own `signal` option rejects while the native side is still writing.
       const operation = {
         subscribeToProgress: () => subscribe((event) => onProgress(event.progress)),
