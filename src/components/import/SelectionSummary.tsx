@@ -57,7 +57,7 @@ export function SelectionSummary({
             color={isTooLarge ? colors.textPrimary : colors.textSecondary}
           >
             {isTooLarge
-              ? `Not enough space to copy: ${formatByteSize(RESERVED_BYTES - remainingBytes)} too much. Select fewer events, or watch without copying.`
+              ? `Not enough space to copy. Free up ${formatByteSize(RESERVED_BYTES - remainingBytes)}, select fewer events, or watch without copying.`
               : `${formatByteSize(remainingBytes)} free after copying`}
           </AppText>
         )}
