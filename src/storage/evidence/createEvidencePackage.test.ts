@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createPreviewArchiver } from '../../../dev/preview/files/previewArchiver';
 import { buildClip } from '../../../test/builders/buildClip';
 import type { EventOptions } from '../../../test/builders/writeDrive';
+import { listFiles } from '../../../test/directoryContent';
 import { createFakeVideoExporter } from '../../../test/fakeVideoExporter';
 import { listClipRequests, scanHub, startTestHub } from '../../../test/hubFixture';
 import { importDrive } from '../../../test/importDrive';
@@ -14,7 +15,6 @@ import {
   getContainerDirectory,
   launchLibrary,
   listContainerFiles,
-  listFiles,
 } from '../../../test/libraryFixture';
 import { readZip, verifyChecksums } from '../../../test/readZip';
 import type { EvidenceSelection } from '../../domain/evidence/evidenceSelection';

@@ -1,6 +1,7 @@
 import { renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { EventOptions } from '../../../test/builders/writeDrive';
+import { listFiles, readClips } from '../../../test/directoryContent';
 import { importDrive } from '../../../test/importDrive';
 import { injectWriteFault } from '../../../test/injectWriteFault';
 import { runForEachStep, type Fault } from '../../../test/libraryFaults';
@@ -11,9 +12,7 @@ import {
   getContainerDirectory,
   launchLibrary,
   listContainerFiles,
-  listFiles,
   listReferencedFiles,
-  readClips,
 } from '../../../test/libraryFixture';
 import { createAppStore, type AppStore } from '../appStore';
 import { getCurrentEventAtom } from '../library/eventAccess';
