@@ -23,6 +23,27 @@ const VIEW_PACKAGES = [
   'react-native-(svg|reanimated|worklets|gesture-handler|safe-area-context|screens)',
 ];
 
+// Node and Chromium have these, so no test would notice their use.
+const GLOBALS_ABSENT_ON_PHONES = [
+  'window',
+  'document',
+  'navigator',
+  'localStorage',
+  'Buffer',
+  'crypto',
+  'WebAssembly',
+  'Temporal',
+];
+const MEMBERS_ABSENT_ON_HERMES = [
+  'fromAsync',
+  'fromBase64',
+  'toBase64',
+  'Segmenter',
+  'ListFormat',
+  'RelativeTimeFormat',
+  'PluralRules',
+];
+
 const allowOnlyPackages = (packagePatterns, message) => [
   'error',
   { patterns: [{ regex: `^(?!\\.|(${packagePatterns.join('|')})$)`, message }] },
@@ -75,14 +96,13 @@ export default defineConfig(
     files: ['src/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': [
+      'no-restricted-globals': ['error', '__DEV__', ...GLOBALS_ABSENT_ON_PHONES],
+      'no-restricted-syntax': [
         'error',
-        'window',
-        'document',
-        'navigator',
-        'localStorage',
-        '__DEV__',
-        'Buffer',
+        {
+          selector: `MemberExpression[property.name=/^(${MEMBERS_ABSENT_ON_HERMES.join('|')})$/]`,
+          message: 'Hermes is not known to implement this built-in.',
+        },
       ],
     },
   },
