@@ -9,7 +9,7 @@ import {
   type TextCommand,
 } from '../../domain/overlay/drawCommand';
 
-// As a style, it reaches both the native text renderer and the browser's.
+// As a style, it reaches the text renderers of Android and the browser. iOS ignores it.
 const TEXT_PROPS = { style: { fontFeatureSettings: "'tnum'" } } as const;
 
 // Widgets share the segments of their symbols between frames.
