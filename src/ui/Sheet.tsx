@@ -20,6 +20,8 @@ type SheetProps = {
   headerAccessory?: ReactNode;
   /** Buttons that stay visible while `children` scroll. */
   footer?: ReactNode;
+  /** Shows a narrow sheet at one side of a landscape window, which leaves the rest visible. */
+  dockedSide?: 'left' | 'right';
   children: ReactNode;
 };
 
@@ -36,10 +38,23 @@ export function Sheet(props: SheetProps): ReactNode {
   );
 }
 
-function SheetPanel({ isVisible, title, onClose, headerAccessory, footer, children }: SheetProps): ReactNode {
+function SheetPanel({
+  isVisible,
+  title,
+  onClose,
+  headerAccessory,
+  footer,
+  dockedSide,
+  children,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isCentered = Math.min(width, height) >= MIN_CENTERED_WINDOW_SIZE;
+  const isCentered = !dockedSide && Math.min(width, height) >= MIN_CENTERED_WINDOW_SIZE;
+  const dockedFrameStyle = {
+    alignItems: dockedSide === 'left' ? 'flex-start' : 'flex-end',
+    paddingLeft: Math.max(insets.left, spacing.card),
+    paddingRight: Math.max(insets.right, spacing.card),
+  } as const;
   const offset = useSharedValue(HIDDEN_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: Math.max(offset.get(), 0) }] }));
   useEffect(
@@ -58,12 +73,18 @@ function SheetPanel({ isVisible, title, onClose, headerAccessory, footer, childr
 
   return (
     <View
-      style={[styles.frame, isCentered && styles.centeredFrame, { paddingTop: insets.top + spacing.card }]}
+      style={[
+        styles.frame,
+        isCentered && styles.centeredFrame,
+        { paddingTop: insets.top + spacing.card },
+        dockedSide && dockedFrameStyle,
+      ]}
     >
       <Animated.View
         style={[
           styles.panel,
           isCentered ? styles.centeredPanel : { paddingBottom: Math.max(insets.bottom, spacing.screen) },
+          dockedSide && styles.dockedPanel,
           offsetStyle,
         ]}
       >
@@ -110,6 +131,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  dockedPanel: { maxWidth: 340 },
   centeredPanel: { borderRadius: radius.sheet, paddingBottom: spacing.screen },
   handle: {
     alignSelf: 'center',

@@ -50,6 +50,7 @@ test('a drive', async ({ launch }) => {
   await getButton(app, 'More').click();
   await captureScreen(app, 'player-menu');
   await getButton(app, /^Close /).click();
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
   await seekTo(app, 36_500, DRIVE_DURATION_MS);
   await pinch(app, await getTimelinePoint(app, 0.73), 20, 170);
   await captureScreen(app, 'player-zoomed-timeline', ['phone']);

@@ -17,7 +17,9 @@ const RATE_CORRECTION_STEP = 0.025;
 
 /** A seek takes longer than `MAX_DRIFT_MS`, so it aims ahead and the player waits there for the clock. */
 const SEEK_LEAD_MS = 350;
-const MAX_SEEK_LEAD_MS = 1_400;
+/** For a player whose seeks take longer than that. It comes late, because it delays the recovery from a stall. */
+const LONG_SEEK_LEAD_MS = 1_000;
+const SHORT_LEAD_SEEK_COUNT = 3;
 /** After a player starts, it gets this long to catch up by rate before it is sought again. */
 const SEEK_COOLDOWN_MS = 300;
 /** A player is started this early, because its first frame follows `play` with a delay. */
@@ -34,9 +36,9 @@ export function shouldSeekToCorrect(excessiveDriftDurationMs: number, playingDur
   return excessiveDriftDurationMs >= DRIFT_CONFIRMATION_MS && playingDurationMs >= SEEK_COOLDOWN_MS;
 }
 
-/** The lead doubles from the third seek in a row, for a player whose seeks take longer than the lead. */
+/** `previousSeekCount` counts the corrective seeks since the player was last in sync. */
 export function getSeekLeadMs(rate: number, previousSeekCount: number): number {
-  return Math.min(SEEK_LEAD_MS * 2 ** Math.max(previousSeekCount - 1, 0), MAX_SEEK_LEAD_MS) * rate;
+  return (previousSeekCount < SHORT_LEAD_SEEK_COUNT ? SEEK_LEAD_MS : LONG_SEEK_LEAD_MS) * rate;
 }
 
 export function shouldStartWaitingPlayer(driftMs: number, rate: number): boolean {

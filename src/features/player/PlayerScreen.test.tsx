@@ -11,7 +11,6 @@ import type { PhotoPermission } from '../../services/photoLibrary';
 import { getReviewStateAtom } from '../../storage/reviewState';
 import { PlayerScreen } from './PlayerScreen';
 
-const WAIT_OPTIONS = { timeout: 30_000 };
 const DRIVE: EventOptions = {
   kind: 'saved',
   segmentDurationsMs: [20_000],
@@ -56,9 +55,12 @@ async function renderPlayer(events: EventOptions[] = [DRIVE], permission: PhotoP
 
   async function layOutPlayer() {
     const layout = { x: 0, y: 0, width: 393, height: 852 };
-    await fireEvent(await screen.findByTestId('player', {}, WAIT_OPTIONS), 'layout', {
+    await fireEvent(await screen.findByTestId('player'), 'layout', {
       nativeEvent: { layout },
     });
+    await waitFor(() =>
+      expect(screen.queryByLabelText(/^Speed \d/) ?? screen.getByText(/^No telemetry/)).toBeOnTheScreen(),
+    );
     await advanceFrames(8);
   }
 
@@ -73,7 +75,6 @@ function press(name: string | RegExp) {
 
 test('renders nothing but the timecode and the telemetry widgets while time passes', async () => {
   const { advanceFrames } = await renderPlayer();
-  await waitFor(() => expect(screen.getByLabelText(/^Speed \d/)).toBeOnTheScreen(), WAIT_OPTIONS);
   await advanceFrames(2);
   const listElements = () => screen.container.queryAll(() => true);
   const initialProps = new Map(listElements().map((element) => [element, element.props]));
@@ -136,7 +137,7 @@ test('saves the main camera’s frame at full resolution', async () => {
   await press('More');
   await press(/^Save frame to Photos/);
 
-  await screen.findAllByText('Frame saved to Photos', {}, WAIT_OPTIONS);
+  await screen.findAllByText('Frame saved to Photos');
   expect(extractFrame).toHaveBeenLastCalledWith(
     expect.objectContaining({ maxWidth: null, media: { uri: expect.stringMatching(/front\.mp4$/) } }),
   );

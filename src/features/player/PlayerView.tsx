@@ -33,6 +33,7 @@ import { usePlayerShortcuts } from './usePlayerShortcuts';
 type PlayerViewProps = { event: OpenedEvent; playback: Playback; size: Size };
 
 const CURRENT_CAR_ASPECT_RATIO = 1448 / 938;
+const SHEET_SIDES = { portrait: undefined, landscape: 'left', wide: 'right' } as const;
 const SCRIM_COLORS = [
   applyOpacity(colors.background, 0),
   colors.overlayBackground,
@@ -51,7 +52,8 @@ export function PlayerView({ event, playback, size }: PlayerViewProps): ReactNod
   // A parked car records none, and guessing that keeps the layout still while telemetry loads.
   const isDrive = summary.kind === 'recent' || summary.kind === 'saved';
   const hasTelemetry = telemetry.status === 'loading' ? isDrive : telemetry.status === 'ready';
-  const isWide = getLayoutClass(size) === 'wide';
+  const layoutClass = getLayoutClass(size);
+  const isWide = layoutClass === 'wide';
   const carCameras = getCarCameras(timeline.cameras);
 
   const mode = usePlayerMode(timeline, playback);
@@ -161,6 +163,7 @@ export function PlayerView({ event, playback, size }: PlayerViewProps): ReactNod
         timeline={timeline}
         playback={playback}
         selection={annotationSelection}
+        dockedSide={SHEET_SIDES[layoutClass]}
         onClose={() => setAnnotationSelection(null)}
       />
     </>

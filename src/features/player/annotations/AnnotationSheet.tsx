@@ -34,6 +34,8 @@ type AnnotationSheetProps = {
   playback: Playback;
   /** Null closes the sheet. */
   selection: AnnotationSelection | null;
+  /** The side that is away from the main video, where that is not the bottom. */
+  dockedSide?: 'left' | 'right';
   onClose: () => void;
 };
 
@@ -49,7 +51,13 @@ function createDraft(annotationId: string | null, form: AnnotationForm): Draft {
   return { annotationId, initialForm: form, form, areErrorsShown: false, isListShown: false };
 }
 
-export function AnnotationSheet({ timeline, playback, selection, onClose }: AnnotationSheetProps): ReactNode {
+export function AnnotationSheet({
+  timeline,
+  playback,
+  selection,
+  dockedSide,
+  onClose,
+}: AnnotationSheetProps): ReactNode {
   const annotations = useAtomValue(getAnnotationsAtom(timeline));
   const saveAnnotation = useSetAtom(saveAnnotationAtom);
   const setAnnotationDeleted = useSetAtom(setAnnotationDeletedAtom);
@@ -129,6 +137,7 @@ export function AnnotationSheet({ timeline, playback, selection, onClose }: Anno
   return (
     <Sheet
       isVisible={isVisible}
+      dockedSide={dockedSide}
       title={isListShown ? 'Annotations' : formTitle}
       onClose={() => confirmExit(onClose)}
       footer={isListShown ? <Button label={formTitle} icon={Plus} onPress={toggleList} /> : formButtons}
