@@ -171,7 +171,7 @@ test('says that the drive is unplugged and continues when it is back', async ({ 
 
   renameSync(driveDirectory, `${driveDirectory}-unplugged`);
   await seekTo(app, 90_000, DURATION_MS);
-  await expect(app.page.getByText('Can’t reach the footage')).toBeVisible();
+  await expect(app.page.getByText("Can't reach the footage")).toBeVisible();
   renameSync(`${driveDirectory}-unplugged`, driveDirectory);
   await getButton(app, 'Try again').click();
 

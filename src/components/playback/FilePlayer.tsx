@@ -62,7 +62,7 @@ export function FilePlayer({ path, shouldAutoplay = true, style = styles.fill }:
         <StateView
           icon={VideoOff}
           isCompact
-          title="This video can’t be played"
+          title="This video can't be played"
           message="Its file is missing or damaged."
         />
       )}

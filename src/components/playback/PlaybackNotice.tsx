@@ -15,7 +15,7 @@ import type { Playback } from './playback';
 const LOADING_NOTICE_DELAY_MS = 700;
 
 const SOURCE_LOST_TEXT = {
-  title: 'Can’t reach the footage',
+  title: "Can't reach the footage",
   message: 'Reconnect the drive or the network.',
 };
 const DISK_FULL_TEXT = {

@@ -35,7 +35,7 @@ export function EventPlayer({ event, initialEventTimeMs, onUnmount }: EventPlaye
     () =>
       void runAction(
         () => setReviewState([summary.id], { isReviewed: true }),
-        'Couldn’t mark this event as reviewed.',
+        "Couldn't mark this event as reviewed.",
       ),
     [runAction, setReviewState, summary.id],
   );

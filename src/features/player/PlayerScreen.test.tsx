@@ -131,7 +131,7 @@ test('marks each event reviewed and opens the next one before its trigger', asyn
   expect(screen.getByTestId('timecode')).toHaveTextContent(/^0:15/);
 });
 
-test('saves the main camera’s frame at full resolution', async () => {
+test("saves the main camera's frame at full resolution", async () => {
   const { extractFrame, saveFile } = await renderPlayer();
 
   await press('More');
@@ -205,5 +205,5 @@ test('labels the stills and says why when a decoder is refused', async () => {
   await advanceFrames(12);
 
   expect(screen.getByRole('button', { name: 'Right repeater camera, still' })).toBeOnTheScreen();
-  expect(screen.getByText(/can’t play every camera at once/)).toBeOnTheScreen();
+  expect(screen.getByText(/can't play every camera at once/)).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ export function useStillCamerasToast(playback: Playback): void {
     return store.sub(hasStillCamerasAtom, () => {
       if (!store.get(hasStillCamerasAtom)) return;
       store.set(toastAtom, {
-        message: 'This device can’t play every camera at once, so some show stills.',
+        message: "This device can't play every camera at once, so some show stills.",
         action: { label: 'Try all', onPress: playback.retry },
       });
     });

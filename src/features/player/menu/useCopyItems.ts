@@ -42,7 +42,7 @@ export function useCopyItems({ id, storageKind, sizeBytes }: EventSummary): Menu
       description: importPercent === null ? sizeText : `An import is running · ${importPercent}%`,
       icon: Download,
       isDisabled: importPercent !== null,
-      onPress: () => void runAction(copyEvent, 'Couldn’t copy this event. Try again.'),
+      onPress: () => void runAction(copyEvent, "Couldn't copy this event. Try again."),
     },
   ];
 }

@@ -25,7 +25,7 @@ export function useFrameItems(
   const permission = usePhotoPermission();
   const { clip } = useAtomValue(playback.getCameraAtom(camera));
   const openSettings = (): void =>
-    void runAction(() => device.openSystemSettings(), 'Couldn’t open Settings.');
+    void runAction(() => device.openSystemSettings(), "Couldn't open Settings.");
 
   async function saveFrame(shownClip: PlayableClip): Promise<void> {
     const eventTimeMs = playback.getEventTimeMs();
@@ -49,7 +49,7 @@ export function useFrameItems(
     description: cameraText + (clip ? `${clip.width} × ${clip.height}` : 'No video here'),
     icon: ImageDown,
     isDisabled: !clip,
-    onPress: () => clip && void runAction(() => saveFrame(clip), 'Couldn’t save this frame. Try again.'),
+    onPress: () => clip && void runAction(() => saveFrame(clip), "Couldn't save this frame. Try again."),
   };
   const settingsItem: MenuItem = {
     label: 'Allow Photos access in Settings',
@@ -61,7 +61,7 @@ export function useFrameItems(
     label: 'Share frame',
     icon: Share,
     isDisabled: !clip,
-    onPress: () => clip && void runAction(() => shareFrame(clip), 'Couldn’t share this frame. Try again.'),
+    onPress: () => clip && void runAction(() => shareFrame(clip), "Couldn't share this frame. Try again."),
   };
   return [permission === 'denied' ? settingsItem : saveItem, shareItem];
 }

@@ -135,12 +135,14 @@ export function MarkerLane({
           onPress={() => openMarker(marker)}
           style={[styles.chip, hasLabel && styles.labeledChip, { left, width, backgroundColor }]}
         >
-          <MarkerIcon
-            size={12}
-            strokeWidth={2.5}
-            color={iconColor}
-            fill={type === 'annotation' ? iconColor : 'none'}
-          />
+          <View>
+            <MarkerIcon
+              size={12}
+              strokeWidth={2.5}
+              color={iconColor}
+              fill={type === 'annotation' ? iconColor : 'none'}
+            />
+          </View>
           {hasLabel && (
             <AppText
               variant="badge"

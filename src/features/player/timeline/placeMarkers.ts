@@ -6,6 +6,7 @@ export type MarkerPlacement = { left: number; width: number };
 export const MARKER_ICON_WIDTH = 20;
 
 const MARKER_GAP = 3;
+const MAX_DISPLACEMENT = 2 * (MARKER_ICON_WIDTH + MARKER_GAP);
 /** A narrower label would show less than a word. */
 const MIN_LABELED_WIDTH = 52;
 
@@ -20,8 +21,8 @@ export function placeMarkers(markers: readonly MarkerRequest[], laneWidth: numbe
     const maxRight = nextMarker
       ? Math.min(nextMarker.x - nextMarker.inset, laneWidth - MARKER_ICON_WIDTH) - MARKER_GAP
       : laneWidth;
-    // Many markers at one time overlap, so that none strays more than one icon from it.
-    const minLeft = Math.min(freeLeft, x + MARKER_GAP + MARKER_ICON_WIDTH / 2, laneWidth - MARKER_ICON_WIDTH);
+    // More than three markers at one time overlap, so that none strays far from it.
+    const minLeft = Math.min(freeLeft, x + MAX_DISPLACEMENT, laneWidth - MARKER_ICON_WIDTH);
     const left = Math.max(nextMarker ? x - inset : Math.min(x - inset, laneWidth - width), minLeft);
     const availableWidth = maxRight - left;
     const placedWidth =
