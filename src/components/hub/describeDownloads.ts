@@ -14,7 +14,7 @@ export type QueueDescription = {
 const FAILURE_TEXTS: Partial<Record<StorageErrorCode, string>> = {
   sourceUnavailable: "The hub isn't answering.",
   accessDenied: 'The hub refused the password. Open the hub to enter it again.',
-  diskFull: 'This phone is full. Free up some space.',
+  diskFull: 'This phone is out of storage. Free up some space.',
 };
 
 export function describeDownloadFailure(errorCode: StorageErrorCode): string {

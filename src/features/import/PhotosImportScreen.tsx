@@ -28,7 +28,11 @@ export function PhotosImportScreen(): ReactNode {
 
   // The frame shows the link to Settings.
   const content = isDenied ? (
-    <StateView icon={ImageOff} title="No access to Photos" message="Allow it in Settings to import videos." />
+    <StateView
+      icon={ImageOff}
+      title="Photos access is off"
+      message="Allow it in Settings to import videos."
+    />
   ) : (
     <StateView
       icon={Images}
