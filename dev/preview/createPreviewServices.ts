@@ -17,6 +17,7 @@ import { createPreviewSharing } from './files/previewSharing';
 import { createLoopbackHubNetwork } from '../hub/loopbackHubNetwork';
 import type { PreviewConfig } from './previewConfig';
 import { previewKeyboard } from './previewKeyboard';
+import { openPreviewKeyValueStore } from './previewKeyValueStore';
 import { createPreviewFrameExtractor } from './video/previewFrameExtractor';
 import { createPreviewVideoPlayers } from './video/previewVideoPlayers';
 
@@ -28,8 +29,8 @@ function getOrCreateContainerId(keyValueStore: KeyValueStore): string {
   return containerId;
 }
 
-export function createPreviewServices(config: PreviewConfig): Services {
-  const keyValueStore = createMmkvKeyValueStore();
+export async function createPreviewServices(config: PreviewConfig): Promise<Services> {
+  const keyValueStore = await openPreviewKeyValueStore(createMmkvKeyValueStore());
   const secureStorage = createKeyValueSecureStorage(keyValueStore);
   const files = createPreviewContainerFiles(
     config,

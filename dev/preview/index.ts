@@ -2,4 +2,4 @@ import { registerApp } from '../../src/adapters/registerApp';
 import { createPreviewServices } from './createPreviewServices';
 import { readPreviewConfig } from './previewConfig';
 
-registerApp(createPreviewServices(readPreviewConfig()));
+void createPreviewServices(readPreviewConfig()).then(registerApp);
