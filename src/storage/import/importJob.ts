@@ -7,6 +7,7 @@ import { estimateRemainingMs, measureRate } from '../../domain/import/transferRa
 import type { SourceKind } from '../../domain/recording/eventSummary';
 import { getServices } from '../../services/services';
 import { IMPORT_STAGING_DIRECTORY } from '../library/containerPaths';
+import { throttleListUpdates } from '../library/eventSummaries';
 import type { StoreAccess } from '../storeAccess';
 import type { ImportOptions } from './fileAcquirer';
 import { combineOutcomes, type ImportOutcome } from './importListedEvent';
@@ -99,7 +100,7 @@ async function runRemainingTasks(
         onBytes,
       });
       const finishedEventCount = job.finishedEventCount + 1;
-      updateJob({ ...combineOutcomes([job, outcome]), finishedEventCount, transferredBytes: endBytes });
+      updateJob({ ...combineOutcomes([job, outcome]), finishedEventCount, transferredBytes: endBytes }, true);
     } catch (error) {
       job = { ...job, transferredBytes: startBytes };
       throw error;
@@ -112,10 +113,12 @@ async function runRemainingTasks(
   const releaseScreen = device.keepScreenAwake();
   try {
     await plan.connect?.();
-    for (const task of plan.tasks.slice(job.finishedEventCount)) {
-      throwIfCancelled(controller.signal);
-      await runTask(task);
-    }
+    await throttleListUpdates({ get, set }, async () => {
+      for (const task of plan.tasks.slice(job.finishedEventCount)) {
+        throwIfCancelled(controller.signal);
+        await runTask(task);
+      }
+    });
     await disposePlan(plan);
     updateJob({ status: 'completed' });
   } catch (error) {

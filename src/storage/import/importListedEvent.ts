@@ -4,7 +4,7 @@ import { measureListedEvent, type ListedEvent } from '../../domain/import/listin
 import type { EventSummary } from '../../domain/recording/eventSummary';
 import type { LocalTimestamp } from '../../domain/time/localTimestamp';
 import { deleteEventsAtom } from '../library/editLibrary';
-import { summariesBySourceIdAtom } from '../library/eventSummaries';
+import { summaryIndexAtom } from '../library/eventSummaries';
 import { keyedLockAtom } from '../library/libraryLock';
 import type { FootageSource } from '../sources/footageSource';
 import type { StoreAccess } from '../storeAccess';
@@ -63,8 +63,8 @@ export async function importListedEvent(
     results.push(result);
   }
 
-  const summariesBySourceId = store.get(summariesBySourceIdAtom);
-  const summaries = [...new Set(results.flatMap(({ id }) => summariesBySourceId.get(id) ?? []))];
+  const { findSummary } = store.get(summaryIndexAtom);
+  const summaries = [...new Set(results.flatMap(({ id }) => findSummary(id) ?? []))];
   const skippedEvents = summaries.filter((summary) => summary.durationMs === 0).map(describeUnplayableEvent);
   const emptyIds = skippedEvents.filter(({ reason }) => reason === 'empty').map(({ key }) => key);
   if (emptyIds.length > 0) await store.set(deleteEventsAtom, emptyIds);

@@ -4,7 +4,7 @@ import { countMatchingClips, isListedAs, sortByMatch } from '../../domain/import
 import type { EventSummary } from '../../domain/recording/eventSummary';
 import { getClipKey, isClipCopied, type Manifest, type StoredClip } from '../../domain/recording/manifest';
 import { getRootKind } from '../../domain/recording/sourceRootId';
-import { summariesBySourceIdAtom } from '../library/eventSummaries';
+import { summaryIndexAtom } from '../library/eventSummaries';
 import { hasContainerCopy } from '../library/findAbsentFiles';
 import { runWithLibraryLock } from '../library/libraryLock';
 import { readManifest, readManifestsByBaseId } from '../library/manifests';
@@ -61,6 +61,6 @@ export function createLibraryMatcher(store: StoreAccess, source: FootageSource):
       const copiedClip = manifest.clips.find(isClipCopied);
       if (copiedClip && !(await hasContainerCopy(store, copiedClip))) idsWithoutFootage.push(manifest.id);
     }
-    return idsWithoutFootage.flatMap((id) => store.get(summariesBySourceIdAtom).get(id) ?? []);
+    return idsWithoutFootage.flatMap((id) => store.get(summaryIndexAtom).findSummary(id) ?? []);
   };
 }

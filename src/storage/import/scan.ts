@@ -5,6 +5,7 @@ import { getStorageErrorCode } from '../../domain/files/transfer';
 import type { SourceKind } from '../../domain/recording/eventSummary';
 import { getRootKind } from '../../domain/recording/sourceRootId';
 import { getServices } from '../../services/services';
+import { getListUpdateIntervalMs } from '../library/eventSummaries';
 import { directoryRoots, saveDirectoryRoot, type DirectoryKind } from '../sources/directoryRoots';
 import { getSource, getSourceName } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
@@ -12,10 +13,6 @@ import { toScannedEvent, type ScannedEvent } from './scannedEvents';
 import { scanSource, type FoundEvent, type ScanFindings } from './scanSource';
 
 export type { ScannedEvent };
-
-/** A publication sorts and renders every event, so the interval grows with their number. */
-const MIN_PUBLISH_INTERVAL_MS = 200;
-const PUBLISH_INTERVAL_PER_EVENT_MS = 0.2;
 
 export type Scan = Omit<ScanFindings, 'events'> & {
   status: 'idle' | 'scanning' | 'completed' | 'failed';
@@ -78,8 +75,7 @@ export async function runScan(store: StoreAccess, kind: SourceKind, rootId: stri
 
   function publishFindings(findings: ScanFindings, status: Scan['status']): void {
     updateState({ ...findings, status, events: [...findings.events].sort(compareNewestFirst) });
-    const intervalMs = MIN_PUBLISH_INTERVAL_MS + findings.events.length * PUBLISH_INTERVAL_PER_EVENT_MS;
-    nextPublishMs = clock.getMonotonicMs() + intervalMs;
+    nextPublishMs = clock.getMonotonicMs() + getListUpdateIntervalMs(findings.events.length);
   }
 
   set(clearScanAtom, kind);

@@ -1,8 +1,8 @@
 import type { Getter } from 'jotai';
 import { combineImportStatuses, getImportStatus, type ImportStatus } from '../../domain/import/reimportRules';
 import type { EventSummary } from '../../domain/recording/eventSummary';
-import { summariesBySourceIdAtom, variantIdsByBaseIdAtom } from '../library/eventSummaries';
-import { readManifestsByBaseId } from '../library/manifests';
+import { throttledIndexAtom } from '../library/eventSummaries';
+import { readManifests } from '../library/manifests';
 import type { FoundEvent } from './scanSource';
 
 export type ScannedEvent = FoundEvent & { importStatus: ImportStatus };
@@ -12,11 +12,10 @@ const memos = new WeakMap<FoundEvent, { summaries: EventSummary[]; scannedEvent:
 
 /** Adds the current import status. An unchanged event keeps its identity, so its row does not render again. */
 export function toScannedEvent(get: Getter, event: FoundEvent): ScannedEvent {
-  const summariesBySourceId = get(summariesBySourceIdAtom);
-  const variantIdsByBaseId = get(variantIdsByBaseIdAtom);
+  const { findSummary, listRecordingIds } = get(throttledIndexAtom);
   const summaries = event.listedEvent
-    .flatMap(({ id }) => [id, ...(variantIdsByBaseId.get(id) ?? [])])
-    .flatMap((id) => summariesBySourceId.get(id) ?? []);
+    .flatMap(({ id }) => listRecordingIds(id))
+    .flatMap((id) => findSummary(id) ?? []);
   const memo = memos.get(event);
   if (
     memo?.summaries.length === summaries.length &&
@@ -25,11 +24,11 @@ export function toScannedEvent(get: Getter, event: FoundEvent): ScannedEvent {
     return memo.scannedEvent;
   }
   const isInLibrary = ({ id }: { id: string }): boolean => {
-    const summary = summariesBySourceId.get(id);
+    const summary = findSummary(id);
     return summary !== undefined && !event.summariesWithoutFootage.includes(summary);
   };
   const statuses = event.listedEvent.map((listed) =>
-    getImportStatus(listed, readManifestsByBaseId(get, listed.id).filter(isInLibrary)),
+    getImportStatus(listed, readManifests(get, listRecordingIds(listed.id)).filter(isInLibrary)),
   );
   const scannedEvent = { ...event, importStatus: combineImportStatuses(statuses) };
   memos.set(event, { summaries, scannedEvent });

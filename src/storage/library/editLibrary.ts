@@ -3,15 +3,15 @@ import { StorageError } from '../../domain/files/storageError';
 import type { EventSummary } from '../../domain/recording/eventSummary';
 import { canMergeEvents, groupSplitParts, sortByStartTime } from '../../domain/recording/mergeRules';
 import { combineSummaries, summarizeSourceEvent } from '../../domain/recording/summarizeEvent';
-import { summariesBySourceIdAtom, summaryRecords } from './eventSummaries';
+import { summaryIndexAtom, summaryRecords } from './eventSummaries';
 import { runWithLibraryLock } from './libraryLock';
 import { readEventManifests } from './manifests';
 import { deleteSourceEvents } from './pendingChanges';
 import { saveCombinedSummary } from './updateSummaries';
 
 function findSummaries(get: Getter, eventIds: readonly string[]): EventSummary[] {
-  const summariesBySourceId = get(summariesBySourceIdAtom);
-  return [...new Set(eventIds.flatMap((id) => summariesBySourceId.get(id) ?? []))];
+  const { findSummary } = get(summaryIndexAtom);
+  return [...new Set(eventIds.flatMap((id) => findSummary(id) ?? []))];
 }
 
 /** Resolves to the id of the merged event. Rejects unless `canMergeEvents` allows the merge. */

@@ -1,13 +1,14 @@
 import type { Getter } from 'jotai';
+import { z } from 'zod';
 import type { EventSummary } from '../../domain/recording/eventSummary';
 import { manifestSchema, type Manifest } from '../../domain/recording/manifest';
 import { getServices } from '../../services/services';
 import { readRecord, removeRecord, writeRecord, type ReadResult } from '../records/recordFormat';
-import { variantIdsByBaseIdAtom } from './eventSummaries';
+import { summaryIndexAtom } from './eventSummaries';
 
 // Not a record collection, which would keep every manifest that was ever read in memory. Each write is
 // followed by a write of the event's summary, and that notifies the atoms.
-const MANIFEST_FORMAT = { name: 'eventManifest', schema: manifestSchema };
+const MANIFEST_FORMAT = { name: 'eventManifest', schema: z.compile(manifestSchema) };
 
 function getManifestKey(sourceEventId: string): string {
   return `${MANIFEST_FORMAT.name}/${sourceEventId}`;
@@ -23,7 +24,8 @@ export function readManifest(get: Getter, sourceEventId: string): Manifest | nul
   return result.status === 'ok' ? result.value : null;
 }
 
-function readManifests(get: Getter, sourceEventIds: readonly string[]): Manifest[] {
+/** Leaves out the absent and corrupt ones. */
+export function readManifests(get: Getter, sourceEventIds: readonly string[]): Manifest[] {
   return sourceEventIds.map((id) => readManifest(get, id)).filter((manifest) => manifest !== null);
 }
 
@@ -34,7 +36,7 @@ export function readEventManifests(get: Getter, summary: EventSummary): Manifest
 
 /** Returns every stored recording whose names give `baseId`. */
 export function readManifestsByBaseId(get: Getter, baseId: string): Manifest[] {
-  return readManifests(get, [baseId, ...(get(variantIdsByBaseIdAtom).get(baseId) ?? [])]);
+  return readManifests(get, get(summaryIndexAtom).listRecordingIds(baseId));
 }
 
 export function writeManifest(get: Getter, manifest: Manifest): void {

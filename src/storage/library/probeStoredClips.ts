@@ -6,7 +6,7 @@ import type { ClipProbe } from '../../domain/mp4/probeClip';
 import { getServices } from '../../services/services';
 import { getSource } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
-import { summariesBySourceIdAtom } from './eventSummaries';
+import { summaryIndexAtom } from './eventSummaries';
 import { runWithLibraryLock } from './libraryLock';
 import { readEventManifests, writeManifest } from './manifests';
 import { probeUri, resolveUri } from './mediaAccess';
@@ -22,7 +22,7 @@ export function getLocationKey({ rootId, filePath }: FileLocation): string {
 
 function saveProbes(store: StoreAccess, eventId: string, probesByKey: Map<string, ClipProbe>): Promise<void> {
   return runWithLibraryLock(store, async () => {
-    const summary = store.get(summariesBySourceIdAtom).get(eventId);
+    const summary = store.get(summaryIndexAtom).findSummary(eventId);
     if (!summary) return;
     for (const manifest of readEventManifests(store.get, summary)) {
       if (!manifest.clips.some((clip) => probesByKey.has(getLocationKey(clip.location)))) continue;

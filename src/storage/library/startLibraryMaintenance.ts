@@ -3,6 +3,7 @@ import { getServices } from '../../services/services';
 import type { AppStore } from '../appStore';
 import type { StoreAccess } from '../storeAccess';
 import { DIRECTORIES_DELETED_AT_LAUNCH } from './containerPaths';
+import { summaryRecords } from './eventSummaries';
 import { runWithLibraryLock } from './libraryLock';
 import { completePendingChanges } from './pendingChanges';
 import { deleteSupersededSummaries } from './updateSummaries';
@@ -12,7 +13,7 @@ export function recoverLibrary(store: StoreAccess): Promise<void> {
   const { files } = getServices(store.get);
   return runWithLibraryLock(store, async () => {
     for (const directory of DIRECTORIES_DELETED_AT_LAUNCH) await files.deletePath(directory);
-    deleteSupersededSummaries(store);
+    deleteSupersededSummaries(store, store.get(summaryRecords.allRecordsAtom));
     await completePendingChanges(store);
   });
 }

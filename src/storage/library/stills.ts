@@ -4,7 +4,7 @@ import { getFileName } from '../../domain/files/filePath';
 import { getServices } from '../../services/services';
 import type { StoreAccess } from '../storeAccess';
 import { getThumbnailDirectory, STREAM_CACHE_DIRECTORY } from './containerPaths';
-import { summariesBySourceIdAtom } from './eventSummaries';
+import { summaryIndexAtom } from './eventSummaries';
 import { keyedLockAtom, runWithLibraryLock } from './libraryLock';
 import { requiresDownload, resolveUri } from './mediaAccess';
 
@@ -51,7 +51,7 @@ export function loadStillAt(
     const temporaryPath = cachedUri ? null : await extractTemporaryFrame(store, request, signal);
     if (!temporaryPath) return cachedUri;
     return runWithLibraryLock(store, async () => {
-      const isEventDeleted = !store.get(summariesBySourceIdAtom).has(request.sourceEventId);
+      const isEventDeleted = !store.get(summaryIndexAtom).findSummary(request.sourceEventId);
       await (isEventDeleted ? files.deletePath(temporaryPath) : files.moveFile(temporaryPath, outputPath));
       return isEventDeleted ? null : files.getUri(outputPath);
     });

@@ -7,14 +7,14 @@ import {
   summarizeSourceEvent,
 } from '../../domain/recording/summarizeEvent';
 import type { StoreAccess } from '../storeAccess';
-import { allSummariesAtom, summariesBySourceIdAtom, summaryRecords } from './eventSummaries';
+import { summaryIndexAtom, summaryRecords } from './eventSummaries';
 import { readEventManifests } from './manifests';
 
-/** Deletes the records that an interrupted merge or split left behind. */
-export function deleteSupersededSummaries({ get, set }: StoreAccess): void {
-  const summariesBySourceId = get(summariesBySourceIdAtom);
-  const supersededIds = get(summaryRecords.allRecordsAtom)
-    .filter((summary) => summariesBySourceId.get(summary.id) !== summary)
+/** Deletes those of `records` that a merge replaced or an interrupted split left behind. */
+export function deleteSupersededSummaries({ get, set }: StoreAccess, records: readonly EventSummary[]): void {
+  const { findSummary } = get(summaryIndexAtom);
+  const supersededIds = records
+    .filter((summary) => findSummary(summary.id) !== summary)
     .map((summary) => summary.id);
   if (supersededIds.length > 0) set(summaryRecords.deleteRecordsAtom, supersededIds);
 }
@@ -23,7 +23,8 @@ export function deleteSupersededSummaries({ get, set }: StoreAccess): void {
 export function saveCombinedSummary(store: StoreAccess, summaries: readonly EventSummary[]): EventSummary {
   const combinedSummary = combineSummaries(summaries);
   store.set(summaryRecords.saveRecordsAtom, [combinedSummary]);
-  if (summaries.length > 1) deleteSupersededSummaries(store);
+  const { findRecords } = store.get(summaryRecords.indexAtom);
+  deleteSupersededSummaries(store, combinedSummary.mergedFrom.flatMap(findRecords));
   return combinedSummary;
 }
 
@@ -44,11 +45,12 @@ export function updateSummaryFor(
   manifest: Manifest,
   precedingSourceId: string | null,
 ): void {
-  const storedSummary = store.get(summariesBySourceIdAtom).get(manifest.id);
+  const { findSummary, listSummaries } = store.get(summaryIndexAtom);
+  const storedSummary = findSummary(manifest.id);
   if (storedSummary) return refreshSummary(store, storedSummary);
 
   const newSummary = summarizeSourceEvent(manifest);
-  const neighbors = manifest.kind === 'recent' ? store.get(allSummariesAtom) : [];
+  const neighbors = manifest.kind === 'recent' ? listSummaries() : [];
   const earlierEvent = findContinuedEvent(neighbors, newSummary, precedingSourceId);
   const laterEvent = neighbors.find((summary) => isRecentContinuation(newSummary, summary));
   saveCombinedSummary(

@@ -67,3 +67,18 @@ test('stores nothing for a record that fails validation', () => {
   expect(() => store.set(notes.saveRecordsAtom, [{ id: 'a', title: 5 }])).toThrow('title');
   expect(services.keyValueStore.listKeys()).toEqual([]);
 });
+
+test('finds a record under its current index keys only', () => {
+  const indexedNotes = createRecordCollection({
+    name: 'note',
+    schema,
+    listIndexKeys: ({ title }) => [title],
+  });
+  const { store } = createStoreWith({ 'note/a': '{"version":1,"data":{"id":"a","title":"First"}}' });
+  const { findRecords } = store.get(indexedNotes.indexAtom);
+  expect(findRecords('First')).toEqual([{ id: 'a', title: 'First' }]);
+
+  store.set(indexedNotes.saveRecordsAtom, [{ id: 'a', title: 'Second' }]);
+
+  expect([findRecords('First'), findRecords('Second')]).toEqual([[], [{ id: 'a', title: 'Second' }]]);
+});

@@ -14,7 +14,7 @@ export type ReadResult<Value> = { status: 'ok'; value: Value } | { status: 'abse
 
 const QUARANTINE_KEY_PREFIX = 'quarantine/';
 
-const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
+const envelopeSchema = z.compile(z.object({ version: z.int().min(1), data: z.unknown() }));
 
 function getCurrentVersion(format: RecordFormat<unknown>): number {
   return (format.migrations?.length ?? 0) + 1;
