@@ -1,6 +1,7 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import type { Camera } from '../../src/domain/recording/camera';
 import { readPictureCode, readPictureCodes } from '../builders/readPictureCode';
-import { FOUR_CAMERAS, writeDrive } from '../builders/writeDrive';
+import { FOUR_CAMERAS, writeDrive, writeEvent } from '../builders/writeDrive';
 import { chooseLayout, openEditor, seekFilmstrip, selectTool } from './support/editor';
 import { exportVideo, type ExportedVideo } from './support/exportedVideo';
 import { openExportScreen } from './support/exportJob';
@@ -117,4 +118,28 @@ test('keeps cameras in step across clips, a late start and a damaged camera', as
   expect(await readTimes(2000)).toEqual({ front: 2000, back: 2000, rightRepeater: 2000 });
   expect(await readTimes(3500)).toEqual({ front: 3500, back: 3500 });
   expect(video.bytes.toString('latin1')).not.toMatch(/udta|loci|©xyz|BBBi/);
+});
+
+test('shows "No video" for a camera whose pictures cannot be decoded', async ({ app, driveDirectory }) => {
+  const { clipPaths } = writeEvent(driveDirectory, {
+    cameras: FOUR_CAMERAS,
+    segmentDurationsMs: [2000, 2000],
+    triggerEventTimeMs: 0,
+  });
+  const damagedPath = clipPaths.findLast((clipPath) => clipPath.endsWith('-back.mp4'))!;
+  const bytes = readFileSync(damagedPath);
+  writeFileSync(damagedPath, bytes.fill(0, bytes.indexOf('mdat') + 16, bytes.indexOf('moov') - 4));
+  await importDrive(app, driveDirectory);
+  await openEvent(app);
+
+  await openExportScreen(app);
+  const video = await exportVideo(app);
+
+  const readCameras = async (outputTimeMs: number) =>
+    readPictureCodes(await video.readFrame(outputTimeMs))
+      .map(({ camera }) => camera)
+      .sort();
+  expect(video.frameCount).toBe(120);
+  expect(await readCameras(1000)).toEqual(['back', 'front', 'leftRepeater', 'rightRepeater']);
+  expect(await readCameras(3000)).toEqual(['front', 'leftRepeater', 'rightRepeater']);
 });

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { projectSchema } from '../edit/project';
 
-const exportPartSchema = z.object({ eventId: z.string(), project: projectSchema });
+const exportPartSchema = z.object({
+  eventId: z.string(),
+  /** Set when a job is queued, so that a later merge, split or import does not change its footage. */
+  sourceEventIds: z.array(z.string()).min(1).optional(),
+  project: projectSchema,
+});
 
 /** The parts play back to back. Their projects have the same orientation. */
 export const exportRequestSchema = z.object({

@@ -12,6 +12,8 @@ export type PlanFiles = {
   outputUri: string;
   fontUris: string[];
   getClipUri: (location: FileLocation) => string;
+  /** The clips at these uris count as damaged. */
+  undecodableUris?: readonly string[];
 };
 
 export type PlannedSegment = Pick<OutputSegment, 'startFrameIndex' | 'frameCount'> & {
@@ -70,6 +72,19 @@ function createPlan(
   };
 }
 
+/** Returns a copy of `part` in which `damagedClips` show "No video". */
+function markClipsDamaged(part: ResolvedPart, damagedClips: readonly TimelineClip[]): ResolvedPart {
+  const { timeline } = part.eventData;
+  const segments = timeline.segments.map((segment) => {
+    const entries = Object.values(segment.clips).map((clip) => [
+      clip.camera,
+      damagedClips.includes(clip) ? { ...clip, status: 'damaged' } : clip,
+    ]);
+    return { ...segment, clips: Object.fromEntries(entries) };
+  });
+  return { ...part, eventData: { ...part.eventData, timeline: { ...timeline, segments } } };
+}
+
 /** Returns the segments whose concatenation is the output. The projects have passed `applyEntitlement`. */
 export function planSegments(parts: readonly ResolvedPart[], config: EncoderConfig): PlannedSegment[] {
   const getComposer = memoizeLast(({ eventData }: ResolvedPart) => createFrameComposer(eventData, config));
@@ -78,13 +93,20 @@ export function planSegments(parts: readonly ResolvedPart[], config: EncoderConf
 
   return splitOutput(parts, config.frameRate).map((segment) => {
     const { clips } = findSegmentAt(segment.part.eventData.timeline, segment.startEventTimeMs);
+    const shownClips = getScene(segment)
+      .sources.flatMap(({ camera }) => clips[camera] ?? [])
+      .filter(({ status }) => status === 'ok' || status === 'unprobed');
     return {
       startFrameIndex: segment.startFrameIndex,
       frameCount: segment.frameCount,
-      clips: getScene(segment)
-        .sources.flatMap(({ camera }) => clips[camera] ?? [])
-        .filter(({ status }) => status === 'ok' || status === 'unprobed'),
-      createPlan: (files) => createPlan(segment, getScene(segment), config, files),
+      clips: shownClips,
+      createPlan(files) {
+        const damagedClips = shownClips.filter(({ location }) =>
+          files.undecodableUris?.includes(files.getClipUri(location)),
+        );
+        const part = damagedClips.length > 0 ? markClipsDamaged(segment.part, damagedClips) : segment.part;
+        return createPlan(segment, getScene({ ...segment, part }), config, files);
+      },
     };
   });
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import type { EventOptions } from '../../../test/builders/writeDrive';
 import {
   createExportFixture,
   listExportFiles,
@@ -13,7 +14,12 @@ import { createTestStore } from '../../../test/testServices';
 import { createSingleCameraProject } from '../../domain/edit/createProject';
 import { entitlementAtom } from '../entitlement';
 import { describeExportAtom } from './describeExport';
-import { deleteExportAtom, renderRequestToFileAtom, startExportAtom } from './exportActions';
+import {
+  deleteExportAtom,
+  renderRequestToFileAtom,
+  resumeExportAtom,
+  startExportAtom,
+} from './exportActions';
 import { exportJobsAtom } from './exportJobs';
 
 const WATERMARK_TEXT = 'Dashcam Video Viewer';
@@ -71,6 +77,49 @@ test('downloads only the trimmed segments of a cloud event', async () => {
   const frames = await readJobFrames(store, services, jobId);
   expect([frames.length, frames[0].sources]).toEqual([30, ['back@500']]);
   expect(copyFile.mock.calls.filter(([sourceUri]) => !sourceUri.includes('_09-00-04-'))).toEqual([]);
+});
+
+describe('of a cloud event', () => {
+  /** Exports the back camera of the second of three segments, and returns the downloaded cameras. */
+  async function exportBackCamera(getClipOverrides?: EventOptions['getClipOverrides']) {
+    const event = { segmentDurationsMs: [4000, 4000, 4000], triggerEventTimeMs: 0, getClipOverrides };
+    const fixture = await createExportFixture({ event, importMode: 'link', sourceKind: 'cloud' });
+    const { store, services, eventId, timeline } = fixture;
+    const [, { startMs }, { startMs: endMs }] = timeline.segments;
+    const range = { startMs, endMs: endMs - 1000 };
+    const project = createSingleCameraProject(timeline, { camera: 'back', range, label: 'Back' });
+    const copyFile = jest.spyOn(services.externalStorage, 'copyFile');
+    const jobId = await store.set(startExportAtom, { title: '', parts: [{ eventId, project }] }, QUALITY);
+    const frames = await readJobFrames(store, services, jobId);
+    const cameras = copyFile.mock.calls.map(([sourceUri]) => /([a-z_]+)\.mp4$/.exec(sourceUri)?.[1]);
+    return { frames, cameras: [...new Set(cameras)].sort() };
+  }
+
+  test('downloads only the camera that is shown', async () => {
+    expect((await exportBackCamera()).cameras).toEqual(['back']);
+  });
+
+  test('takes the duration from the other cameras if the shown one is truncated', async () => {
+    const { frames } = await exportBackCamera((camera) =>
+      camera === 'back' ? { durationMs: 1000 } : undefined,
+    );
+
+    expect([frames.length, frames[89].texts[0]]).toEqual([90, 'No video']);
+  });
+});
+
+test('a failed job that is tried again after the purchase has no watermark', async () => {
+  const { store, services, videoExporter, request } = await createExportFixture();
+  videoExporter.beforeRender = () => Promise.reject(new Error('-11847'));
+  const jobId = await store.set(startExportAtom, request, QUALITY);
+  await waitForJob(store, jobId);
+  videoExporter.beforeRender = () => undefined;
+
+  store.set(entitlementAtom, { source: 'purchase', verifiedAt: 0 });
+  store.set(resumeExportAtom, jobId);
+
+  const frames = await readJobFrames(store, services, jobId);
+  expect(frames.flatMap(({ texts }) => texts)).not.toContain(WATERMARK_TEXT);
 });
 
 test('keeps the entitlement that the job started with', async () => {
@@ -141,6 +190,23 @@ describe('renderRequestToFileAtom', () => {
     expect(frames).toHaveLength(90);
     expect(frames[0].texts).not.toContain(WATERMARK_TEXT);
     expect([store.get(exportJobsAtom), listExportFiles(services)]).toEqual([[], []]);
+  });
+
+  test('never renders at the same time as a job', async () => {
+    const { store, videoExporter, request } = await createExportFixture();
+    const { renderSegment } = videoExporter;
+    const activeCounts: number[] = [];
+    let activeCount = 0;
+    videoExporter.renderSegment = (...parameters) => {
+      activeCounts.push(++activeCount);
+      return renderSegment(...parameters).finally(() => (activeCount -= 1));
+    };
+
+    const jobId = await store.set(startExportAtom, request, QUALITY);
+    await store.set(renderRequestToFileAtom, { ...OPTIONS, request, signal: new AbortController().signal });
+    await waitForJob(store, jobId);
+
+    expect(activeCounts).toEqual([1, 1, 1, 1, 1, 1]);
   });
 
   test('rejects with `cancelled` and leaves no file', async () => {

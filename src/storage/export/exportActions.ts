@@ -4,6 +4,7 @@ import type { ExportRequest } from '../../domain/export/exportRequest';
 import { StorageError } from '../../domain/files/storageError';
 import { getServices } from '../../services/services';
 import { isProAtom } from '../entitlement';
+import { getEventSummaryAtom } from '../library/eventSummaries';
 import { describeExportAtom } from './describeExport';
 import { deleteUnneededFiles } from './exportCleanup';
 import { exportJobRecords, getExportJobAtom, updateJobAtom } from './exportJobs';
@@ -19,6 +20,10 @@ export const startExportAtom = atom(
   null,
   async (get, set, request: ExportRequest, quality: ExportQuality) => {
     const { clock, device, files } = getServices(get);
+    const parts = request.parts.map((part) => ({
+      ...part,
+      sourceEventIds: get(getEventSummaryAtom(part.eventId))?.mergedFrom,
+    }));
     const { outputDurationMs, linkedClipBytes } = await set(describeExportAtom, request);
     const requiredBytes = getRequiredBytes(estimateOutputBytes(quality, outputDurationMs), linkedClipBytes);
     const { availableBytes } = await files.getCapacity();
@@ -31,7 +36,7 @@ export const startExportAtom = atom(
       {
         id,
         createdAt: clock.getEpochMs(),
-        request,
+        request: { ...request, parts },
         isPro: get(isProAtom),
         quality,
         outputDurationMs,
@@ -45,10 +50,12 @@ export const startExportAtom = atom(
   },
 );
 
-/** Continues a paused job from its checkpoint, or starts a failed one again. */
+/** Continues a paused job from its checkpoint, or starts a failed one again with the current entitlement. */
 export const resumeExportAtom = atom(null, (get, set, jobId: string) => {
   const status = get(getExportJobAtom(jobId))?.state.status;
-  if (status === 'failed') set(updateJobAtom, jobId, { progressFraction: 0, interruptionCount: 0 });
+  if (status === 'failed') {
+    set(updateJobAtom, jobId, { progressFraction: 0, interruptionCount: 0, isPro: get(isProAtom) });
+  }
   if (status === 'failed' || status === 'paused') set(updateJobAtom, jobId, { state: { status: 'queued' } });
   void set(runExportQueueAtom);
 });

@@ -6,6 +6,8 @@ import { createRecordCollection } from '../records/recordCollection';
 
 export const exportJobRecords = createRecordCollection({ name: 'exportJob', schema: exportJobSchema });
 
+export const isInForegroundAtom = atom(true);
+
 /** Changes that the store refused. On a full disk the queue still has to pause, and say why. */
 const unsavedJobsAtom = atom<Partial<Record<string, ExportJob>>>({});
 

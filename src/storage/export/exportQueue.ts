@@ -4,8 +4,8 @@ import { formatRemainingTime } from '../../domain/format/formatTime';
 import type { TaskStopReason } from '../../services/backgroundTask';
 import { getServices } from '../../services/services';
 import { deleteUnneededFiles } from './exportCleanup';
-import { exportJobsAtom, getExportJobAtom, updateJobAtom } from './exportJobs';
-import { isInForegroundAtom, runExportJobAtom } from './runExportJob';
+import { exportJobsAtom, getExportJobAtom, isInForegroundAtom, updateJobAtom } from './exportJobs';
+import { runExportJobAtom } from './runExportJob';
 
 /** How long the system lets the queue run in the background. Null while it is idle. */
 export const backgroundModeAtom = atom<'unlimited' | 'timeLimited' | null>(null);

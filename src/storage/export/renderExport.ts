@@ -71,18 +71,19 @@ async function openCheckpointDirectory(
 /** Renders the request to `outputPath` and returns the file's size. It uses no timer. */
 export const renderExportAtom = atom(null, async (get, set, options: RenderOptions): Promise<number> => {
   const { request, quality, workDirectory, outputPath, signal, onProgress, onCheckpoint } = options;
+  const store = { get, set };
   const services = getServices(get);
   const { files, videoExporter } = services;
   const openFile = (path: string) => (): Promise<ByteSource> => files.openByteSource(files.getUri(path));
 
   const config = getEncoderConfig(quality, getRequestOrientation(request));
-  const parts = await resolveParts({ get, set }, options);
+  const parts = await resolveParts(store, options);
   const segments = planSegments(parts, config);
   const totalFrameCount = getOutputFrameCount(parts, config.frameRate);
   const directory = await openCheckpointDirectory(services, workDirectory, parts);
 
   const linkedClips = listClipsToCopy(segments);
-  const getClipUri = await copyLinkedClips({ get, set }, linkedClips, {
+  const getClipUri = await copyLinkedClips(store, linkedClips, {
     directory,
     signal,
     onProgress: (fraction) => onProgress(interpolate(PROBING_END_FRACTION, COPYING_END_FRACTION, fraction)),
@@ -96,21 +97,29 @@ export const renderExportAtom = atom(null, async (get, set, options: RenderOptio
       RENDERING_END_FRACTION,
       frameIndex / totalFrameCount,
     );
+  let hasPicture = false;
+  let decodeError: Error | null = null;
   for (const { startFrameIndex, frameCount, createPlan } of segments) {
     const segmentPath = getSegmentPath(startFrameIndex);
     const isRendered = await validateSegmentFile(openFile(segmentPath), { ...config, frameCount }).then(
       () => true,
       () => false,
     );
+    hasPicture ||= isRendered;
     if (isRendered) continue;
-    await renderSegmentFile(services, {
-      createPlan: (outputUri) => createPlan({ outputUri, fontUris, getClipUri }),
+    const result = await renderSegmentFile(store, {
+      createPlan: (outputUri, undecodableUris) =>
+        createPlan({ outputUri, fontUris, getClipUri, undecodableUris }),
       segmentPath,
       signal,
       onProgress: (fraction) => onProgress(getFraction(startFrameIndex + fraction * frameCount)),
     });
+    hasPicture ||= result.sourceCount > 0;
+    decodeError ??= result.decodeError;
     onCheckpoint?.(getFraction(startFrameIndex + frameCount));
   }
+  // A file that says "No video" throughout is no result.
+  if (decodeError && !hasPicture) throw decodeError;
 
   const sound = planSound(parts);
   const partialPath = `${directory}/output.mp4`;

@@ -1,11 +1,11 @@
 import { LAYOUT } from '../../domain/edit/layout';
 import type { OverlayType } from '../../domain/edit/overlayItem';
-import { resolveTrimRange } from '../../domain/edit/projectTimes';
 import { applyEntitlement } from '../../domain/export/applyEntitlement';
 import type { ExportPart } from '../../domain/export/exportRequest';
+import { listClipsToProbe } from '../../domain/export/listClipsToProbe';
+import { selectSourceEvents } from '../../domain/export/selectSourceEvents';
 import type { ResolvedPart } from '../../domain/export/splitOutput';
 import { needsTelemetry } from '../../domain/overlay/widgets/createWidgetParts';
-import { doRangesOverlap } from '../../domain/time/timeRange';
 import { readEventData } from '../eventData';
 import {
   getCurrentEventAtom,
@@ -13,36 +13,58 @@ import {
   prepareEventClips,
   type OpenedEvent,
 } from '../library/eventAccess';
+import { getEventSummaryAtom } from '../library/eventSummaries';
 import { requireOpenedEventAtom } from '../library/openedEvent';
-import type { PreparationOptions } from '../library/probeStoredClips';
-
+import { getLocationKey, type PreparationOptions } from '../library/probeStoredClips';
 import type { StoreAccess } from '../storeAccess';
 import { loadEventTrackAtom } from '../telemetry/eventTelemetry';
 import { loadEventSnapshotsAtom } from '../vehicleData/eventVehicleData';
 
 const SNAPSHOT_OVERLAY_TYPES: OverlayType[] = ['vehicleData', 'infotainment', 'versionBadge'];
 
+/** Opens the events that now hold the part's source events. */
+async function openEvents({ get, set }: StoreAccess, part: ExportPart): Promise<OpenedEvent[]> {
+  const ids = (part.sourceEventIds ?? [part.eventId]).map((id) => get(getEventSummaryAtom(id))?.id ?? id);
+  const events: OpenedEvent[] = [];
+  for (const eventId of new Set(ids)) events.push(await set(requireOpenedEventAtom, eventId));
+  return events;
+}
+
+/** The first event gives the summary. */
+function joinEvents(events: readonly OpenedEvent[], { sourceEventIds }: ExportPart): OpenedEvent {
+  const { summary, timeline } = events[0] as OpenedEvent;
+  const timelines = events.map((event) => event.timeline);
+  return { summary, timeline: sourceEventIds ? selectSourceEvents(timelines, sourceEventIds) : timeline };
+}
+
 /**
- * Probing a cloud or hub clip downloads it, so only the trimmed segments are probed. Their exact durations
- * can move the trim's ends into a neighbor, which then needs another pass.
+ * Probes the cloud and hub clips that the part needs. Their exact durations can move the trim's ends into a
+ * neighbor or call for the other cameras, which takes another pass.
  */
-async function openTrimmedEvent(
+async function openProbedEvent(
   store: StoreAccess,
-  { eventId, project }: ExportPart,
+  part: ExportPart,
+  showsTelemetry: boolean,
   options: PreparationOptions,
 ): Promise<OpenedEvent> {
-  let event = await store.set(requireOpenedEventAtom, eventId);
-  for (let passIndex = 0; passIndex < event.timeline.segments.length; passIndex += 1) {
-    const trimRange = resolveTrimRange(project, event.timeline);
-    const segments = event.timeline.segments.filter(({ startMs, durationMs }) =>
-      doRangesOverlap(trimRange, { startMs, endMs: startMs + durationMs }),
-    );
-    const unprobedClips = listLinkedClips(segments).filter(({ isProbed }) => !isProbed);
-    if (unprobedClips.length === 0) break;
-    await prepareEventClips(store, event.summary.id, unprobedClips, options);
-    event = store.get(getCurrentEventAtom(eventId)) ?? event;
+  let events = await openEvents(store, part);
+  const requestedKeys = new Set<string>();
+  for (;;) {
+    const joinedEvent = joinEvents(events, part);
+    const eventData = readEventData(store.get, joinedEvent, [], []);
+    const keys = listClipsToProbe({ project: part.project, eventData }, showsTelemetry)
+      .map(({ location }) => getLocationKey(location))
+      .filter((key) => !requestedKeys.has(key));
+    if (keys.length === 0) return joinedEvent;
+    for (const key of keys) requestedKeys.add(key);
+    for (const { summary, timeline } of events) {
+      const clips = listLinkedClips(timeline.segments).filter(({ location }) =>
+        keys.includes(getLocationKey(location)),
+      );
+      await prepareEventClips(store, summary.id, clips, options);
+    }
+    events = events.map((event) => store.get(getCurrentEventAtom(event.summary.id)) ?? event);
   }
-  return event;
 }
 
 /** Loads telemetry and vehicle data only if the part shows them, which the many parts of a recap do not. */
@@ -57,7 +79,7 @@ export async function resolvePart(
   const showsTelemetry = project.layoutId === LAYOUT.interior || types.some(needsTelemetry);
   const showsSnapshots = types.some((type) => SNAPSHOT_OVERLAY_TYPES.includes(type));
 
-  const event = await openTrimmedEvent({ get, set }, part, options);
+  const event = await openProbedEvent({ get, set }, part, showsTelemetry, options);
   const snapshots = showsSnapshots ? await set(loadEventSnapshotsAtom, event) : [];
   const track = showsTelemetry ? await set(loadEventTrackAtom, event.timeline, options.signal) : [];
   return { project, eventData: readEventData(get, event, track, snapshots) };

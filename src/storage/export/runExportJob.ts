@@ -5,11 +5,15 @@ import { estimateRemainingMs, measureRate } from '../../domain/import/transferRa
 import { getServices } from '../../services/services';
 import { getEventSummaryAtom } from '../library/eventSummaries';
 import { deleteUnneededFiles } from './exportCleanup';
-import { getExportJobAtom, renderingProgressAtom, updateJobAtom, type JobProgress } from './exportJobs';
+import {
+  getExportJobAtom,
+  isInForegroundAtom,
+  renderingProgressAtom,
+  updateJobAtom,
+  type JobProgress,
+} from './exportJobs';
 import { getOutputPath, getWorkDirectory } from './exportPaths';
 import { renderExportAtom } from './renderExport';
-
-export const isInForegroundAtom = atom(true);
 
 const MAX_REPORT_INTERVAL_MS = 1000;
 

@@ -3,9 +3,8 @@ import type { Unsubscribe } from '../../services/device';
 import { getServices } from '../../services/services';
 import type { AppStore } from '../appStore';
 import { deleteOrphanedFiles } from './exportCleanup';
-import { exportJobRecords, exportJobsAtom, updateJobAtom } from './exportJobs';
+import { exportJobRecords, exportJobsAtom, isInForegroundAtom, updateJobAtom } from './exportJobs';
 import { runExportQueueAtom } from './exportQueue';
-import { isInForegroundAtom } from './runExportJob';
 
 async function cleanUpAndRunQueue(store: AppStore): Promise<void> {
   const cancelledJobs = store.get(exportJobsAtom).filter(({ state }) => state.status === 'cancelled');

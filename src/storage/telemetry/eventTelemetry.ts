@@ -27,8 +27,10 @@ const LOADING_TELEMETRY: EventTelemetry = { status: 'loading', track: [], analys
 /** The wait before a segment is tried again whose drive was unplugged or whose download was evicted. */
 const RETRY_DELAY_MS = 3000;
 
+/** An export probes only the cameras that it needs. */
 function isProbed(segment: TimelineSegment): boolean {
-  return Object.values(segment.clips).every((clip) => clip.status !== 'unprobed');
+  const statuses = Object.values(segment.clips).map(({ status }) => status);
+  return statuses.includes('ok') || !statuses.includes('unprobed');
 }
 
 /** Orders the probed segments by their distance from the trigger, which is where the player opens. */
