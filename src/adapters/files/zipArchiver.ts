@@ -5,7 +5,10 @@ import type { ContainerFiles } from '../../services/containerFiles';
 import { runCancellable } from '../runCancellable';
 import { toStorageError } from './toStorageError';
 
-/** The library counts progress in files and notices a cancellation only between them, or at the end. */
+/**
+ * On Android the library reports progress and notices a cancellation only between the direct children of
+ * `directoryPath`. On iOS it reports progress per file and notices a cancellation only at the end.
+ */
 export function createZipArchiver(files: ContainerFiles): Archiver {
   // The library removes the scheme of a URI but does not decode it.
   const getSystemPath = (path: string): string =>
