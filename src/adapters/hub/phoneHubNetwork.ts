@@ -25,8 +25,6 @@ async function discoverCandidates(onCandidate: (candidate: HubCandidate) => void
   TESLAUSB_CANDIDATES.forEach((candidate) => onCandidate(candidate));
   const zeroconf = new Zeroconf();
   zeroconf.on('resolved', (service) => onCandidate(toCandidate(service)));
-  // An emitter throws without this listener. A service that fails to resolve is simply not a candidate.
-  zeroconf.on('error', () => undefined);
   zeroconf.scan(SERVICE_TYPE);
   await new Promise((resolve) => setTimeout(resolve, DISCOVERY_DURATION_MS));
   zeroconf.stop();
