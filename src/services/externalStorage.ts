@@ -8,8 +8,12 @@ export type ExternalDirectory = {
   name: string;
 };
 
-/** A child's `uri` cannot be derived from its parent's: Android addresses documents by identifier. */
-export type ExternalEntry = DirectoryEntry & { uri: string };
+export type ExternalEntry = Omit<DirectoryEntry, 'sizeBytes'> & {
+  /** Cannot be derived from the parent's: Android addresses documents by identifier. */
+  uri: string;
+  /** Null if the provider reports no size. */
+  sizeBytes: number | null;
+};
 
 /** Read-only access to USB drives and cloud directories. Every failure is a `StorageError`. */
 export interface ExternalStorage {

@@ -1,9 +1,10 @@
 import { getFileName, getParentPath, joinPath } from '../../domain/files/filePath';
 import { StorageError } from '../../domain/files/storageError';
-import { throwIfCancelled } from '../../domain/files/transfer';
+import { createSilentTransfer, throwIfCancelled } from '../../domain/files/transfer';
 import { isIgnoredDirectory } from '../../domain/recording/fileNames';
 import type { ExternalDirectory, ExternalEntry } from '../../services/externalStorage';
 import { getServices } from '../../services/services';
+import { STREAM_CACHE_DIRECTORY } from '../library/containerPaths';
 import type { StoreAccess } from '../storeAccess';
 import { directoryRoots, type DirectoryKind } from './directoryRoots';
 import type { FootageSource, ListingVisitor } from './footageSource';
@@ -19,7 +20,7 @@ export function createDirectorySource(
   rootId: string,
   kind: DirectoryKind,
 ): FootageSource {
-  const { externalStorage, files } = getServices(get);
+  const { device, externalStorage, files } = getServices(get);
   const listingsByPath = new Map<string, EntriesByName>();
 
   async function resolveRoot(): Promise<ExternalDirectory> {
@@ -50,6 +51,22 @@ export function createDirectorySource(
     const entry = await findEntry(filePath);
     if (!entry) throw new StorageError('notFound', `filePath ${filePath} is absent from rootId ${rootId}`);
     return entry.uri;
+  }
+
+  /** If the provider reports no size, the file is downloaded to measure it. */
+  async function getFileSize(filePath: string): Promise<number | null> {
+    const entry = await findEntry(filePath);
+    if (!entry) return null;
+    if (entry.sizeBytes !== null) return entry.sizeBytes;
+    const temporaryPath = `${STREAM_CACHE_DIRECTORY}/${device.createRandomId()}`;
+    try {
+      await files.createDirectory(STREAM_CACHE_DIRECTORY);
+      await externalStorage.copyFile(entry.uri, files.getUri(temporaryPath), createSilentTransfer());
+      entry.sizeBytes = await files.getFileSize(temporaryPath);
+      return entry.sizeBytes;
+    } finally {
+      await files.deletePath(temporaryPath);
+    }
   }
 
   async function connect(): Promise<void> {
@@ -111,7 +128,7 @@ export function createDirectorySource(
     kind,
     connect,
     listDirectories,
-    getFileSize: async (filePath) => (await findEntry(filePath))?.sizeBytes ?? null,
+    getFileSize,
     copyFile: async (filePath, destinationPath, options) =>
       externalStorage.copyFile(await getFileUri(filePath), files.getUri(destinationPath), options),
     getLocalUri: kind === 'drive' ? getFileUri : null,
