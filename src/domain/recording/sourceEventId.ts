@@ -3,6 +3,7 @@ import { formatFileTimestamp } from './fileNames';
 
 // An id is also a directory name, and the key under which devices exchange annotations.
 const VARIANT_SEPARATOR = '.';
+const VIDEO_ID_PREFIX = 'video-';
 const CONTENT_HASH_LENGTH = 32;
 
 export function createDirectoryEventId(directoryTimestamp: LocalTimestamp): string {
@@ -14,7 +15,11 @@ export function createRecentEventId(segmentTimestamp: LocalTimestamp): string {
 }
 
 export function createVideoEventId(sha256: string): string {
-  return `video-${sha256.slice(0, CONTENT_HASH_LENGTH)}`;
+  return `${VIDEO_ID_PREFIX}${sha256.slice(0, CONTENT_HASH_LENGTH)}`;
+}
+
+export function isVideoEventId(id: string): boolean {
+  return id.startsWith(VIDEO_ID_PREFIX);
 }
 
 /** Returns the id of a different recording whose names collide with those of `id`. */

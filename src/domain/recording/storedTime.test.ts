@@ -34,3 +34,13 @@ test('ends a range with the event after a split', () => {
 test('has no event time for a segment of another source event', () => {
   expect(toEventTimeMs(buildTimeline({ sourceEventId: 'other' }), toStoredTime(timeline, 5000))).toBeNull();
 });
+
+test.each([
+  ['video-0123456789abcdef0123456789abcdef', 5000],
+  ['event-2026-11-15_09-00-00', null],
+])('a time in %s resolves to %s where the segment has another timestamp', (sourceEventId, expectedTimeMs) => {
+  const storedTime = toStoredTime(buildTimeline({ sourceEventId }), 5000);
+  const otherTimeline = buildTimeline({ sourceEventId, startLocalTime: '2026-11-15T12:00:00' });
+
+  expect(toEventTimeMs(otherTimeline, storedTime)).toBe(expectedTimeMs);
+});

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { localTimestampSchema } from '../time/localTimestamp';
 import type { TimeRange } from '../time/timeRange';
 import { findSegmentAt, type EventTimeline } from './eventTimeline';
+import { isVideoEventId } from './sourceEventId';
 
 // Event time shifts when a segment is added, repaired or merged, so stored times count from a segment.
 const segmentReferenceSchema = z.object({
@@ -45,9 +46,11 @@ export function toEventRange(timeline: EventTimeline, storedRange: StoredRange):
 }
 
 function findSegmentStartMs(timeline: EventTimeline, reference: SegmentReference): number | null {
+  // A Photos video is one segment, whose timestamp depends on the time and time zone of its import.
+  const isVideo = isVideoEventId(reference.sourceEventId);
   const segment = timeline.segments.find(
     ({ sourceEventId, timestamp }) =>
-      sourceEventId === reference.sourceEventId && timestamp === reference.segmentTimestamp,
+      sourceEventId === reference.sourceEventId && (isVideo || timestamp === reference.segmentTimestamp),
   );
   return segment?.startMs ?? null;
 }
