@@ -13,6 +13,7 @@ import { startDownloadQueue } from './storage/hub/startDownloadQueue';
 import { startLibraryMaintenance } from './storage/library/startLibraryMaintenance';
 import { startEntitlementRefresh } from './storage/pro/startEntitlementRefresh';
 import { startSync } from './storage/sync/startSync';
+import { startSignOutRetry } from './storage/vehicleData/startSignOutRetry';
 import { ToastHost } from './ui/ToastHost';
 
 /** Work that outlives every screen. Each function returns the function that stops it. */
@@ -22,6 +23,7 @@ const BACKGROUND_WORKERS = [
   startExportQueue,
   startDownloadQueue,
   startSync,
+  startSignOutRetry,
 ];
 
 export function App({ services }: { services: Services }): ReactNode {

@@ -5,7 +5,7 @@ import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVe
 import { createTestStore } from '../../../test/testServices';
 import { useEventVehicleData } from './useEventVehicleData';
 
-const EVENT = { summary: { id: 'event' }, timeline: buildTimeline() };
+const EVENT = { timeline: buildTimeline() };
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());

@@ -1,5 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { getEventId } from '../../domain/recording/timelineIds';
 import { getRecordedRange } from '../../domain/vehicleData/eventSnapshots';
 import {
   getEventVehicleDataAtom,
@@ -10,17 +11,20 @@ import {
 import { signedInEmailAtom } from '../../storage/vehicleData/vehicleDataSession';
 
 /** Returns the cached snapshots at once, requests the current ones, and retries while mounted. */
-export function useEventVehicleData({ summary, timeline }: VehicleDataEvent): EventVehicleData {
+export function useEventVehicleData({ timeline }: VehicleDataEvent): EventVehicleData {
   const refreshEventVehicleData = useSetAtom(refreshEventVehicleDataAtom);
   const signedInEmail = useAtomValue(signedInEmailAtom);
   const { startEpochMs, endEpochMs } = useMemo(() => getRecordedRange(timeline), [timeline]);
+  // Probing a clip replaces `timeline`, but only a changed range needs another request.
+  const refreshSnapshots = useEffectEvent(() => refreshEventVehicleData(timeline));
+  const eventId = getEventId(timeline);
 
   useEffect(() => {
     let isActive = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     async function requestSnapshots(): Promise<void> {
-      const retryDelayMs = await refreshEventVehicleData(summary.id, { startEpochMs, endEpochMs });
+      const retryDelayMs = await refreshSnapshots();
       if (isActive && retryDelayMs !== null) retryTimer = setTimeout(requestSnapshots, retryDelayMs);
     }
 
@@ -29,7 +33,7 @@ export function useEventVehicleData({ summary, timeline }: VehicleDataEvent): Ev
       isActive = false;
       clearTimeout(retryTimer);
     };
-  }, [refreshEventVehicleData, signedInEmail, summary.id, startEpochMs, endEpochMs]);
+  }, [signedInEmail, eventId, startEpochMs, endEpochMs]);
 
-  return useAtomValue(getEventVehicleDataAtom(summary.id));
+  return useAtomValue(getEventVehicleDataAtom(timeline));
 }

@@ -17,7 +17,10 @@ export function findSnapshotAt(
   return findNearestSnapshot(snapshots, epochMs);
 }
 
-export function getRecordedRange({ segments, utcOffsetMinutes }: EventTimeline): EpochRange {
+export function getRecordedRange({
+  segments,
+  utcOffsetMinutes,
+}: Pick<EventTimeline, 'segments' | 'utcOffsetMinutes'>): EpochRange {
   const range = { startEpochMs: Infinity, endEpochMs: -Infinity };
   for (const { timestamp, durationMs } of segments) {
     const startEpochMs = convertLocalToEpochMs(toLocalMs(timestamp), utcOffsetMinutes);

@@ -4,7 +4,6 @@ import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVe
 import storedSession from '../../../test/fixtures/storedFormats/vehicleDataSession.v1.json';
 import storedSnapshots from '../../../test/fixtures/storedFormats/vehicleDataSnapshots.v1.json';
 import { createTestStore } from '../../../test/testServices';
-import { getRecordedRange } from '../../domain/vehicleData/eventSnapshots';
 import { createAppStore } from '../appStore';
 import {
   getEventVehicleDataAtom,
@@ -14,17 +13,20 @@ import {
 import { signedInEmailAtom, signOutAtom } from './vehicleDataSession';
 
 const EVENT = {
-  summary: { id: 'event' },
-  timeline: buildTimeline({ startLocalTime: '2026-09-14T16:42:00', utcOffsetMinutes: -420 }),
+  timeline: buildTimeline({
+    sourceEventId: 'event',
+    startLocalTime: '2026-09-14T16:42:00',
+    utcOffsetMinutes: -420,
+  }),
 };
-const stateAtom = getEventVehicleDataAtom('event');
+const stateAtom = getEventVehicleDataAtom(EVENT.timeline);
 
 async function createSignedInApp() {
   const vehicleData = createTestVehicleData();
   const clock = { monotonicMs: 0, getEpochMs: () => 0, getMonotonicMs: () => clock.monotonicMs };
   const { store, services } = createTestStore({ vehicleData, clock });
   await signInToVehicleData(store);
-  const refresh = () => store.set(refreshEventVehicleDataAtom, 'event', getRecordedRange(EVENT.timeline));
+  const refresh = () => store.set(refreshEventVehicleDataAtom, EVENT.timeline);
   return { store, services, vehicleData, clock, refresh };
 }
 
@@ -64,6 +66,30 @@ test.each([
     expect(store.get(stateAtom).status).toBe(expectedStatus);
   },
 );
+
+describe('after the trial', () => {
+  const nextTimeline = buildTimeline({
+    sourceEventId: 'next',
+    startLocalTime: '2026-09-14T16:43:00',
+    utcOffsetMinutes: -420,
+  });
+  const mergedTimeline = {
+    ...EVENT.timeline,
+    segments: [...EVENT.timeline.segments, ...nextTimeline.segments],
+  };
+
+  test.each([
+    ['merge', [EVENT.timeline, nextTimeline], mergedTimeline, 14],
+    ['split', [mergedTimeline], nextTimeline, 8],
+  ])('a %s keeps the cached snapshots', async (_title, openedTimelines, timeline, expectedCount) => {
+    const { store, vehicleData } = await createSignedInApp();
+    for (const openedTimeline of openedTimelines)
+      await store.set(refreshEventVehicleDataAtom, openedTimeline);
+    vehicleData.failRequests('trial_ended');
+
+    expect(await store.set(loadEventSnapshotsAtom, { timeline })).toHaveLength(expectedCount);
+  });
+});
 
 test('sends no request until Retry-After has passed', async () => {
   const { store, vehicleData, clock, refresh } = await createSignedInApp();

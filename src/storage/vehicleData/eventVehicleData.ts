@@ -1,16 +1,17 @@
-import { atom } from 'jotai';
+import { atom, type Atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import { getEventId } from '../../domain/recording/timelineIds';
 import { getRetryDelayMs } from '../../domain/sync/syncSchedule';
-import { getMatchableRange, getRecordedRange, trimSnapshots } from '../../domain/vehicleData/eventSnapshots';
-import type { EpochRange, VehicleDataSnapshot } from '../../domain/vehicleData/vehicleDataSnapshot';
+import { getMatchableRange, getRecordedRange } from '../../domain/vehicleData/eventSnapshots';
+import type { VehicleDataSnapshot } from '../../domain/vehicleData/vehicleDataSnapshot';
 import { getRetryAfterMs, hasBackendErrorCode } from '../../services/backendError';
 import { getServices } from '../../services/services';
-import { snapshotCache } from './snapshotCache';
+import { cacheSnapshotsAtom, readCachedSnapshots } from './snapshotCache';
 import { sendSignedInRequest, signedInEmailAtom, vehicleDataSessionAtom } from './vehicleDataSession';
 
 /** An `OpenedEvent` satisfies this type. */
-export type VehicleDataEvent = { summary: { id: string }; timeline: EventTimeline };
+export type VehicleDataEvent = { timeline: EventTimeline };
 
 type RequestStatus = 'loading' | 'ready' | 'retrying' | 'trialEnded';
 
@@ -20,8 +21,6 @@ export type EventVehicleData = {
   snapshots: readonly VehicleDataSnapshot[];
 };
 
-const NO_SNAPSHOTS: readonly VehicleDataSnapshot[] = [];
-
 const getRequestStatusAtom = atomFamily<string, ReturnType<typeof atom<RequestStatus>>>(() =>
   atom<RequestStatus>('loading'),
 );
@@ -29,24 +28,35 @@ const getRequestStatusAtom = atomFamily<string, ReturnType<typeof atom<RequestSt
 /** Shared by all events, because the backend's rate limit applies to the device. */
 const backoffAtom = atom({ failureCount: 0, earliestRequestMonotonicMs: 0 });
 
-export const getEventVehicleDataAtom = atomFamily((eventId: string) =>
-  atom((get): EventVehicleData => {
-    const snapshots = get(snapshotCache.getRecordAtom(eventId))?.snapshots ?? NO_SNAPSHOTS;
+const vehicleDataAtomsByTimeline = new WeakMap<EventTimeline, Atom<EventVehicleData>>();
+
+function createEventVehicleDataAtom(timeline: EventTimeline): Atom<EventVehicleData> {
+  const snapshotsAtom = atom((get) => readCachedSnapshots(get, timeline));
+  const requestStatusAtom = getRequestStatusAtom(getEventId(timeline));
+  return atom((get): EventVehicleData => {
+    const snapshots = get(snapshotsAtom);
     if (!getServices(get).vehicleData) return { status: 'notConfigured', snapshots };
     const { status } = get(vehicleDataSessionAtom);
-    return { status: status === 'signedIn' ? get(getRequestStatusAtom(eventId)) : status, snapshots };
-  }),
-);
+    return { status: status === 'signedIn' ? get(requestStatusAtom) : status, snapshots };
+  });
+}
+
+/** The same `timeline` object gives the same atom. */
+export function getEventVehicleDataAtom(timeline: EventTimeline): Atom<EventVehicleData> {
+  const vehicleDataAtom = vehicleDataAtomsByTimeline.get(timeline) ?? createEventVehicleDataAtom(timeline);
+  vehicleDataAtomsByTimeline.set(timeline, vehicleDataAtom);
+  return vehicleDataAtom;
+}
 
 /** Updates the event's cache. Resolves to the delay before a retry, or null if none is needed. */
 export const refreshEventVehicleDataAtom = atom(
   null,
-  async (get, set, eventId: string, recordedRange: EpochRange): Promise<number | null> => {
+  async (get, set, timeline: EventTimeline): Promise<number | null> => {
     const { clock, vehicleData } = getServices(get);
     const email = get(signedInEmailAtom);
     if (!vehicleData || email === null) return null;
 
-    const statusAtom = getRequestStatusAtom(eventId);
+    const statusAtom = getRequestStatusAtom(getEventId(timeline));
     const remainingDelayMs = get(backoffAtom).earliestRequestMonotonicMs - clock.getMonotonicMs();
     if (remainingDelayMs > 0) {
       set(statusAtom, 'retrying');
@@ -54,12 +64,10 @@ export const refreshEventVehicleDataAtom = atom(
     }
 
     try {
-      const range = getMatchableRange(recordedRange);
+      const range = getMatchableRange(getRecordedRange(timeline));
       const snapshots = await sendSignedInRequest(get, set, () => vehicleData.listSnapshots(range));
       if (email !== get(signedInEmailAtom)) return null;
-      set(snapshotCache.saveRecordsAtom, [
-        { id: eventId, snapshots: trimSnapshots(snapshots, recordedRange) },
-      ]);
+      set(cacheSnapshotsAtom, timeline, snapshots);
       set(backoffAtom, { failureCount: 0, earliestRequestMonotonicMs: 0 });
       set(statusAtom, 'ready');
       return null;
@@ -79,10 +87,7 @@ export const refreshEventVehicleDataAtom = atom(
 );
 
 /** Requests the event's snapshots once. If the request fails, it resolves to the cached ones. */
-export const loadEventSnapshotsAtom = atom(
-  null,
-  async (get, set, { summary, timeline }: VehicleDataEvent) => {
-    await set(refreshEventVehicleDataAtom, summary.id, getRecordedRange(timeline));
-    return get(getEventVehicleDataAtom(summary.id)).snapshots;
-  },
-);
+export const loadEventSnapshotsAtom = atom(null, async (get, set, { timeline }: VehicleDataEvent) => {
+  await set(refreshEventVehicleDataAtom, timeline);
+  return get(getEventVehicleDataAtom(timeline)).snapshots;
+});

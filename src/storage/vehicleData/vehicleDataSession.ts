@@ -8,7 +8,8 @@ import { createRecordAtom } from '../records/singleRecord';
 import { clearSnapshotCacheAtom } from './snapshotCache';
 
 const sessionSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('signedOut') }),
+  // `isUnconfirmed`: the backend has not yet acknowledged the sign-out.
+  z.object({ status: z.literal('signedOut'), isUnconfirmed: z.boolean().optional() }),
   // The backend answered 401. The cached snapshots of `email` stay usable.
   z.object({ status: z.literal('expired'), email: z.string() }),
   z.object({ status: z.literal('signedIn'), email: z.string(), account: accountSchema }),
@@ -67,9 +68,19 @@ export const forgetVehicleDataSessionAtom = atom(null, (_get, set) => {
   set(clearSnapshotCacheAtom);
 });
 
-export const signOutAtom = atom(null, async (get, set) => {
+/** Tells the backend of a sign-out that it has not acknowledged. A failure leaves it unconfirmed. */
+export const confirmSignOutAtom = atom(null, async (get, set) => {
+  const session = get(vehicleDataSessionAtom);
+  if (session.status !== 'signedOut' || !session.isUnconfirmed) return;
   await getVehicleData(get).signOut();
-  set(forgetVehicleDataSessionAtom);
+  if (get(vehicleDataSessionAtom) === session) set(vehicleDataSessionAtom, { status: 'signedOut' });
+});
+
+/** Takes effect on this device at once, also while the backend is unreachable. */
+export const signOutAtom = atom(null, async (_get, set) => {
+  set(vehicleDataSessionAtom, { status: 'signedOut', isUnconfirmed: true });
+  set(clearSnapshotCacheAtom);
+  await set(confirmSignOutAtom).catch(() => undefined);
 });
 
 export const refreshAccountAtom = atom(null, async (get, set) => {
