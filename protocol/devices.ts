@@ -40,3 +40,9 @@ export type LinkedDevice = z.infer<typeof linkedDeviceSchema>;
 export const linkedDeviceListSchema = z.object({ devices: z.array(linkedDeviceSchema) });
 
 export const linkedDeviceParamsSchema = linkedDeviceSchema.pick({ id: true });
+
+export const dataDeletionQuerySchema = z.object({
+  scope: z.enum(['sync', 'all']).describe('`all` includes the vehicle data and requires a signed-in device.'),
+});
+
+export type DataDeletionScope = z.infer<typeof dataDeletionQuerySchema>['scope'];

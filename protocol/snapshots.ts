@@ -4,7 +4,14 @@ export const MAX_SNAPSHOTS_PER_UPLOAD = 1_000;
 export const MAX_ASSIST_VERSION_LENGTH = 40;
 export const MAX_SNAPSHOT_RANGE_MS = 6 * 3_600_000;
 
-const instantSchema = z.iso.datetime({ offset: true });
+const instantSchema = z.iso
+  .datetime({
+    offset: true,
+    abort: true,
+    error: 'must be ISO 8601 with seconds and a UTC offset, like 2026-09-14T16:42:00-07:00',
+  })
+  // Another year comes from a wrong clock or unit, and its snapshot would match no recording.
+  .refine((text) => text.startsWith('2'), 'must be in the years 2000 to 2999');
 
 const createMeasurementSchema = (minimum: number, maximum: number): z.ZodType<number | null | undefined> =>
   z.number().min(minimum).max(maximum).nullish();

@@ -6,7 +6,8 @@ export const MAX_RECORDS_PER_PUSH = 200;
 export const MAX_RECORDS_PER_PULL = 200;
 
 // The receiver validates each record separately, so that an invalid one does not fail its batch.
-const recordListSchema = z.array(z.union([syncRecordSchema, z.unknown()]));
+// The first option always matches; the second only describes a record in OpenAPI.
+const recordListSchema = z.array(z.union([z.unknown(), syncRecordSchema]));
 
 export const pushRequestSchema = z.object({ records: recordListSchema.min(1).max(MAX_RECORDS_PER_PUSH) });
 
@@ -35,7 +36,7 @@ export const pullResponseSchema = z.object({
   hasMore: z.boolean(),
   isRestarted: z
     .boolean()
-    .describe('The request had no cursor of this group, so the server may lack records pushed earlier.'),
+    .describe('The request had no valid cursor, so the server may lack records pushed earlier.'),
   serverTime: z.int().describe('Epoch milliseconds'),
 });
 

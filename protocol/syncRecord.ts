@@ -26,15 +26,31 @@ const annotationRecordSchema = z.object({
 const optionSchema = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
 const overlayListSchema = z.array(z.record(z.string(), optionSchema)).max(MAX_OVERLAY_COUNT);
 
+/** Reports one issue for the value. An issue for each element of a 1 MiB array takes seconds to build. */
+function createSingleIssueSchema(schema: z.ZodType, description: string): z.ZodUnknown {
+  return z
+    .unknown()
+    .refine((value) => z.validate(schema, value), { error: `must be ${description}`, abort: true })
+    .describe(description);
+}
+
 const templateRecordSchema = z
   .object({
     kind: z.literal('template'),
     ...commonFields,
     layoutId: z.int().min(1),
     orientation: z.enum(['portrait', 'landscape']),
-    overlays: overlayListSchema,
+    overlays: createSingleIssueSchema(
+      overlayListSchema,
+      `a list of at most ${MAX_OVERLAY_COUNT} flat objects`,
+    ),
   })
-  .catchall(z.union([optionSchema, overlayListSchema]));
+  .catchall(
+    createSingleIssueSchema(
+      z.union([optionSchema, overlayListSchema]),
+      'a scalar, or a list of strings or flat objects',
+    ),
+  );
 
 export const syncRecordSchema = z
   .discriminatedUnion('kind', [annotationRecordSchema, templateRecordSchema])

@@ -38,6 +38,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendErrorResponse,
   });
   const database = connectDatabase(options.databaseUrl, (error) =>
     app.log.warn({ err: error }, 'database connection lost'),

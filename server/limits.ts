@@ -22,7 +22,8 @@ const CODE_ATTEMPT_LIMITS = [
 export const RATE_LIMITS = {
   registerDevice: [{ scope: 'client', maxCount: 100, windowMs: HOUR_MS }],
   redeemPairingCode: CODE_ATTEMPT_LIMITS,
-  signIn: [...CODE_ATTEMPT_LIMITS, { scope: 'email', maxCount: 20, windowMs: DAY_MS }],
+  signIn: CODE_ATTEMPT_LIMITS,
+  compareSignInCode: [{ scope: 'email', maxCount: 20, windowMs: DAY_MS }],
   requestSignInCode: [...CODE_ATTEMPT_LIMITS, { scope: 'email', maxCount: 5, windowMs: HOUR_MS }],
   sync: [{ scope: 'device', maxCount: 600, windowMs: MINUTE_MS }],
   manageDevices: [{ scope: 'device', maxCount: 120, windowMs: MINUTE_MS }],

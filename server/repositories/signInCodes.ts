@@ -1,6 +1,12 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../database';
 import { MAX_ATTEMPTS_PER_SIGN_IN_CODE } from '../limits';
 import { generateSignInCode, getCodeExpiry, hashText } from '../secrets';
+
+function matchUsableCode(deviceId: string, email: string, now: Date): Expression<SqlBool> {
+  return sql`device_id = ${deviceId} AND email_hash = ${hashText(email)}
+    AND expires_at > ${now} AND attempt_count < ${MAX_ATTEMPTS_PER_SIGN_IN_CODE}`;
+}
 
 /** Replaces the device's previous code. The code is valid only on this device and for `email`. */
 export async function createSignInCode(
@@ -24,6 +30,20 @@ export async function createSignInCode(
   return code;
 }
 
+export async function hasUsableSignInCode(
+  database: Database,
+  deviceId: string,
+  email: string,
+  now: Date,
+): Promise<boolean> {
+  const storedCode = await database
+    .selectFrom('sign_in_codes')
+    .select('device_id')
+    .where(matchUsableCode(deviceId, email, now))
+    .executeTakeFirst();
+  return storedCode !== undefined;
+}
+
 /** Counts the attempt, and deletes the code if it matches. Returns whether it matched. */
 export function consumeSignInCode(
   database: Database,
@@ -35,10 +55,7 @@ export function consumeSignInCode(
     const storedCode = await transaction
       .updateTable('sign_in_codes')
       .set((builder) => ({ attempt_count: builder('attempt_count', '+', 1) }))
-      .where('device_id', '=', deviceId)
-      .where('email_hash', '=', hashText(email))
-      .where('expires_at', '>', now)
-      .where('attempt_count', '<', MAX_ATTEMPTS_PER_SIGN_IN_CODE)
+      .where(matchUsableCode(deviceId, email, now))
       .returning('code_hash')
       .executeTakeFirst();
     if (!storedCode?.code_hash.equals(hashText(code))) return false;

@@ -1,4 +1,4 @@
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { LinkedDevice } from '../../protocol/devices';
 import { ApiError } from '../apiError';
 import type { Database } from '../database';
@@ -30,6 +30,7 @@ export async function lockGroups(
   }
 
   const groupIds = await readGroupIds();
+  await sql`SAVEPOINT before_group_locks`.execute(transaction);
   const groups = await transaction
     .selectFrom('sync_groups')
     .select(['id', 'last_sequence as lastSequence', 'record_count as recordCount'])
@@ -39,8 +40,10 @@ export async function lockGroups(
     .execute();
   // A pairing or an unlinking can move a device while this transaction waits for the lock.
   const hasMoved = (await readGroupIds()).some((groupId, index) => groupId !== groupIds[index]);
-  if (hasMoved) return lockGroups(transaction, deviceIds);
-  return groupIds.map((groupId) => groups.find(({ id }) => id === groupId));
+  if (!hasMoved) return groupIds.map((groupId) => groups.find(({ id }) => id === groupId));
+  // Keeping these locks would acquire the next ones out of `id` order, which can deadlock.
+  await sql`ROLLBACK TO SAVEPOINT before_group_locks`.execute(transaction);
+  return lockGroups(transaction, deviceIds);
 }
 
 export async function lockRequiredGroup(transaction: Database, deviceId: string): Promise<SyncGroup> {

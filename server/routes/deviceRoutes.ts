@@ -1,11 +1,12 @@
 import {
+  dataDeletionQuerySchema,
   enableSyncRequestSchema,
   linkedDeviceListSchema,
   linkedDeviceParamsSchema,
   pairingCodeResponseSchema,
   pairingRequestSchema,
 } from '../../protocol/devices';
-import { getDevice, getLinkedDevice } from '../http/authentication';
+import { getAccountId, getDevice, getLinkedDevice } from '../http/authentication';
 import { EMPTY_RESPONSES, ERROR_RESPONSES } from '../http/errorResponses';
 import { enforceRateLimits } from '../http/rateLimiting';
 import type { RoutePlugin } from '../http/serverContext';
@@ -93,13 +94,15 @@ export const registerDeviceRoutes: RoutePlugin = async (app, context) => {
     '/v1/data',
     {
       schema: {
-        summary: 'Delete the synced records, links, snapshots and upload key',
+        summary: 'Delete the synced records and links, and optionally the snapshots and upload key',
+        querystring: dataDeletionQuerySchema,
         response: EMPTY_RESPONSES,
       },
     },
     async (request, reply) => {
-      const { id, accountId } = getDevice(request);
-      await deleteGroupOfDevice(database, id);
+      // The app names what the user confirmed, because its sign-in state can differ from the server's.
+      const accountId = request.query.scope === 'all' ? getAccountId(request) : null;
+      await deleteGroupOfDevice(database, getDevice(request).id);
       if (accountId !== null) await deleteAccountData(database, accountId);
       return reply.status(204).send();
     },

@@ -5,7 +5,11 @@ import { EMPTY_RESPONSES, ERROR_RESPONSES } from '../http/errorResponses';
 import { enforceRateLimits } from '../http/rateLimiting';
 import type { RoutePlugin } from '../http/serverContext';
 import { getAccount, signInDevice } from '../repositories/accounts';
-import { consumeSignInCode, createSignInCode } from '../repositories/signInCodes';
+import { consumeSignInCode, createSignInCode, hasUsableSignInCode } from '../repositories/signInCodes';
+
+function createInvalidCodeError(): ApiError {
+  return new ApiError('invalid_code', 'The sign-in code is wrong, expired, used or out of attempts');
+}
 
 export const registerSignInRoutes: RoutePlugin = async (app, context) => {
   const { database, mailer, getCurrentTime } = context;
@@ -44,10 +48,11 @@ export const registerSignInRoutes: RoutePlugin = async (app, context) => {
       const { id } = getDevice(request);
       const { email } = request.body;
       const now = getCurrentTime();
-      await enforceRateLimits(context, request, 'signIn', { device: id, email });
-      if (!(await consumeSignInCode(database, id, request.body, now))) {
-        throw new ApiError('invalid_code', 'The sign-in code is wrong, expired, used or out of attempts');
-      }
+      await enforceRateLimits(context, request, 'signIn', { device: id });
+      // An attempt that cannot succeed is not counted against `email`, whose owner it would lock out.
+      if (!(await hasUsableSignInCode(database, id, email, now))) throw createInvalidCodeError();
+      await enforceRateLimits(context, request, 'compareSignInCode', { email });
+      if (!(await consumeSignInCode(database, id, request.body, now))) throw createInvalidCodeError();
       return getAccount(database, await signInDevice(database, id, email, now), now);
     },
   );

@@ -8,7 +8,7 @@ import {
   type PushResult,
 } from '../../protocol/sync';
 import { getRecordKey, syncRecordSchema, type SyncRecord } from '../../protocol/syncRecord';
-import { getLinkedDevice } from '../http/authentication';
+import { getDevice, getLinkedDevice } from '../http/authentication';
 import { ERROR_RESPONSES } from '../http/errorResponses';
 import { enforceRateLimits } from '../http/rateLimiting';
 import type { RoutePlugin } from '../http/serverContext';
@@ -22,10 +22,14 @@ const RECORD_LIMIT_RESULT: PushResult = {
   message: `Linked devices hold at most ${MAX_RECORDS_PER_GROUP} records`,
 };
 
-/** Returns null for a cursor of another group, or one that is ahead because the database was restored. */
-function parseCursor(cursor: string | undefined, groupId: string, lastSequence: number): number | null {
-  const [, cursorGroupId, sequenceText] = /^(.+):(\d+)$/.exec(cursor ?? '') ?? [];
-  return cursorGroupId === groupId && Number(sequenceText) <= lastSequence ? Number(sequenceText) : null;
+/** Returns null for a cursor of another group or database generation, or one beyond `lastSequence`. */
+function parseCursor(
+  cursor: string | undefined,
+  expectedPrefix: string,
+  lastSequence: number,
+): number | null {
+  const [, prefix, sequenceText] = /^(.+):(\d+)$/.exec(cursor ?? '') ?? [];
+  return prefix === expectedPrefix && Number(sequenceText) <= lastSequence ? Number(sequenceText) : null;
 }
 
 function validateRecord(value: unknown, now: Date): { status: 'valid'; record: SyncRecord } | PushResult {
@@ -56,7 +60,8 @@ export const registerSyncRoutes: RoutePlugin = async (app, context) => {
     },
     async (request) => {
       const { id, groupId, lastSequence } = getLinkedDevice(request);
-      const cursorSequence = parseCursor(request.query.cursor, groupId, lastSequence);
+      const cursorPrefix = `${groupId}:${getDevice(request).databaseGeneration}`;
+      const cursorSequence = parseCursor(request.query.cursor, cursorPrefix, lastSequence);
       const startSequence = cursorSequence ?? 0;
       // A poll without changes is not counted: counting would cost more than answering it.
       const hasChanges = startSequence < lastSequence;
@@ -67,7 +72,7 @@ export const registerSyncRoutes: RoutePlugin = async (app, context) => {
       const endSequence = rows.at(-1)?.sequence ?? startSequence;
       return {
         records: rows.map(({ record }) => record),
-        cursor: `${groupId}:${endSequence}`,
+        cursor: `${cursorPrefix}:${endSequence}`,
         hasMore: rows.length === MAX_RECORDS_PER_PULL,
         isRestarted: cursorSequence === null,
         serverTime: getCurrentTime().getTime(),

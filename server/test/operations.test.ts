@@ -143,3 +143,13 @@ test('cleanup removes expired rows and unused devices, and keeps the devices in 
   expect((await syncingDevice.pull()).records).toEqual([]);
   expect((await signedInDevice.send('GET', '/v1/account')).status).toBe(200);
 });
+
+test.each(['/v1/%zz', `/v1/sync/devices/${'a'.repeat(300)}`])(
+  'refuses malformed path %# with the documented error body',
+  async (path) => {
+    expect((await backend.send('DELETE', path)).body).toEqual({
+      code: 'invalid_request',
+      message: expect.any(String),
+    });
+  },
+);

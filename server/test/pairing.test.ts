@@ -179,11 +179,26 @@ test("deleting the server data unlinks every device and spares another user's re
   await phone.push(buildAnnotationRecord({ id: 'deleted' }));
   await otherUser.push(buildAnnotationRecord());
 
-  expect((await phone.send('DELETE', '/v1/data')).status).toBe(204);
+  expect((await phone.send('DELETE', '/v1/data?scope=sync')).status).toBe(204);
 
   expect((await tablet.push(buildAnnotationRecord({ id: 'deleted' }))).code).toBe('not_linked');
   expect(await backend.runSql(`SELECT FROM sync_records WHERE record_key = 'annotation/deleted'`)).toEqual(
     [],
   );
   expect((await otherUser.pull()).records).toHaveLength(1);
+});
+
+test('eight devices that redeem codes concurrently end in one group with all their records', async () => {
+  for (let roundIndex = 0; roundIndex < 3; roundIndex += 1) {
+    const devices = await Promise.all(Array.from({ length: 8 }, () => backend.registerSyncingDevice()));
+    const codes = await Promise.all(devices.map((device) => device.createPairingCode()));
+
+    const [responses] = await Promise.all([
+      Promise.all(devices.map((device, index) => device.redeemPairingCode(codes.at(index - 1)))),
+      ...devices.map((device, index) => device.push(buildAnnotationRecord({ id: `record-${index}` }))),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual(Array(8).fill(204));
+    expect((await devices[0].pull()).records).toHaveLength(8);
+  }
 });

@@ -93,13 +93,23 @@ test('a device requests ten codes an hour, whatever the address', async () => {
 });
 
 test('an address gets 20 attempts a day, whatever the device and client address', async () => {
-  const body = { email: createUniqueEmail(), code: '000000' };
+  const email = createUniqueEmail();
   const statuses = [];
-  for (let index = 0; index < 21; index += 1) {
-    statuses.push((await (await backend.registerDevice()).send('POST', '/v1/session', body)).status);
+  for (const attemptCount of [5, 5, 5, 5, 1]) {
+    const { code, submitCode } = await requestCodeOnNewDevice(email);
+    for (let index = 0; index < attemptCount; index += 1)
+      statuses.push((await submitCode(createWrongCode(code))).status);
   }
 
   expect(statuses).toEqual([...Array(20).fill(400), 429]);
+});
+
+test('attempts from devices without a mailed code do not lock the owner out', async () => {
+  const body = { email: createUniqueEmail(), code: '000000' };
+  for (let index = 0; index < 21; index += 1)
+    await (await backend.registerDevice()).send('POST', '/v1/session', body);
+
+  expect((await (await backend.registerDevice()).signIn(body.email)).status).toBe(200);
 });
 
 test('a known and an unknown address get the same responses', async () => {
@@ -155,7 +165,7 @@ test.each([
 ])('%s keeps the earlier trial start', async (_title, { isNewDevice, isNewEmail, isDataDeleted }) => {
   const [device, email] = [await backend.registerDevice(), createUniqueEmail()];
   await device.signIn(email);
-  if (isDataDeleted) await device.send('DELETE', '/v1/data');
+  if (isDataDeleted) await device.send('DELETE', '/v1/data?scope=all');
   backend.clock.epochMs += 3 * DAY_MS;
 
   const secondDevice = isNewDevice ? await backend.registerDevice() : device;

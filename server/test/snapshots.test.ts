@@ -83,7 +83,9 @@ test.each([
 });
 
 test.each([
-  [{ at: '2026-09-14T16:42:00' }, 'snapshots/1/at'],
+  [{ at: '2026-09-14T16:42:00' }, 'snapshots/1/at must be ISO 8601 with seconds and a UTC offset'],
+  [{ at: '1999-12-31T23:59:59Z' }, 'years 2000 to 2999'],
+  [{ at: '3000-01-01T00:00:00Z' }, 'years 2000 to 2999'],
   [{ batteryPct: 101 }, 'snapshots/1/batteryPct'],
   [{ assistVersion: 'v\u0000' }, 'snapshots/1/assistVersion'],
   [{ battery_level: 72 }, 'battery_level'],
@@ -147,7 +149,7 @@ test("deleting the server data removes the snapshots, the key and every sign-in,
   await secondDevice.signIn(email);
   await Promise.all([upload(SNAPSHOT), otherOwner.upload(SNAPSHOT)]);
 
-  await secondDevice.send('DELETE', '/v1/data');
+  await secondDevice.send('DELETE', '/v1/data?scope=all');
 
   expect([(await read()).status, (await upload(SNAPSHOT)).status]).toEqual([401, 401]);
   await device.signIn(email);

@@ -1,4 +1,4 @@
-import type { LinkedDevice } from '../../protocol/devices';
+import type { DataDeletionScope, LinkedDevice } from '../../protocol/devices';
 import type { PullResponse, PushResult } from '../../protocol/sync';
 
 /** Sync and pairing. It sends nothing until a function is called; a failure rejects with a `BackendError`. */
@@ -12,6 +12,6 @@ export interface Backend {
   redeemPairingCode(code: string): Promise<void>;
   listLinkedDevices(): Promise<LinkedDevice[]>;
   unlinkDevice(deviceId: string): Promise<void>;
-  /** Deletes the synced records and links, and the vehicle data of the signed-in address. */
-  deleteServerData(): Promise<void>;
+  /** Deletes the synced records and links, and with `all` also the vehicle data of the signed-in address. */
+  deleteServerData(scope: DataDeletionScope): Promise<void>;
 }

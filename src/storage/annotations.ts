@@ -1,4 +1,4 @@
-import { atom, type Atom, type Getter } from 'jotai';
+import { atom, type Atom } from 'jotai';
 import {
   annotationInputSchema,
   annotationSchema,
@@ -10,6 +10,7 @@ import type { EventTimeline } from '../domain/recording/eventTimeline';
 import { toStoredRange } from '../domain/recording/storedTime';
 import { getServices } from '../services/services';
 import { createRecordCollection } from './records/recordCollection';
+import { getNextUpdatedAt } from './sync/editClock';
 
 export const annotationRecords = createRecordCollection({ name: 'annotations', schema: annotationSchema });
 
@@ -24,19 +25,13 @@ export function getAnnotationsAtom(timeline: EventTimeline): Atom<TimelineAnnota
   return annotationsAtom;
 }
 
-/** An edit has to win over the version that it replaces, even if that came from a clock that is ahead. */
-function getNextUpdatedAt(get: Getter, id: string): number {
-  const previousUpdatedAt = get(annotationRecords.getRecordAtom(id))?.updatedAt ?? 0;
-  return Math.max(Math.floor(getServices(get).clock.getEpochMs()), previousUpdatedAt + 1);
-}
-
 /** Adds an annotation if `annotationId` is null. Invalid `input` and a failed write throw. */
 export const saveAnnotationAtom = atom(
   null,
   (get, set, timeline: EventTimeline, annotationId: string | null, input: AnnotationInput): void => {
     const { name, color, ...range } = annotationInputSchema.parse(input);
     const id = annotationId ?? getServices(get).device.createRandomId();
-    const updatedAt = getNextUpdatedAt(get, id);
+    const updatedAt = getNextUpdatedAt(get, get(annotationRecords.getRecordAtom(id))?.updatedAt ?? 0);
     set(annotationRecords.saveRecordsAtom, [
       { id, name, color, ...toStoredRange(timeline, range), updatedAt, deleted: false },
     ]);
@@ -47,5 +42,7 @@ export const saveAnnotationAtom = atom(
 export const setAnnotationDeletedAtom = atom(null, (get, set, id: string, deleted: boolean): void => {
   const annotation = get(annotationRecords.getRecordAtom(id));
   if (!annotation) return;
-  set(annotationRecords.saveRecordsAtom, [{ ...annotation, deleted, updatedAt: getNextUpdatedAt(get, id) }]);
+  set(annotationRecords.saveRecordsAtom, [
+    { ...annotation, deleted, updatedAt: getNextUpdatedAt(get, annotation.updatedAt) },
+  ]);
 });

@@ -3,6 +3,7 @@ import { extractStyle, type ProjectStyle } from '../domain/edit/projectStyle';
 import { templateSchema, type Template } from '../domain/edit/template';
 import { getServices } from '../services/services';
 import { createRecordCollection } from './records/recordCollection';
+import { getNextUpdatedAt, readEditClock } from './sync/editClock';
 
 /** Includes tombstones, for sync. */
 export const templateCollection = createRecordCollection({ name: 'template', schema: templateSchema });
@@ -15,14 +16,13 @@ export const savedTemplatesAtom = atom((get) =>
 );
 
 export const createTemplateAtom = atom(null, (get, set, name: string, style: ProjectStyle) => {
-  const { clock, device } = getServices(get);
-  const identity = { id: device.createRandomId(), name, updatedAt: clock.getEpochMs(), deleted: false };
+  const { device } = getServices(get);
+  const identity = { id: device.createRandomId(), name, updatedAt: readEditClock(get), deleted: false };
   set(templateCollection.saveRecordsAtom, [{ ...extractStyle(style), ...identity }]);
 });
 
 const updateTemplateAtom = atom(null, (get, set, template: Template, changes: Partial<Template>) => {
-  // The change must win over the stored version even if another device's clock is ahead.
-  const updatedAt = Math.max(getServices(get).clock.getEpochMs(), template.updatedAt + 1);
+  const updatedAt = getNextUpdatedAt(get, template.updatedAt);
   set(templateCollection.saveRecordsAtom, [{ ...template, ...changes, updatedAt }]);
 });
 

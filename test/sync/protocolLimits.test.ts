@@ -47,3 +47,15 @@ test('serialization does not depend on the order of keys', () => {
 test('a typed pairing code ignores case and separators, and reads O, I and L as digits', () => {
   expect(pairingCodeSchema.parse(' oil9-ab cd ')).toBe('0119ABCD');
 });
+
+test('a template with 1,000 invalid overlays gives one issue', () => {
+  const template = { kind: 'template', id: 'a', name: 'A', updatedAt: 1, deleted: false, layoutId: 1 };
+
+  const { error } = syncRecordSchema.safeParse({
+    ...template,
+    orientation: 'portrait',
+    overlays: Array(1_000).fill(0),
+  });
+
+  expect(error.issues).toMatchObject([{ path: ['overlays'] }]);
+});

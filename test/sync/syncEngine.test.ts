@@ -121,6 +121,28 @@ test.each([
   },
 );
 
+test.each([
+  ['later', ['tablet', 'phone'], 'phone'],
+  ['earlier', ['phone', 'tablet'], 'tablet'],
+])(
+  'the %s edit of a device whose clock is an hour behind is ordered by real time',
+  async (_title, editorNames, expectedName) => {
+    const [phone, tablet] = await createLinkedDevices(server);
+    phone.controls.clockSkewMs = -HOUR_MS;
+    tablet.saveAnnotation('a', 'Original');
+    await syncDevices([tablet, phone]);
+    for (const editorName of editorNames) {
+      server.clock.epochMs += 60_000;
+      ({ phone, tablet })[editorName].saveAnnotation('a', editorName);
+    }
+    server.clock.epochMs += 60_000;
+
+    await syncDevices([tablet, phone]);
+
+    expect([phone.readNames(), tablet.readNames()]).toEqual([[expectedName], [expectedName]]);
+  },
+);
+
 test('an edit made while its previous version is being pushed is sent too', async () => {
   const [phone, tablet] = await createLinkedDevices(server);
   const { backend } = phone.services;
@@ -231,4 +253,37 @@ test('after the server data is deleted, records are uploaded again only when the
   tablet.store.set(isSyncEnabledAtom, true);
   await tablet.sync();
   expect(await countStoredRecords()).toBe(1);
+});
+
+test('after a database restore, the devices upload what was lost and skip no new record', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  await server.runSql(`
+    CREATE TEMPORARY TABLE group_backup AS TABLE sync_groups;
+    CREATE TEMPORARY TABLE record_backup AS TABLE sync_records`);
+  phone.saveAnnotation('a', 'After the backup');
+  await phone.sync();
+  await phone.sync();
+  await server.runSql(`
+    TRUNCATE sync_records;
+    INSERT INTO sync_records TABLE record_backup;
+    UPDATE sync_groups SET last_sequence = backup.last_sequence, record_count = backup.record_count
+      FROM group_backup AS backup WHERE backup.id = sync_groups.id`);
+  tablet.saveAnnotation('b', 'After the restore');
+
+  await syncDevices([tablet, phone]);
+
+  expect(phone.readNames()).toEqual(['After the backup', 'After the restore']);
+  expect(tablet.readNames()).toEqual(['After the backup', 'After the restore']);
+});
+
+test('a synced record that becomes unreadable on the device is restored', async () => {
+  const [phone, tablet] = await createLinkedDevices(server);
+  phone.saveAnnotation('a', 'Near miss');
+  await syncDevices([phone, tablet]);
+  phone.services.keyValueStore.setString('annotations/a', '{"version":1,"da');
+  phone.relaunch();
+
+  await phone.sync();
+
+  expect(phone.readNames()).toEqual(['Near miss']);
 });

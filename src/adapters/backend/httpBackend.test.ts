@@ -43,7 +43,7 @@ test.each([
 test('deleting the server data of an install that never used the backend registers nothing', async () => {
   const initialCount = await countDevices();
 
-  await createBackend().deleteServerData();
+  await createBackend().deleteServerData('sync');
 
   expect(await countDevices()).toBe(initialCount);
 });
@@ -90,7 +90,7 @@ test.each([
     'secret/backend.deviceToken': 'token',
   });
 
-  const results = await Promise.allSettled([backend.pullRecords(null), backend.deleteServerData()]);
+  const results = await Promise.allSettled([backend.pullRecords(null), backend.deleteServerData('sync')]);
   await proxy.close();
 
   expect(results).toMatchObject([{ reason: expectedError }, { reason: expectedError }]);

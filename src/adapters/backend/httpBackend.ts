@@ -36,8 +36,9 @@ export function createHttpBackend({ baseUrl, secureStorage, deviceName }: HttpBa
     listLinkedDevices: async () => (await requestJson('v1/sync/devices', linkedDeviceListSchema)).devices,
     unlinkDevice: (deviceId) =>
       sendCommand(`v1/sync/devices/${encodeURIComponent(deviceId)}`, { method: 'delete' }),
-    async deleteServerData() {
-      if (await client.hasDeviceToken()) await sendCommand('v1/data', { method: 'delete' });
+    async deleteServerData(scope) {
+      if (scope === 'sync' && !(await client.hasDeviceToken())) return;
+      await sendCommand('v1/data', { method: 'delete', searchParams: { scope } });
     },
   };
 }

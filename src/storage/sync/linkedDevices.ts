@@ -1,6 +1,10 @@
 import { atom } from 'jotai';
 import type { LinkedDevice } from '../../../protocol/devices';
-import { forgetVehicleDataSessionAtom } from '../vehicleData/vehicleDataSession';
+import {
+  forgetVehicleDataSessionAtom,
+  sendSignedInRequest,
+  signedInEmailAtom,
+} from '../vehicleData/vehicleDataSession';
 import { runSyncAtom } from './runSync';
 import { enqueueLinkedOperation, enqueueOperation } from './syncRequests';
 import { INITIAL_SYNC_STATE, isSyncEnabledAtom, syncStateAtom } from './syncState';
@@ -38,10 +42,12 @@ export const unlinkDeviceAtom = atom(null, (get, set, device: LinkedDevice) =>
 );
 
 /** Turns sync off and signs out. The annotations and templates on this device stay. */
-export const deleteServerDataAtom = atom(null, (get, set) =>
-  enqueueOperation(get, set, async (backend) => {
-    await backend.deleteServerData();
+export const deleteServerDataAtom = atom(null, (get, set) => {
+  const isSignedIn = get(signedInEmailAtom) !== null;
+  return enqueueOperation(get, set, async (backend) => {
+    if (isSignedIn) await sendSignedInRequest(get, set, () => backend.deleteServerData('all'));
+    else await backend.deleteServerData('sync');
     set(syncStateAtom, INITIAL_SYNC_STATE);
-    set(forgetVehicleDataSessionAtom);
-  }),
-);
+    if (isSignedIn) set(forgetVehicleDataSessionAtom);
+  });
+});

@@ -3,6 +3,7 @@ import { MAX_BODY_BYTES, MAX_RECORDS_PER_PUSH } from '../../../protocol/sync';
 import type { Backend } from '../../services/backend';
 import { BackendError } from '../../services/backendError';
 import { getServices } from '../../services/services';
+import { readEditClock } from './editClock';
 import { enqueueLinkedOperation } from './syncRequests';
 import { isSyncEnabledAtom, syncProblemAtom, syncStateAtom } from './syncState';
 import {
@@ -10,6 +11,7 @@ import {
   markVersionsPendingAtom,
   pendingVersionsAtom,
   rejectedVersionsAtom,
+  restoreCorruptRecordsAtom,
   stageEditsAtom,
   trackedVersions,
   type TrackedVersion,
@@ -23,12 +25,14 @@ async function pullChanges(get: Getter, set: Setter, backend: Backend): Promise<
   let hasMore = true;
   while (hasMore && get(isSyncEnabledAtom)) {
     const { cursor } = get(syncStateAtom);
-    const deviceEpochMs = clock.getEpochMs();
+    const deviceEpochMs = readEditClock(get);
     const page = await backend.pullRecords(cursor?.appVersion === device.appVersion ? cursor.value : null);
+    // The device's clock is read after the response, so that latency never overstates its lag.
+    const clockLagMs = Math.max(page.serverTime - clock.getEpochMs(), 0);
     if (page.isRestarted) set(markVersionsPendingAtom, get(trackedVersions.allRecordsAtom));
     set(stageEditsAtom, { deviceEpochMs, serverEpochMs: page.serverTime });
     set(applyPulledRecordsAtom, page.records);
-    set(syncStateAtom, { cursor: { value: page.cursor, appVersion: device.appVersion } });
+    set(syncStateAtom, { cursor: { value: page.cursor, appVersion: device.appVersion }, clockLagMs });
     hasMore = page.hasMore;
   }
 }
@@ -56,6 +60,7 @@ async function pushChanges(get: Getter, set: Setter, backend: Backend): Promise<
 export const runSyncAtom = atom(null, async (get, set) => {
   try {
     await enqueueLinkedOperation(get, set, async (backend) => {
+      set(restoreCorruptRecordsAtom);
       await pullChanges(get, set, backend);
       await pushChanges(get, set, backend);
       if (get(isSyncEnabledAtom)) set(syncStateAtom, { lastSyncedAt: getServices(get).clock.getEpochMs() });

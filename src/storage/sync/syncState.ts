@@ -11,6 +11,8 @@ const syncStateSchema = z.object({
   cursor: z.object({ value: z.string(), appVersion: z.string() }).nullable(),
   /** Epoch milliseconds. */
   lastSyncedAt: z.number().nullable(),
+  /** How far the device's clock was behind the server's at the last pull. */
+  clockLagMs: z.number().min(0),
   /** The backend's last answer, shown while it is unreachable. */
   linkedDevices: z.array(linkedDeviceSchema),
 });
@@ -21,6 +23,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   mode: 'off',
   cursor: null,
   lastSyncedAt: null,
+  clockLagMs: 0,
   linkedDevices: [],
 };
 

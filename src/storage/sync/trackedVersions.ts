@@ -63,6 +63,15 @@ export const markVersionsPendingAtom = atom(null, (_get, set, versions: readonly
   ),
 );
 
+/** A deleted record remains as a tombstone, so a tracked record is missing only if it is unreadable. */
+export const restoreCorruptRecordsAtom = atom(null, (get, set) => {
+  const localRecordsByKey = get(localRecordsByKeyAtom);
+  const records = get(trackedVersions.allRecordsAtom)
+    .filter(({ id }) => !localRecordsByKey.has(id))
+    .flatMap(({ text }) => localRecordSchema.safeParse(JSON.parse(text)).data ?? []);
+  set(saveLocalRecordsAtom, records);
+});
+
 /** Fixes the `updatedAt` of each edit once, so that every retry pushes the identical version. */
 export const stageEditsAtom = atom(null, (get, set, clockReadings: ClockReadings) => {
   const versionsByKey = get(trackedVersionsByKeyAtom);
