@@ -113,7 +113,6 @@ describe.each(['.swift', '.kt'])('%s', (extension) => {
     const expectedNames = [
       findType('src/services/externalStorage.ts', 'ExternalDirectory'),
       findType('src/services/externalStorage.ts', 'ExternalEntry'),
-      findType('src/domain/files/fileLocation.ts', 'DirectoryEntry'),
     ].flatMap(listFieldNames);
     const source = readNativeSources('external-storage', extension).replace(/sendEvent.*/g, '');
 

@@ -1,4 +1,4 @@
-import type { DirectoryEntry, TransferOptions } from '../domain/files/fileLocation';
+import type { TransferOptions } from '../domain/files/fileLocation';
 
 export type ExternalDirectory = {
   /** Opaque value that restores access after a relaunch. Store the latest one. */
@@ -8,7 +8,9 @@ export type ExternalDirectory = {
   name: string;
 };
 
-export type ExternalEntry = Omit<DirectoryEntry, 'sizeBytes'> & {
+export type ExternalEntry = {
+  name: string;
+  isDirectory: boolean;
   /** Cannot be derived from the parent's: Android addresses documents by identifier. */
   uri: string;
   /** Null if the provider reports no size. */
