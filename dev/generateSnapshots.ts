@@ -1,7 +1,7 @@
+import { DAY_MS } from '../src/domain/time/timeUnits';
 import type { EpochRange, VehicleDataSnapshot } from '../src/domain/vehicleData/vehicleDataSnapshot';
 
 const SNAPSHOT_INTERVAL_MS = 10_000;
-const DAY_MS = 86_400_000;
 const FULL_RANGE_KM = 480;
 
 /** Returns a plausible snapshot for every tenth second. Its values depend only on its time. */

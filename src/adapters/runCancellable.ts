@@ -1,4 +1,4 @@
-import { StorageError } from '../domain/files/storageError';
+import { throwIfCancelled } from '../domain/files/transfer';
 
 type NativeOperation = {
   subscribeToProgress(): { remove(): void };
@@ -8,7 +8,7 @@ type NativeOperation = {
 
 /** Settles only after the native side has stopped, so that the caller can delete the partial output. */
 export async function runCancellable(operation: NativeOperation, signal: AbortSignal): Promise<void> {
-  if (signal.aborted) throw new StorageError('cancelled', 'signal was aborted before the operation started');
+  throwIfCancelled(signal);
   const subscription = operation.subscribeToProgress();
   signal.addEventListener('abort', operation.cancel);
   try {

@@ -1,14 +1,13 @@
 import { atom } from 'jotai';
 import { convertEpochToLocalMs } from '../domain/time/localTimestamp';
+import { MINUTE_MS } from '../domain/time/timeUnits';
 import { getServices } from '../services/services';
-
-const MINUTE_MS = 60_000;
 
 const refreshCountAtom = atom(0);
 refreshCountAtom.onMount = (setRefreshCount) => {
-  const refresh = (): void => setRefreshCount((count) => count + 1);
-  refresh();
-  const interval = setInterval(refresh, MINUTE_MS);
+  const incrementRefreshCount = (): void => setRefreshCount((count) => count + 1);
+  incrementRefreshCount();
+  const interval = setInterval(incrementRefreshCount, MINUTE_MS);
   return () => clearInterval(interval);
 };
 

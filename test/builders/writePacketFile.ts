@@ -5,7 +5,7 @@ import {
   EncodedVideoPacketSource,
   type Rotation,
 } from 'mediabunny';
-import { getVideoTrack, withMediaInput, type OpenByteSource } from '../../src/domain/export/mediaInput';
+import { getVideoTrack, runWithMediaInput, type OpenByteSource } from '../../src/domain/export/mediaInput';
 import { writeMp4 } from '../../src/domain/export/mp4Output';
 import type { ByteSink } from '../../src/domain/files/byteSource';
 
@@ -90,7 +90,7 @@ export function writePacketFile(sink: ByteSink, options: PacketFileOptions): Pro
 type PacketFileContent = { videoPackets: EncodedPacket[]; payloads: string[]; audioPackets: EncodedPacket[] };
 
 export function readPacketFile(openFile: OpenByteSource): Promise<PacketFileContent> {
-  return withMediaInput(openFile, async (input) => {
+  return runWithMediaInput(openFile, async (input) => {
     const audioTrack = await input.getPrimaryAudioTrack();
     const videoPackets = await Array.fromAsync(new EncodedPacketSink(await getVideoTrack(input)).packets());
     return {

@@ -18,7 +18,7 @@ function readBandNames(app: App) {
   return app.page.getByTestId('director-band').evaluateAll((bands) => bands.map((band) => band.ariaLabel));
 }
 
-async function cutToBackAndFront(app: App, driveDirectory: string) {
+async function createBackAndFrontCuts(app: App, driveDirectory: string) {
   await openPausedEvent(app, driveDirectory, { segmentDurationsMs: [15_000, 15_000], triggerEventTimeMs: 0 });
   await getButton(app, 'Director').click();
   await seekTo(app, 10_100, DURATION_MS);
@@ -31,7 +31,7 @@ test(
   'shows two bands, and keeps them after a relaunch',
   { tag: '@acceptance-5' },
   async ({ app, driveDirectory }) => {
-    await cutToBackAndFront(app, driveDirectory);
+    await createBackAndFrontCuts(app, driveDirectory);
     await expect.poll(() => readBandNames(app)).toEqual(['Back · 0:10 to 0:20', 'Front · 0:20 to 0:30']);
 
     await app.relaunch();
@@ -54,7 +54,7 @@ test('has a decoded picture in the main view in every frame across a cut', async
   app,
   driveDirectory,
 }) => {
-  await cutToBackAndFront(app, driveDirectory);
+  await createBackAndFrontCuts(app, driveDirectory);
   await getButton(app, 'Done').click();
   // The map replaces the tiles, so the next camera is not on screen before its cut.
   await getButton(app, 'Map').click();
@@ -80,7 +80,7 @@ test('has a decoded picture in the main view in every frame across a cut', async
 });
 
 test('moves a boundary, deletes a band by a long press and undoes both', async ({ app, driveDirectory }) => {
-  await cutToBackAndFront(app, driveDirectory);
+  await createBackAndFrontCuts(app, driveDirectory);
   const getBandPoint = async (eventTimeMs: number) => {
     const { x, y } = await getTimelinePoint(app, eventTimeMs / DURATION_MS);
     return { x, y: y + 50 };

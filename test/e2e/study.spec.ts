@@ -10,7 +10,7 @@ import { addAnnotation, openPanel } from './support/study';
 const DURATION_MS = 40_000;
 
 /** Drives east at 40 km/h with a gap from 0:24 to 0:30, and brakes hard at 0:12, 0.8 s after the release. */
-const driveEast: TelemetryScript = (timeMs) => {
+const getEastboundSample: TelemetryScript = (timeMs) => {
   if (timeMs > 24_000 && timeMs < 30_000) return null;
   const isBraking = timeMs >= 12_000 && timeMs < 13_000;
   return {
@@ -63,7 +63,7 @@ test('analyzes a drive beside the video, and seeks from a marker and the chart',
   app,
   driveDirectory,
 }) => {
-  await openPausedEvent(app, driveDirectory, { telemetry: driveEast });
+  await openPausedEvent(app, driveDirectory, { telemetry: getEastboundSample });
   await expect(getButton(app, 'Hard braking at 0:12')).toBeVisible();
   const panel = await openPanel(app, 'Analysis');
   await expect(panel.getByLabel('Distance, 0.4 km')).toBeAttached();
@@ -89,7 +89,7 @@ test(
         cameras: ['front', 'back'],
         segmentDurationsMs: [DURATION_MS],
         triggerEventTimeMs: 1000,
-        telemetry: driveEast,
+        telemetry: getEastboundSample,
       },
     ]);
     await importDrive(app, driveDirectory);
@@ -120,7 +120,7 @@ test('seeks to the tapped point of the route, and extends the trail to it', asyn
   app,
   driveDirectory,
 }) => {
-  await openPausedEvent(app, driveDirectory, { telemetry: driveEast });
+  await openPausedEvent(app, driveDirectory, { telemetry: getEastboundSample });
   const panel = await openPanel(app, 'Map');
   const routeBounds = (await panel.getByTestId('map-route').boundingBox())!;
 

@@ -2,6 +2,7 @@ import ky, { isHTTPError, type Options } from 'ky';
 import type { z } from 'zod';
 import { deviceTokenResponseSchema } from '../../../protocol/devices';
 import { errorResponseSchema } from '../../../protocol/errors';
+import { createKeyedLock } from '../../domain/concurrency/keyedLock';
 import { BackendError, hasBackendErrorCode } from '../../services/backendError';
 import type { SecureStorage } from '../../services/secureStorage';
 import { assertBackendUrl } from './backendUrl';
@@ -43,19 +44,17 @@ export function createBackendClient(baseUrl: string, secureStorage: SecureStorag
   assertBackendUrl(baseUrl);
   // Callers retry with their own backoff.
   const api = ky.create({ prefix: baseUrl, timeout: REQUEST_TIMEOUT_MS, retry: 0 });
-  let tokenQueue: Promise<unknown> = Promise.resolve();
+  const runExclusive = createKeyedLock();
 
   /** Calls run one at a time, so that concurrent requests register one device. */
   function getDeviceToken(refusedToken: string | null): Promise<string> {
-    const pendingToken = tokenQueue.then(async () => {
+    return runExclusive(DEVICE_TOKEN_KEY, async () => {
       const storedToken = await secureStorage.getSecret(DEVICE_TOKEN_KEY);
       if (storedToken !== null && storedToken !== refusedToken) return storedToken;
       const { token } = await api.post('v1/devices').json(deviceTokenResponseSchema).catch(throwBackendError);
       await secureStorage.setSecret(DEVICE_TOKEN_KEY, token);
       return token;
     });
-    tokenQueue = pendingToken.catch(() => undefined);
-    return pendingToken;
   }
 
   async function sendAuthorized<Result>(sendRequest: (options: Options) => Promise<Result>): Promise<Result> {

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { Platform } from 'react-native';
+import { createKeyedLock } from '../../domain/concurrency/keyedLock';
 import type { MediaReference } from '../../domain/files/fileLocation';
 import type { ContainerFiles } from '../../services/containerFiles';
 import type { FrameExtractor, FrameRequest } from '../../services/frameExtractor';
@@ -68,16 +69,14 @@ async function saveJpeg(thumbnail: VideoThumbnail): Promise<string> {
 }
 
 export function createExpoFrameExtractor(files: ContainerFiles): FrameExtractor {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const runExclusive = createKeyedLock();
 
   return {
     extractFrame(request) {
-      const extraction = queueTail.then(async () => {
+      return runExclusive('extraction', async () => {
         const temporaryUri = await saveJpeg(await generateThumbnail(request));
         await files.adoptFile(temporaryUri, request.outputPath);
       });
-      queueTail = extraction.catch(() => undefined);
-      return extraction;
     },
   };
 }

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatEventDayAndTime, formatEventPlace } from '../../domain/format/formatEvent';
+import { formatEventDayAndTime, formatEventLocation } from '../../domain/format/formatEvent';
 import { formatByteSize, formatCount } from '../../domain/format/formatMeasurement';
 import { formatRelativeDay } from '../../domain/format/formatTime';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
@@ -42,10 +42,10 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
   const isLarge = size === 'large';
   const isSentry = summary.kind === 'sentry';
   const triggerCamera = isSentry ? summary.triggerCamera : null;
-  const place = formatEventPlace(summary);
+  const locationText = formatEventLocation(summary);
   const accessibilityLabel = [
     formatEventDayAndTime(summary, format, currentLocalMs),
-    place,
+    locationText,
     reason && formatReason(reason, isRanked),
     triggerCamera && CAMERA_LABELS[triggerCamera],
     formatEventDuration(summary),
@@ -94,8 +94,8 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
           <DetailLine
             text={
               isRanked
-                ? `${formatRelativeDay(startLocalMs, currentLocalMs)} · ${summary.city ?? place}`
-                : place
+                ? `${formatRelativeDay(startLocalMs, currentLocalMs)} · ${summary.city ?? locationText}`
+                : locationText
             }
           />
           {!isLarge && reasonLine}

@@ -42,7 +42,7 @@ export function DirectoryImport({
   const store = useStore();
   const scan = useAtomValue(getScanAtom(sourceKind));
   const pickDirectory = (): void => void store.set(pickDirectoryAtom, sourceKind);
-  const rescan = (): void => void store.set(rescanAtom, sourceKind);
+  const rescanSource = (): void => void store.set(rescanAtom, sourceKind);
 
   // The source may have changed since the last visit. A drive is rarely still attached after a relaunch.
   useEffect(() => {
@@ -54,7 +54,7 @@ export function DirectoryImport({
   if (scan.status !== 'failed' && scan.events.length > 0) {
     const actions = (
       <>
-        <IconButton icon={RefreshCw} iconSize={20} accessibilityLabel="Scan again" onPress={rescan} />
+        <IconButton icon={RefreshCw} iconSize={20} accessibilityLabel="Scan again" onPress={rescanSource} />
         <IconButton
           icon={FolderOpen}
           iconSize={20}
@@ -84,7 +84,7 @@ export function DirectoryImport({
           sourceKind={sourceKind}
           scan={scan}
           pickAction={{ label: 'Choose another folder', onPress: pickDirectory }}
-          rescanAction={{ label: 'Scan again', onPress: rescan }}
+          rescanAction={{ label: 'Scan again', onPress: rescanSource }}
         />
       )}
     </ImportScreenFrame>

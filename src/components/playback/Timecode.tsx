@@ -8,14 +8,12 @@ import type { Playback } from './playback';
 
 type TimecodeProps = {
   playback: Playback;
-  /** The event time that is shown as 0:00. */
-  originMs?: number;
   /** Adds the line "of 1:00". */
   durationMs?: number;
 };
 
-export function Timecode({ playback, originMs = 0, durationMs }: TimecodeProps): ReactNode {
-  const timeMs = Math.max(useAtomValue(playback.eventTimeAtom) - originMs, 0);
+export function Timecode({ playback, durationMs }: TimecodeProps): ReactNode {
+  const timeMs = useAtomValue(playback.eventTimeAtom);
   return (
     <View testID="playback-time">
       <AppText testID="timecode" variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>

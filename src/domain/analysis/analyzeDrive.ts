@@ -5,6 +5,7 @@ import {
   type TelemetrySample,
   type TelemetryTrack,
 } from '../telemetry/telemetrySample';
+import { HOUR_MS } from '../time/timeUnits';
 import {
   computeAssistShares,
   findAssistRanges,
@@ -27,8 +28,6 @@ export type DriveAnalysis = {
   assistRanges: AssistRange[];
   assistShares: AssistShares;
 };
-
-const HOUR_MS = 3_600_000;
 
 /** Returns null for an empty track. No figure includes the time of a gap. */
 export function analyzeDrive(track: TelemetryTrack): DriveAnalysis | null {

@@ -7,7 +7,7 @@ import {
 } from './annotationForm';
 
 const FORM = { name: 'Near miss', color: '#FFD84D', startText: '0:05', endText: '0:08' };
-const validate = (changes: Partial<AnnotationForm>) =>
+const validateChangedForm = (changes: Partial<AnnotationForm>) =>
   validateAnnotationForm({ ...FORM, ...changes }, 59_700);
 
 test.each([
@@ -27,15 +27,15 @@ test.each([
 });
 
 test('a valid form gives event times and a name on one line', () => {
-  expect(validate({ name: '  Near\n miss ' })).toEqual({
+  expect(validateChangedForm({ name: '  Near\n miss ' })).toEqual({
     status: 'valid',
     input: { name: 'Near miss', color: '#FFD84D', startMs: 5000, endMs: 8000 },
   });
 });
 
 test.each(['a', '危', 'ع', '🚗', 'e\u0301'])('a name holds 40 times "%s", but not 41', (character) => {
-  expect(validate({ name: character.repeat(40) }).status).toBe('valid');
-  expect(validate({ name: character.repeat(41) })).toMatchObject({
+  expect(validateChangedForm({ name: character.repeat(40) }).status).toBe('valid');
+  expect(validateChangedForm({ name: character.repeat(41) })).toMatchObject({
     errors: { name: 'Use 40 characters or fewer.' },
   });
 });
@@ -51,11 +51,11 @@ test.each([
     { name: 'Enter a name.', endText: 'End after the start.' },
   ],
 ])('reports %o beside its field', (changes, errors) => {
-  expect(validate(changes)).toEqual({ status: 'invalid', errors });
+  expect(validateChangedForm(changes)).toEqual({ status: 'invalid', errors });
 });
 
 test('accepts the rounded duration as the end', () => {
-  expect(validate({ endText: '1:00' })).toMatchObject({ input: { endMs: 59_700 } });
+  expect(validateChangedForm({ endText: '1:00' })).toMatchObject({ input: { endMs: 59_700 } });
 });
 
 test.each([

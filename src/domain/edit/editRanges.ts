@@ -35,7 +35,7 @@ export function moveRangeEdge(
   const { startMs, endMs } = range;
   return edge === 'startMs'
     ? { startMs: Math.max(Math.min(timeMs, endMs - MIN_RANGE_DURATION_MS), limits.startMs), endMs }
-    : { startMs, endMs: Math.min(Math.max(timeMs, startMs + MIN_RANGE_DURATION_MS), limits.endMs) };
+    : { startMs, endMs: clamp(timeMs, startMs + MIN_RANGE_DURATION_MS, limits.endMs) };
 }
 
 /** Like `moveRangeEdge`, but an edge that is set beyond the other one sends that one to its limit. */

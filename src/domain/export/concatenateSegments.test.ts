@@ -10,7 +10,7 @@ import {
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import { StorageError } from '../files/storageError';
 import { concatenateSegments, type Concatenation } from './concatenateSegments';
-import { getVideoTrack, withMediaInput } from './mediaInput';
+import { getVideoTrack, runWithMediaInput } from './mediaInput';
 import { validateSegmentFile } from './segmentFile';
 
 const files = createNodeContainerFiles(createTemporaryDirectory());
@@ -23,7 +23,9 @@ async function writeSegment(name: string, frameCount: number, options = {}) {
   return openFile(name);
 }
 
-function concatenate(overrides: Partial<Concatenation> & Pick<Concatenation, 'segments' | 'frameCount'>) {
+function runConcatenation(
+  overrides: Partial<Concatenation> & Pick<Concatenation, 'segments' | 'frameCount'>,
+) {
   return concatenateSegments({
     frameRate: 30,
     audio: null,
@@ -35,7 +37,10 @@ function concatenate(overrides: Partial<Concatenation> & Pick<Concatenation, 'se
 }
 
 test('copies every packet unchanged onto one frame grid', async () => {
-  await concatenate({ segments: [await writeSegment('a', 2), await writeSegment('b', 3)], frameCount: 5 });
+  await runConcatenation({
+    segments: [await writeSegment('a', 2), await writeSegment('b', 3)],
+    frameCount: 5,
+  });
 
   const { payloads, videoPackets } = await readPacketFile(openOutput);
   expect(payloads).toEqual(['a0', 'a1', 'b0', 'b1', 'b2']);
@@ -47,7 +52,7 @@ test('gives every key frame its own parameter sets if any segment differs', asyn
   const otherSet = [0x68, 0xce, 0x3c, 0x80];
   const segments = [await writeSegment('a', 1), await writeSegment('b', 2, { pictureSet: otherSet })];
 
-  await concatenate({ segments: [...segments, await writeSegment('c', 1)], frameCount: 4 });
+  await runConcatenation({ segments: [...segments, await writeSegment('c', 1)], frameCount: 4 });
 
   const samples = (await readPacketFile(openOutput)).videoPackets.map(({ data }) => [...data]);
   const buildPrefix = (pictureSet: number[]) => [0, 0, 0, 9, ...SEQUENCE_SET, 0, 0, 0, 4, ...pictureSet];
@@ -60,9 +65,9 @@ test('gives every key frame its own parameter sets if any segment differs', asyn
 });
 
 test('keeps the rotation of a portrait video that is stored sideways', async () => {
-  await concatenate({ segments: [await writeSegment('a', 1, { rotation: 90 })], frameCount: 1 });
+  await runConcatenation({ segments: [await writeSegment('a', 1, { rotation: 90 })], frameCount: 1 });
 
-  const displayedFormat = await withMediaInput(openOutput, async (input) => {
+  const displayedFormat = await runWithMediaInput(openOutput, async (input) => {
     const track = await getVideoTrack(input);
     return [await track.getRotation(), await track.getDisplayWidth(), await track.getDisplayHeight()];
   });
@@ -72,11 +77,11 @@ test('keeps the rotation of a portrait video that is stored sideways', async () 
 test('rejects segments with different rotations', async () => {
   const segments = [await writeSegment('a', 1), await writeSegment('b', 1, { rotation: 90 })];
 
-  await expect(concatenate({ segments, frameCount: 2 })).rejects.toThrow('rotation 90, expected 0');
+  await expect(runConcatenation({ segments, frameCount: 2 })).rejects.toThrow('rotation 90, expected 0');
 });
 
 test('writes no metadata box and no creation time', async () => {
-  await concatenate({ segments: [await writeSegment('a', 1)], frameCount: 1 });
+  await runConcatenation({ segments: [await writeSegment('a', 1)], frameCount: 1 });
 
   const bytes = readFileSync(fileURLToPath(files.getUri('output.mp4')));
   expect(bytes.toString('latin1')).not.toMatch(/udta|meta|loci/);
@@ -89,7 +94,7 @@ test('reports a full disk with its own error', async () => {
     close: async () => undefined,
   });
 
-  const concatenation = concatenate({
+  const concatenation = runConcatenation({
     segments: [await writeSegment('a', 90)],
     frameCount: 90,
     openOutput: openFullDisk,
@@ -102,7 +107,7 @@ test('uses no timer, because timers stop in the background on Android', async ()
   const segments = [await writeSegment('a', 90), await writeSegment('b', 90)];
   const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
-  await concatenate({ segments, frameCount: 180 });
+  await runConcatenation({ segments, frameCount: 180 });
 
   expect(setTimeoutSpy).not.toHaveBeenCalled();
   setTimeoutSpy.mockRestore();
@@ -111,7 +116,7 @@ test('uses no timer, because timers stop in the background on Android', async ()
 describe('with sound', () => {
   async function copyAudio(startTimeMs: number, audioPacketCount = 200) {
     const openClip = await writeSegment('clip', 120, { audioPacketCount });
-    await concatenate({
+    await runConcatenation({
       segments: [await writeSegment('a', 30)],
       frameCount: 30,
       audio: { openClip, startTimeMs },

@@ -7,7 +7,7 @@ import {
 } from 'mediabunny';
 import type { ByteSink } from '../files/byteSource';
 import { addAudioCopy } from './audioCopy';
-import { getVideoTrack, withMediaInput, type OpenByteSource } from './mediaInput';
+import { getVideoTrack, runWithMediaInput, type OpenByteSource } from './mediaInput';
 import { writeMp4 } from './mp4Output';
 import { extractParameterSets, insertParameterSets } from './parameterSets';
 
@@ -39,7 +39,7 @@ async function readOutputFormat(
   let firstFormat: SegmentFormat | undefined;
   let hasUniformParameterSets = true;
   for (const openSegment of segments) {
-    const format = await withMediaInput(openSegment, readSegmentFormat);
+    const format = await runWithMediaInput(openSegment, readSegmentFormat);
     firstFormat ??= format;
     if (format.rotation !== firstFormat.rotation) {
       throw new Error(`segment has rotation ${format.rotation}, expected ${firstFormat.rotation}`);
@@ -77,7 +77,7 @@ async function writeOutput(concatenation: Concatenation, audioInput: Input | nul
     }
 
     for (const openSegment of segments) {
-      await withMediaInput(openSegment, copySegment);
+      await runWithMediaInput(openSegment, copySegment);
       onProgress(frameIndex / frameCount);
     }
     if (frameIndex !== frameCount)
@@ -88,6 +88,6 @@ async function writeOutput(concatenation: Concatenation, audioInput: Input | nul
 /** Copies the packets of `segments` onto one frame grid in one MP4 file, holding a few seconds in memory. */
 export function concatenateSegments(concatenation: Concatenation): Promise<void> {
   return concatenation.audio
-    ? withMediaInput(concatenation.audio.openClip, (audioInput) => writeOutput(concatenation, audioInput))
+    ? runWithMediaInput(concatenation.audio.openClip, (audioInput) => writeOutput(concatenation, audioInput))
     : writeOutput(concatenation, null);
 }

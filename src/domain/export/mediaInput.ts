@@ -6,7 +6,7 @@ export type OpenByteSource = () => Promise<ByteSource>;
 const MAX_CACHE_BYTES = 4 << 20;
 
 /** Opens an MP4 or QuickTime file for the duration of `readInput`. */
-export async function withMediaInput<Result>(
+export async function runWithMediaInput<Result>(
   openByteSource: OpenByteSource,
   readInput: (input: Input) => Promise<Result>,
 ): Promise<Result> {

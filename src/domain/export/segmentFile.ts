@@ -1,12 +1,12 @@
 import { EncodedPacketSink } from 'mediabunny';
-import { getVideoTrack, withMediaInput, type OpenByteSource } from './mediaInput';
+import { getVideoTrack, runWithMediaInput, type OpenByteSource } from './mediaInput';
 import type { SegmentPlan } from './segmentPlan';
 
 type ExpectedSegment = Pick<SegmentPlan, 'width' | 'height' | 'frameCount'>;
 
 /** Rejects unless the file is H.264 of the expected size and length that starts with a key frame. */
 export function validateSegmentFile(openSegment: OpenByteSource, expected: ExpectedSegment): Promise<void> {
-  return withMediaInput(openSegment, async (input) => {
+  return runWithMediaInput(openSegment, async (input) => {
     const track = await getVideoTrack(input);
     const packetSink = new EncodedPacketSink(track);
     const firstPacket = await packetSink.getFirstPacket({ metadataOnly: true });

@@ -27,7 +27,7 @@ export function formatEventTitle({
 }
 
 /** Returns "Oakland · Grand Ave", which keeps the city when a card truncates it. */
-export function formatEventPlace({
+export function formatEventLocation({
   kind,
   city,
   street,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../time/timeUnits';
 import type { DisplayFormat } from './displayFormat';
 import { formatCount } from './formatMeasurement';
 
@@ -5,7 +6,6 @@ import { formatCount } from './formatMeasurement';
 // the car's wall clock is shown as written in every time zone.
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const DAY_MS = 86_400_000;
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

@@ -88,14 +88,14 @@ describe('no listing names a file outside its directory', () => {
     fc.string({ unit: 'binary' }),
   );
   const pathText = fc.array(segment, { maxLength: 5 }).map((segments) => segments.join('/'));
-  const staysBelow = (prefix: string) => (filePath: string) =>
+  const createPrefixPredicate = (prefix: string) => (filePath: string) =>
     new URL(filePath, 'http://127.0.0.1').pathname === `/${filePath}` && filePath.startsWith(prefix);
 
   test('of teslausb', () => {
     fc.assert(
       fc.property(fc.array(pathText), (lines) => {
         const text = lines.flatMap((line) => [line, `${line}/${CLIP_NAME}`]).join('\n');
-        return listClipPaths(parseListing('teslausb', text)).every(staysBelow('TeslaCam/'));
+        return listClipPaths(parseListing('teslausb', text)).every(createPrefixPredicate('TeslaCam/'));
       }),
       { seed: 1, numRuns: 500 },
     );
@@ -106,7 +106,7 @@ describe('no listing names a file outside its directory', () => {
     const entry = fc.oneof(fc.jsonValue(), fc.record({ id: pathText, kind: segment, files: fc.array(file) }));
     fc.assert(
       fc.property(fc.array(entry), (entries) =>
-        listClipPaths(parseEntries(...entries)).every(staysBelow('events/')),
+        listClipPaths(parseEntries(...entries)).every(createPrefixPredicate('events/')),
       ),
       { seed: 1, numRuns: 500 },
     );

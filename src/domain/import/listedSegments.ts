@@ -1,5 +1,6 @@
 import { groupBy } from '../collections/groupBy';
 import { joinPath } from '../files/filePath';
+import { clamp } from '../math/clamp';
 import { parseClipName } from '../recording/fileNames';
 import { MAX_MERGE_GAP_MS, NOMINAL_NAME_STEPS_MS } from '../recording/mergeRules';
 import { toLocalMs, type LocalTimestamp } from '../time/localTimestamp';
@@ -62,7 +63,7 @@ function estimateFromSize(
   const previousSizeBytes = previousSegment?.clips[0]?.sizeBytes;
   if (!sizeBytes || !previousSizeBytes) return NOMINAL_SEGMENT_MS;
   const scaledMs = Math.round((previousMs * sizeBytes) / previousSizeBytes);
-  return Math.min(Math.max(scaledMs, MIN_SEGMENT_MS), NOMINAL_SEGMENT_MS);
+  return clamp(scaledMs, MIN_SEGMENT_MS, NOMINAL_SEGMENT_MS);
 }
 
 /**

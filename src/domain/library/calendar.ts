@@ -1,5 +1,6 @@
 import { formatDate } from '../format/formatTime';
-import { DAY_MS, getDayIndex } from './dateFilter';
+import { DAY_MS } from '../time/timeUnits';
+import { getDayIndex } from './dateFilter';
 
 /** Counts months from January 1970. */
 export function getMonthIndex(dayIndex: number): number {

@@ -1,6 +1,7 @@
 import { toLocalMs } from '../time/localTimestamp';
+import { DAY_MS } from '../time/timeUnits';
 import { formatMonth, getMonthIndex, listWeeks } from './calendar';
-import { DAY_MS, findDatePreset, formatDateFilter, getDayIndex, selectDay } from './dateFilter';
+import { findDatePreset, formatDateFilter, getDayIndex, selectDay } from './dateFilter';
 
 const toDayIndex = (date) => getDayIndex(toLocalMs(`${date}T00:00:00`));
 

@@ -1,8 +1,6 @@
 import { formatDate, formatMonthAndDay } from '../format/formatTime';
 import type { TimeRange } from '../time/timeRange';
-
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS } from '../time/timeUnits';
 
 export const DATE_PRESETS = {
   lastDay: { label: 'Last 24 hours', durationMs: DAY_MS },

@@ -29,9 +29,10 @@ export function parsePath(pathData: string): PathSegment[] {
       else if (segment[0] === 'V') segments.push(['L', x, segment[1]]);
       else if (segment[0] === 'Q') {
         const [, controlX, controlY, endX, endY] = segment;
-        const blend = (end: number, control: number): number => roundCoordinate((end + 2 * control) / 3);
+        const getCubicControl = (end: number, control: number): number =>
+          roundCoordinate((end + 2 * control) / 3);
         // prettier-ignore
-        segments.push(['C', blend(x, controlX), blend(y, controlY), blend(endX, controlX), blend(endY, controlY), endX, endY]);
+        segments.push(['C', getCubicControl(x, controlX), getCubicControl(y, controlY), getCubicControl(endX, controlX), getCubicControl(endY, controlY), endX, endY]);
       } else segments.push(segment as PathSegment);
     });
   return segments;
@@ -131,7 +132,7 @@ export function transformCommands(
   x = 0,
   y = 0,
 ): DrawCommand[] {
-  const scaleFactor = (value: number): number => Math.round(value * scale * 10_000) / 10_000;
+  const scaleAndRound = (value: number): number => Math.round(value * scale * 10_000) / 10_000;
   return commands.map((command): DrawCommand => {
     if (command.type === 'text') {
       return {
@@ -145,10 +146,10 @@ export function transformCommands(
     return {
       ...command,
       matrix: [
-        scaleFactor(matrix[0]),
-        scaleFactor(matrix[1]),
-        scaleFactor(matrix[2]),
-        scaleFactor(matrix[3]),
+        scaleAndRound(matrix[0]),
+        scaleAndRound(matrix[1]),
+        scaleAndRound(matrix[2]),
+        scaleAndRound(matrix[3]),
         roundCoordinate(matrix[4] * scale + x),
         roundCoordinate(matrix[5] * scale + y),
       ],

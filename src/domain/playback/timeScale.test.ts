@@ -1,4 +1,4 @@
-import { convertTimeToX, convertXToTime, followPlayhead, placeVisibleRange } from './timeScale';
+import { convertTimeToX, convertXToTime, followPlayhead, computeVisibleRange } from './timeScale';
 
 const range = { startMs: 10_000, endMs: 20_000 };
 
@@ -8,12 +8,12 @@ test('converts between event time and x', () => {
 });
 
 test('zooms an 11-minute event down to one second around the anchor', () => {
-  expect(placeVisibleRange(5, 300_000, 0.25, 660_000)).toEqual({ startMs: 299_750, endMs: 300_750 });
+  expect(computeVisibleRange(5, 300_000, 0.25, 660_000)).toEqual({ startMs: 299_750, endMs: 300_750 });
 });
 
 test('keeps the visible range inside the event', () => {
-  expect(placeVisibleRange(10_000, 59_000, 0.5, 60_000)).toEqual({ startMs: 50_000, endMs: 60_000 });
-  expect(placeVisibleRange(90_000, 0, 0.5, 600)).toEqual({ startMs: 0, endMs: 600 });
+  expect(computeVisibleRange(10_000, 59_000, 0.5, 60_000)).toEqual({ startMs: 50_000, endMs: 60_000 });
+  expect(computeVisibleRange(90_000, 0, 0.5, 600)).toEqual({ startMs: 0, endMs: 600 });
 });
 
 test('keeps the range while it holds the playhead', () => {

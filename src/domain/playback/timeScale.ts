@@ -21,13 +21,13 @@ export function convertXToTime({ range, width }: TimeScale, x: number): number {
 }
 
 /** Returns the range of `spanMs` inside the event that has `anchorMs` at `anchorFraction` of its width. */
-export function placeVisibleRange(
+export function computeVisibleRange(
   spanMs: number,
   anchorMs: number,
   anchorFraction: number,
   durationMs: number,
 ): TimeRange {
-  const clampedSpanMs = Math.min(Math.max(spanMs, MIN_VISIBLE_DURATION_MS), durationMs);
+  const clampedSpanMs = clamp(spanMs, MIN_VISIBLE_DURATION_MS, durationMs);
   const startMs = clamp(anchorMs - anchorFraction * clampedSpanMs, 0, durationMs - clampedSpanMs);
   return { startMs, endMs: startMs + clampedSpanMs };
 }
@@ -43,7 +43,7 @@ export function followPlayhead(
   const isAfterEnd = eventTimeMs > range.endMs;
   const pageFraction = isAfterEnd ? PAGE_LEAD_FRACTION : 0.5;
   const anchorFraction = isScrubbing ? Number(isAfterEnd) : pageFraction;
-  return placeVisibleRange(range.endMs - range.startMs, eventTimeMs, anchorFraction, durationMs);
+  return computeVisibleRange(range.endMs - range.startMs, eventTimeMs, anchorFraction, durationMs);
 }
 
 /** Returns the part of `range` that lies on the scale, or null if there is none. */

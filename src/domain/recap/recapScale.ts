@@ -1,7 +1,8 @@
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatClockTime, formatMonthAndDay } from '../format/formatTime';
-import { DAY_MS, HOUR_MS, resolveDateFilter, type DateFilter } from '../library/dateFilter';
+import { resolveDateFilter, type DateFilter } from '../library/dateFilter';
 import type { TimeRange } from '../time/timeRange';
+import { DAY_MS, HOUR_MS } from '../time/timeUnits';
 import type { RecapEntry } from './recapEntries';
 
 const LABEL_COUNT = 5;

@@ -1,4 +1,5 @@
 import { groupBy } from '../collections/groupBy';
+import { sumBy } from '../collections/sumBy';
 import { clamp } from '../math/clamp';
 import { toLocalMs } from '../time/localTimestamp';
 import { CAMERAS, type Camera } from './camera';
@@ -106,7 +107,7 @@ export function createTimeline(manifests: readonly Manifest[]): EventTimeline {
   const describedSegments = segments.filter((segment) => segment.sourceEventId === describedManifest?.id);
   const { triggerLocalTime, camera: reportedCamera } = describedManifest?.info ?? {};
   return {
-    durationMs: segments.reduce((sumMs, segment) => sumMs + segment.durationMs, 0),
+    durationMs: sumBy(segments, (segment) => segment.durationMs),
     cameras: CAMERAS.filter((camera) => segments.some((segment) => segment.clips[camera])),
     segments,
     triggerEventTimeMs: triggerLocalTime ? locateTrigger(describedSegments, triggerLocalTime) : null,

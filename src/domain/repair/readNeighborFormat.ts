@@ -1,5 +1,5 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
-import { getVideoTrack, withMediaInput, type OpenByteSource } from '../export/mediaInput';
+import { getVideoTrack, runWithMediaInput, type OpenByteSource } from '../export/mediaInput';
 import { readFrameCounter, type FrameTiming } from './frameTiming';
 import { NAL_SYNTAXES, type NalSyntax, type VideoCodec } from './nalSyntax';
 import { splitFrames } from './splitFrames';
@@ -36,7 +36,7 @@ export function readNeighborFormat(
   openByteSource: OpenByteSource,
   frameRate: number,
 ): Promise<NeighborFormat | null> {
-  return withMediaInput(openByteSource, async (input) => {
+  return runWithMediaInput(openByteSource, async (input) => {
     const track = await getVideoTrack(input);
     const codec = await track.getCodec();
     const decoderConfig = await track.getDecoderConfig();

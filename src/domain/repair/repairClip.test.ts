@@ -50,8 +50,8 @@ function listCompleteSamples(samples: Buffer[], fileBytes: number) {
 
 /** Compares text, because Jest compares buffers byte by byte. */
 function expectSamples(actualSamples: Buffer[], expectedSamples: Buffer[]) {
-  const encode = (samples: Buffer[]) => samples.map((sample) => sample.toString('base64'));
-  expect(encode(actualSamples)).toEqual(encode(expectedSamples));
+  const encodeAsBase64 = (samples: Buffer[]) => samples.map((sample) => sample.toString('base64'));
+  expect(encodeAsBase64(actualSamples)).toEqual(encodeAsBase64(expectedSamples));
 }
 
 /** Appends two slices whose `first_mb_in_slice` is above 0. */

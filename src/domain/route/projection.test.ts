@@ -3,7 +3,7 @@ import { fitProjection } from './projection';
 import { computeScaleBar } from './scaleBar';
 
 const SIZE = { width: 300, height: 200 };
-const closeTo = (x: number, y: number) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
+const matchPoint = (x: number, y: number) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
 test('centers a route with north up and equal scales on both axes', () => {
   const corners = [
@@ -12,15 +12,15 @@ test('centers a route with north up and equal scales on both axes', () => {
   ];
 
   expect(corners.map(fitProjection(corners, SIZE, 20).projectCoordinate)).toEqual([
-    closeTo(70, 180),
-    closeTo(230, 20),
+    matchPoint(70, 180),
+    matchPoint(230, 20),
   ]);
 });
 
 test('centers one position in an offset area, 100 m high', () => {
   const projection = fitProjection([{ lat: 1, lon: 2 }], { x: 10, y: 50, ...SIZE }, 0);
 
-  expect(projection.projectCoordinate({ lat: 1, lon: 2 })).toEqual(closeTo(160, 150));
+  expect(projection.projectCoordinate({ lat: 1, lon: 2 })).toEqual(matchPoint(160, 150));
   expect(projection.metersPerPixel).toBe(0.5);
 });
 
@@ -31,7 +31,7 @@ test('converts both ways across the 180th meridian', () => {
   ];
   const projection = fitProjection(ends, SIZE, 0);
 
-  expect(ends.map(projection.projectCoordinate)).toEqual([closeTo(0, 100), closeTo(300, 100)]);
+  expect(ends.map(projection.projectCoordinate)).toEqual([matchPoint(0, 100), matchPoint(300, 100)]);
   expect(projection.unprojectPoint({ x: 300, y: 100 }).lon).toBeCloseTo(-179.99, 6);
 });
 

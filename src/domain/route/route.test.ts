@@ -4,7 +4,7 @@ import { findNearestRouteSample } from './findNearestRouteSample';
 import { buildRoute, getTrail, type Route } from './route';
 
 /** About 11 m a second. */
-const driveNorth = (timeMs: number) => ({ lat: 50 + timeMs * 1e-7, lon: 8 });
+const getNorthboundPosition = (timeMs: number) => ({ lat: 50 + timeMs * 1e-7, lon: 8 });
 const getTimes = (route: Route) => route.map((line) => line.map((point) => point.eventTimeMs));
 const isInGap = (timeMs: number) => timeMs > 3000 && timeMs < 6000;
 
@@ -20,7 +20,9 @@ describe('buildRoute', () => {
 
   test('keeps the turning point of a drive out and back', () => {
     expect(
-      getTimes(buildRoute(buildTrack(6000, (timeMs) => driveNorth(4000 - Math.abs(timeMs - 4000))))),
+      getTimes(
+        buildRoute(buildTrack(6000, (timeMs) => getNorthboundPosition(4000 - Math.abs(timeMs - 4000)))),
+      ),
     ).toEqual([[0, 4000, 5975]]);
   });
 
@@ -28,7 +30,9 @@ describe('buildRoute', () => {
     ['telemetry', null],
     ['position', { lat: null, lon: null }],
   ])('splits at a gap in %s', (_, gapFields) => {
-    const track = buildTrack(10_000, (timeMs) => (isInGap(timeMs) ? gapFields : driveNorth(timeMs)));
+    const track = buildTrack(10_000, (timeMs) =>
+      isInGap(timeMs) ? gapFields : getNorthboundPosition(timeMs),
+    );
 
     expect(getTimes(buildRoute(track))).toEqual([
       [0, 3000],
@@ -37,7 +41,9 @@ describe('buildRoute', () => {
   });
 
   test('leaves out a single position far from the others', () => {
-    const track = buildTrack(2000, (timeMs) => (timeMs === 1000 ? { lat: 10, lon: 10 } : driveNorth(timeMs)));
+    const track = buildTrack(2000, (timeMs) =>
+      timeMs === 1000 ? { lat: 10, lon: 10 } : getNorthboundPosition(timeMs),
+    );
 
     expect(getTimes(buildRoute(track))).toEqual([
       [0, 975],
@@ -65,17 +71,21 @@ describe('buildRoute', () => {
   });
 
   test('stays bounded with a thousand gaps', () => {
-    const track = buildTrack(1_000_000, (timeMs) => (timeMs % 1000 < 200 ? driveNorth(timeMs) : null));
+    const track = buildTrack(1_000_000, (timeMs) =>
+      timeMs % 1000 < 200 ? getNorthboundPosition(timeMs) : null,
+    );
 
     expect(buildRoute(track).flat().length).toBeLessThanOrEqual(400);
   });
 });
 
 describe('getTrail', () => {
-  const route = buildRoute(buildTrack(10_000, (timeMs) => (isInGap(timeMs) ? null : driveNorth(timeMs))));
+  const route = buildRoute(
+    buildTrack(10_000, (timeMs) => (isInGap(timeMs) ? null : getNorthboundPosition(timeMs))),
+  );
 
   test('ends at the car', () => {
-    expect(getTimes(getTrail(route, 7000, driveNorth(7000)))).toEqual([
+    expect(getTimes(getTrail(route, 7000, getNorthboundPosition(7000)))).toEqual([
       [0, 3000],
       [6000, 7000],
     ]);
@@ -88,23 +98,30 @@ describe('getTrail', () => {
 
 describe('findNearestRouteSample', () => {
   test('finds the time on a straight road after a stop', () => {
-    const track = buildTrack(20_000, (timeMs) => driveNorth(Math.max(timeMs - 10_000, 0)));
-    const nearest = findNearestRouteSample(buildRoute(track), track, { ...driveNorth(5000), lon: 8.0001 })!;
+    const track = buildTrack(20_000, (timeMs) => getNorthboundPosition(Math.max(timeMs - 10_000, 0)));
+    const nearest = findNearestRouteSample(buildRoute(track), track, {
+      ...getNorthboundPosition(5000),
+      lon: 8.0001,
+    })!;
 
     expect(nearest.sample.eventTimeMs).toBe(15_000);
     expect(nearest.distanceMeters).toBeCloseTo(7.1, 1);
   });
 
   test('takes the nearer side of a gap', () => {
-    const track = buildTrack(10_000, (timeMs) => (isInGap(timeMs) ? null : driveNorth(timeMs)));
+    const track = buildTrack(10_000, (timeMs) => (isInGap(timeMs) ? null : getNorthboundPosition(timeMs)));
 
-    expect(findNearestRouteSample(buildRoute(track), track, driveNorth(5000))?.sample.eventTimeMs).toBe(6000);
+    expect(
+      findNearestRouteSample(buildRoute(track), track, getNorthboundPosition(5000))?.sample.eventTimeMs,
+    ).toBe(6000);
   });
 
   test('finds the end for a point beyond it', () => {
-    const track = buildTrack(5000, driveNorth);
+    const track = buildTrack(5000, getNorthboundPosition);
 
-    expect(findNearestRouteSample(buildRoute(track), track, driveNorth(9000))?.sample.eventTimeMs).toBe(4975);
+    expect(
+      findNearestRouteSample(buildRoute(track), track, getNorthboundPosition(9000))?.sample.eventTimeMs,
+    ).toBe(4975);
   });
 
   test('finds the start for a car that never moves', () => {

@@ -5,7 +5,7 @@ import type { EventTimeline } from '../recording/eventTimeline';
 import { readEventTelemetry } from './readEventTelemetry';
 import { splitAtGaps } from './telemetrySample';
 
-const withSteering = (steeringDeg: number): ClipOptions => ({ telemetry: () => ({ steeringDeg }) });
+const buildSteeringOptions = (steeringDeg: number): ClipOptions => ({ telemetry: () => ({ steeringDeg }) });
 
 function readTrack(timeline: EventTimeline, optionsByPath: Record<string, ClipOptions>) {
   return readEventTelemetry(timeline, async ({ filePath }) =>
@@ -15,9 +15,9 @@ function readTrack(timeline: EventTimeline, optionsByPath: Record<string, ClipOp
 
 test('prefers the front clip, and takes another camera in a segment whose front clip has none', async () => {
   const track = await readTrack(buildTimeline({ segmentDurationsMs: [1000, 1000] }), {
-    '0-front.mp4': withSteering(1),
-    '0-back.mp4': withSteering(2),
-    '1-rightRepeater.mp4': withSteering(3),
+    '0-front.mp4': buildSteeringOptions(1),
+    '0-back.mp4': buildSteeringOptions(2),
+    '1-rightRepeater.mp4': buildSteeringOptions(3),
   });
 
   expect(track).toHaveLength(20);
@@ -31,7 +31,7 @@ test('shifts the samples of a clip that starts late', async () => {
   const timeline = buildTimeline({ segmentDurationsMs: [1350] });
   Object.assign(timeline.segments[0].clips.front!, { startMs: 350 });
 
-  expect((await readTrack(timeline, { '0-front.mp4': withSteering(1) }))[0].eventTimeMs).toBe(350);
+  expect((await readTrack(timeline, { '0-front.mp4': buildSteeringOptions(1) }))[0].eventTimeMs).toBe(350);
 });
 
 test('is empty if no clip has telemetry', async () => {
@@ -44,7 +44,10 @@ test.each([
 ])('a segment named %s, after one that ends at 09:00:01, gives %i runs', async (timestamp, runCount) => {
   const timeline = buildTimeline({ segmentDurationsMs: [1000, 1000] });
   timeline.segments[1].timestamp = timestamp;
-  const track = await readTrack(timeline, { '0-front.mp4': withSteering(1), '1-front.mp4': withSteering(1) });
+  const track = await readTrack(timeline, {
+    '0-front.mp4': buildSteeringOptions(1),
+    '1-front.mp4': buildSteeringOptions(1),
+  });
 
   expect(splitAtGaps(track)).toHaveLength(runCount);
 });

@@ -1,6 +1,5 @@
+import { DAY_MS } from '../time/timeUnits';
 import { getRemainingDayCount } from './remainingAccess';
-
-const DAY_MS = 86_400_000;
 
 test.each([
   [14 * DAY_MS + 60_000, 14],

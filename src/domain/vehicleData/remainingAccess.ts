@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../time/timeUnits';
+
 // Absorbs a device clock that is behind the server's, which would show a new 14-day trial as 15 days.
 const CLOCK_TOLERANCE_MS = 3_600_000;
 

@@ -32,7 +32,7 @@ export function HubEvents({ hubId, scan, onOpenForm, onOpenHelp }: HubEventsProp
   const hub = useAtomValue(hubRecords.getRecordAtom(hubId));
   const queuedKeys = useAtomValue(queuedKeysAtom);
   const enqueueDownloads = useSetAtom(enqueueDownloadsAtom);
-  const rescan = useSetAtom(rescanAtom);
+  const rescanSource = useSetAtom(rescanAtom);
   const clearScan = useSetAtom(clearScanAtom);
   const playEvent = usePlayScannedEvent();
   const otherHubAction = { label: 'Choose another hub', onPress: () => clearScan('hub') };
@@ -68,7 +68,7 @@ export function HubEvents({ hubId, scan, onOpenForm, onOpenHelp }: HubEventsProp
     onOpenForm({ hubId, url: hub?.url, name: hub?.name, failure: 'passwordRequired' });
   const actions = [
     ...(problem === 'wrongPassword' ? [{ label: 'Enter password', onPress: enterPassword }] : []),
-    { label: 'Retry', onPress: () => void rescan('hub') },
+    { label: 'Retry', onPress: () => void rescanSource('hub') },
     otherHubAction,
     { label: 'Setup help', onPress: onOpenHelp },
   ];

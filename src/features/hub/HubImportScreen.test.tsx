@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
+import { pressButton } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import type { HubNetwork } from '../../services/hubNetwork';
@@ -29,9 +30,6 @@ async function renderHubScreen({ status = 401, isSaved = false, isPermitted = tr
   await renderScreen(HubImportScreen, store);
   return { device, requestPermission };
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('searches again when the user returns from Settings with the permission', async () => {
   const { device, requestPermission } = await renderHubScreen({ isPermitted: false });

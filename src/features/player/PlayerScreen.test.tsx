@@ -69,7 +69,7 @@ async function renderPlayer(events: EventOptions[] = [DRIVE], permission: PhotoP
   return { store, services, summaries, navigationActions, advanceFrames, layOutPlayer, ...fakes };
 }
 
-function press(name: string | RegExp) {
+function pressButton(name: string | RegExp) {
   return fireEvent.press(screen.getByRole('button', { name }));
 }
 
@@ -101,7 +101,7 @@ test('plays on opening, and keeps the screen awake only until it pauses', async 
   expect([...videoPlayers.openPlayers].map((player) => player.isPlaying)).toEqual(Array(6).fill(true));
   expect(wakeLocks.size).toBe(1);
 
-  await press('Pause');
+  await pressButton('Pause');
   await advanceFrames(2);
 
   expect(wakeLocks.size).toBe(0);
@@ -124,7 +124,7 @@ test('marks each event reviewed and opens the next one before its trigger', asyn
   const listReviewed = () => summaries.map(({ id }) => store.get(getReviewStateAtom(id)).isReviewed);
   expect(listReviewed()).toEqual([true, false]);
 
-  await press('Next event');
+  await pressButton('Next event');
   await layOutPlayer();
 
   expect(listReviewed()).toEqual([true, true]);
@@ -134,8 +134,8 @@ test('marks each event reviewed and opens the next one before its trigger', asyn
 test("saves the main camera's frame at full resolution", async () => {
   const { extractFrame, saveFile } = await renderPlayer();
 
-  await press('More');
-  await press(/^Save frame to Photos/);
+  await pressButton('More');
+  await pressButton(/^Save frame to Photos/);
 
   await screen.findAllByText('Frame saved to Photos');
   expect(extractFrame).toHaveBeenLastCalledWith(
@@ -149,9 +149,9 @@ test("saves the main camera's frame at full resolution", async () => {
 test('links to Settings in place of saving a frame when Photos access is denied', async () => {
   const { device } = await renderPlayer([DRIVE], 'denied');
 
-  await press('More');
+  await pressButton('More');
   expect(screen.queryByText('Save frame to Photos')).toBeNull();
-  await press(/^Allow Photos access/);
+  await pressButton(/^Allow Photos access/);
 
   expect(device.openSystemSettings).toHaveBeenCalled();
 });
@@ -159,8 +159,8 @@ test('links to Settings in place of saving a frame when Photos access is denied'
 test('opens Share evidence at the current time', async () => {
   const { summaries, navigationActions } = await renderPlayer();
 
-  await press('More');
-  await press(/^Share evidence/);
+  await pressButton('More');
+  await pressButton(/^Share evidence/);
 
   const params = { eventId: summaries[0]!.id, eventTimeMs: expect.any(Number) };
   expect(navigationActions).toMatchObject([{ payload: { name: 'Evidence', params } }]);
@@ -168,12 +168,12 @@ test('opens Share evidence at the current time', async () => {
 
 test('shows a cut that cannot be saved as a failure, and adds no band', async () => {
   const { services } = await renderPlayer();
-  await press('Director');
+  await pressButton('Director');
   services.keyValueStore.setString = () => {
     throw new StorageError('diskFull', 'no space');
   };
 
-  await press('Cut to Back');
+  await pressButton('Cut to Back');
 
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
   expect(screen.queryByTestId('director-band')).toBeNull();
@@ -182,8 +182,8 @@ test('shows a cut that cannot be saved as a failure, and adds no band', async ()
 
 test('moves and deletes a cut with a screen reader', async () => {
   const { advanceFrames } = await renderPlayer();
-  await press('Director');
-  await press('Cut to Back');
+  await pressButton('Director');
+  await pressButton('Cut to Back');
   const runAction = (element: Parameters<typeof fireEvent>[0], actionName: string) =>
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await runAction(screen.getByRole('slider', { name: 'Timeline' }), 'increment');

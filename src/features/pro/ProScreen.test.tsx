@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFaultyBilling } from '../../../test/fakeBilling';
+import { pressButton } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { ProScreen } from './ProScreen';
@@ -8,10 +9,6 @@ async function renderProScreen(faults = {}, ownedSource?: 'legacy') {
   const billing = createFaultyBilling(ownedSource);
   Object.assign(billing.faults, faults);
   return renderScreen(ProScreen, createTestStore({ billing }).store);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test("shows the store's price", async () => {

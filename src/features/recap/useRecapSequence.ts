@@ -32,19 +32,19 @@ export function useRecapSequence(entries: readonly RecapEntry[], isSuspended: bo
     if (entry) setState({ eventId: entry.summary.id, status: 'playing' });
   }
 
-  const stop = (status: 'paused' | 'ended'): void =>
+  const stopSequence = (status: 'paused' | 'ended'): void =>
     setState({ eventId: entries[currentIndex]?.summary.id ?? null, status });
 
   return {
     currentIndex,
     isPlaying: isFocused && !isSuspended && state.status === 'playing',
     playAt,
-    pause: () => stop('paused'),
+    pause: () => stopSequence('paused'),
     restart: () => setState(INITIAL_STATE),
     togglePlaying() {
-      if (state.status === 'playing') stop('paused');
+      if (state.status === 'playing') stopSequence('paused');
       else playAt(state.status === 'ended' && currentIndex === lastIndex ? 0 : currentIndex);
     },
-    finishCurrent: () => (currentIndex < lastIndex ? playAt(currentIndex + 1) : stop('ended')),
+    finishCurrent: () => (currentIndex < lastIndex ? playAt(currentIndex + 1) : stopSequence('ended')),
   };
 }

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
 import { createFaultyBilling } from '../../../test/fakeBilling';
+import { pressButton, pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { settingsAtom } from '../../storage/settings';
@@ -10,9 +11,6 @@ async function renderSettings(overrides = {}) {
   const { store } = createTestStore(overrides);
   return { store, ...(await renderScreen(SettingsScreen, store)) };
 }
-
-const press = async (role: string, name: string | RegExp) =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test('says that sync and vehicle data are not available in a build without a backend', async () => {
   await renderSettings();
@@ -29,7 +27,7 @@ test.each([
 ])('%s opens %s', async (name, routeName) => {
   const { navigationActions } = await renderSettings();
 
-  await press('button', name);
+  await pressButton(name);
 
   expect(navigationActions).toMatchObject([{ payload: { name: routeName } }]);
 });
@@ -37,10 +35,10 @@ test.each([
 test('stores the units and mirroring', async () => {
   const { store } = await renderSettings();
 
-  await press('radio', 'mph');
-  await press('switch', 'Mirror rear cameras');
-  await press('button', /^Temperature and clock/);
-  await press('radio', '24-hour');
+  await pressControl('radio', 'mph');
+  await pressControl('switch', 'Mirror rear cameras');
+  await pressButton(/^Temperature and clock/);
+  await pressControl('radio', '24-hour');
 
   expect(store.get(settingsAtom)).toMatchObject({
     distanceUnit: 'mile',
@@ -52,14 +50,14 @@ test('stores the units and mirroring', async () => {
 
 test('adds each handle once, including one that is still in the field when the sheet closes', async () => {
   const { store } = await renderSettings();
-  await press('button', /^Default handles/);
+  await pressButton(/^Default handles/);
 
   for (const text of ['@first', ' @first ']) {
     await userEvent.paste(screen.getByLabelText('New handle'), text);
-    await press('button', 'Add');
+    await pressButton('Add');
   }
   await userEvent.paste(screen.getByLabelText('New handle'), '@second');
-  await press('button', 'Close Default handles');
+  await pressButton('Close Default handles');
 
   expect(store.get(settingsAtom).defaultHandles).toEqual(['@first', '@second']);
 });
@@ -69,10 +67,10 @@ test('keeps the typed version and says so when it cannot be saved', async () => 
     throw new Error('simulated write failure');
   };
   await renderSettings({ keyValueStore: { ...createMemoryKeyValueStore(), setString } });
-  await press('button', /^Assist version/);
+  await pressButton(/^Assist version/);
   await userEvent.paste(screen.getByLabelText('Software version'), 'v14');
 
-  await press('button', 'Done');
+  await pressButton('Done');
 
   expect(await screen.findAllByText(/Couldn't save/)).not.toHaveLength(0);
   expect(screen.getByDisplayValue('v14')).toBeOnTheScreen();
@@ -80,10 +78,10 @@ test('keeps the typed version and says so when it cannot be saved', async () => 
 
 test('offers 4K only where the encoder supports it', async () => {
   const { store } = await renderSettings({ videoExporter: { isEncoderSupported: async () => false } });
-  await press('button', /^Export quality/);
+  await pressButton(/^Export quality/);
 
-  await press('radio', '720p');
-  await press('radio', '4K');
+  await pressControl('radio', '720p');
+  await pressControl('radio', '4K');
 
   expect(store.get(settingsAtom).exportResolution).toBe('720p');
 });
@@ -91,7 +89,7 @@ test('offers 4K only where the encoder supports it', async () => {
 test('restores Pro', async () => {
   await renderSettings({ billing: createFaultyBilling('purchase') });
 
-  await press('button', 'Restore purchase');
+  await pressButton('Restore purchase');
 
   expect(await screen.findByText('You have Pro')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { BackendError } from '../../services/backendError';
@@ -21,9 +22,6 @@ async function renderSync(backendOverrides = {}) {
   await renderScreen(SyncSettingsScreen, store);
   return backend;
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 const rejectWith = (code) => () => Promise.reject(new BackendError(code, 'simulated failure'));
 

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVehicleData';
+import { pressButton } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { VehicleDataSettingsScreen } from './VehicleDataSettingsScreen';
@@ -17,8 +18,6 @@ async function renderVehicleData({
   await renderScreen(VehicleDataSettingsScreen, store);
   return { vehicleData, device };
 }
-
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function submitEmail(text: string) {
   await userEvent.paste(screen.getByLabelText('Email address'), text);

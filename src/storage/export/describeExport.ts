@@ -3,7 +3,7 @@ import { sumBy } from '../../domain/collections/sumBy';
 import { findCopyableAudioTrack } from '../../domain/export/audioCopy';
 import { getEncoderConfig } from '../../domain/export/exportQuality';
 import { getRequestOrientation, type ExportRequest } from '../../domain/export/exportRequest';
-import { withMediaInput } from '../../domain/export/mediaInput';
+import { runWithMediaInput } from '../../domain/export/mediaInput';
 import { listClipsToCopy, planSegments } from '../../domain/export/planSegments';
 import { planSound, type SoundOmissionReason } from '../../domain/export/planSound';
 import { getOutputDurationMs, type ResolvedPart } from '../../domain/export/splitOutput';
@@ -35,7 +35,7 @@ export const describeExportAtom = atom(
     const sound = planSound(parts);
     const isSoundUnsupported =
       sound.status === 'copied' &&
-      !(await withMediaInput(() => set(openByteSourceAtom, sound.location), findCopyableAudioTrack));
+      !(await runWithMediaInput(() => set(openByteSourceAtom, sound.location), findCopyableAudioTrack));
     const plannedOmissionReason = sound.status === 'omitted' ? sound.reason : null;
 
     return {

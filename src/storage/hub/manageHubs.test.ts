@@ -76,7 +76,7 @@ test('asks for the password, refuses a wrong one, and keeps the right one out of
   const { url } = await startTestHub({ driveDirectory, protocol: 'teslausb', password: 'secret' });
   const services = createLibraryServices();
   const store = await launchLibrary(services);
-  const connect = async (password?: string) =>
+  const connectWithPassword = async (password?: string) =>
     (
       await store.set(connectHubAtom, {
         url,
@@ -84,12 +84,12 @@ test('asks for the password, refuses a wrong one, and keeps the right one out of
       })
     ).status;
 
-  expect([await connect(), await connect('wrong'), await connect('secret'), await connect()]).toEqual([
-    'passwordRequired',
-    'wrongPassword',
-    'connected',
-    'connected',
-  ]);
+  expect([
+    await connectWithPassword(),
+    await connectWithPassword('wrong'),
+    await connectWithPassword('secret'),
+    await connectWithPassword(),
+  ]).toEqual(['passwordRequired', 'wrongPassword', 'connected', 'connected']);
   expect(services.keyValueStore.listKeys().map(services.keyValueStore.getString).join()).not.toContain(
     'secret',
   );

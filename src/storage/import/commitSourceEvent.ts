@@ -33,7 +33,7 @@ export function commitSourceEvent(
     return destinationPath;
   }
 
-  async function placeClip(clip: StoredClip): Promise<StoredClip> {
+  async function planClipMove(clip: StoredClip): Promise<StoredClip> {
     if (!isClipCopied(clip)) return clip;
     return {
       ...clip,
@@ -44,7 +44,7 @@ export function commitSourceEvent(
   return runWithLibraryLock(store, async () => {
     const stored = readManifest(store.get, addition.id);
     const clipsByKey = indexClips(stored);
-    for (const clip of addition.clips) clipsByKey.set(getClipKey(clip), await placeClip(clip));
+    for (const clip of addition.clips) clipsByKey.set(getClipKey(clip), await planClipMove(clip));
     if (clipsByKey.size === 0) return;
     const { eventJsonPath, thumbnailPath } = addition;
     const manifest: Manifest = {

@@ -17,9 +17,9 @@ import { libraryUsageAtom } from '../library/storageUsage';
 import { importJobAtom } from './importJob';
 
 const EVENT_ID = 'event-2026-11-15_09-00-05';
-const damageBack = (camera: string) => (camera === 'back' ? ({ damage: 'noMoov' } as const) : undefined);
+const damageBackClip = (camera: string) => (camera === 'back' ? ({ damage: 'noMoov' } as const) : undefined);
 const SECOND_CAR = { getClipOverrides: () => ({ paddingBytesPerFrame: 8 }) };
-const recentAt = (time: string, options = {}) =>
+const buildRecentEvent = (time: string, options = {}) =>
   ({ kind: 'recent', startLocalTime: `2026-11-15T${time}`, ...options }) as const;
 
 describe('a first import', () => {
@@ -58,7 +58,7 @@ describe('a first import', () => {
 
   test('copies a damaged clip and reports it', async () => {
     const store = await launchLibrary();
-    const drive = createDrive({ getClipOverrides: damageBack });
+    const drive = createDrive({ getClipOverrides: damageBackClip });
 
     await importDrive(store, drive);
 
@@ -110,7 +110,7 @@ describe('importing again', () => {
     ['readable', 'damaged'],
   ])('keeps the readable clip if a %s one is followed by a %s one', async (...order) => {
     const store = await launchLibrary();
-    const drives = { damaged: createDrive({ getClipOverrides: damageBack }), readable: createDrive({}) };
+    const drives = { damaged: createDrive({ getClipOverrides: damageBackClip }), readable: createDrive({}) };
 
     for (const name of order) await importDrive(store, drives[name]);
 
@@ -150,7 +150,12 @@ describe('Recent segments', () => {
 
     await importDrive(
       store,
-      createDrive(recentAt('09:00:00'), recentAt('09:00:06'), recentAt('09:01:07'), recentAt('09:01:14')),
+      createDrive(
+        buildRecentEvent('09:00:00'),
+        buildRecentEvent('09:00:06'),
+        buildRecentEvent('09:01:07'),
+        buildRecentEvent('09:01:14'),
+      ),
     );
 
     expect(describeLibrary(store)).toEqual([
@@ -161,16 +166,16 @@ describe('Recent segments', () => {
 
   test('join two stored events when a later import fills the gap', async () => {
     const store = await launchLibrary();
-    await importDrive(store, createDrive(recentAt('09:00:00'), recentAt('09:02:00')));
+    await importDrive(store, createDrive(buildRecentEvent('09:00:00'), buildRecentEvent('09:02:00')));
 
-    await importDrive(store, createDrive(recentAt('09:01:00')));
+    await importDrive(store, createDrive(buildRecentEvent('09:01:00')));
 
     expect(describeLibrary(store)).toEqual(['recent-2026-11-15_09-00-00 12000']);
   });
 
   test('stay split when they are imported again', async () => {
     const store = await launchLibrary();
-    const drive = createDrive(recentAt('09:00:00'), recentAt('09:01:00'));
+    const drive = createDrive(buildRecentEvent('09:00:00'), buildRecentEvent('09:01:00'));
     const [{ id }] = await importDrive(store, drive, 'link');
     await store.set(splitEventAtom, id);
 
@@ -179,9 +184,9 @@ describe('Recent segments', () => {
 
   test('keep a damaged last minute with the preceding one', async () => {
     const store = await launchLibrary();
-    const damagedMinute = recentAt('09:01:00', { getClipOverrides: () => ({ damage: 'noMoov' }) });
+    const damagedMinute = buildRecentEvent('09:01:00', { getClipOverrides: () => ({ damage: 'noMoov' }) });
 
-    const [{ id }] = await importDrive(store, createDrive(recentAt('09:00:00'), damagedMinute));
+    const [{ id }] = await importDrive(store, createDrive(buildRecentEvent('09:00:00'), damagedMinute));
 
     const { timeline } = await store.set(requireOpenedEventAtom, id);
     expect(timeline.segments.map((segment) => segment.durationMs)).toEqual([4000, 0]);
@@ -189,11 +194,11 @@ describe('Recent segments', () => {
 
   test('of two cars with the same names form two drives', async () => {
     const store = await launchLibrary();
-    await importDrive(store, createDrive(recentAt('09:00:00')));
+    await importDrive(store, createDrive(buildRecentEvent('09:00:00')));
 
     const summaries = await importDrive(
       store,
-      createDrive(recentAt('09:00:00', SECOND_CAR), recentAt('09:01:00', SECOND_CAR)),
+      createDrive(buildRecentEvent('09:00:00', SECOND_CAR), buildRecentEvent('09:01:00', SECOND_CAR)),
     );
 
     expect(summaries.map((summary) => summary.durationMs)).toEqual([4000, 8000]);
@@ -203,7 +208,7 @@ describe('Recent segments', () => {
     'of the repeated hour of a clock change form two drives in %s mode',
     async (mode) => {
       const drive = createDrive(
-        ...['01:00:10', '01:00:40', '01:01:10', '01:01:40'].map((time) => recentAt(time)),
+        ...['01:00:10', '01:00:40', '01:01:10', '01:01:40'].map((time) => buildRecentEvent(time)),
       );
 
       const summaries = await importDrive(await launchLibrary(), drive, mode);

@@ -79,10 +79,10 @@ test("a deletion removes the footage and caches, and keeps other records and the
 });
 
 describe.each(['kill', 'diskFull'] as const)('%s at any step', (fault) => {
-  const merge = (store: AppStore) => store.set(mergeEventsAtom, IDS);
+  const mergeBothEvents = (store: AppStore) => store.set(mergeEventsAtom, IDS);
 
   test.each([
-    ['a merge', false, merge, MERGED_LIBRARY],
+    ['a merge', false, mergeBothEvents, MERGED_LIBRARY],
     ['a split', true, (store: AppStore) => store.set(splitEventAtom, IDS[0]), SEPARATE_LIBRARY],
     ['a deletion', true, (store: AppStore) => store.set(deleteEventsAtom, [IDS[1]]), []],
   ])('of %s leaves the state from before or after it', async (_name, isMerged, runChange, changedLibrary) => {
@@ -92,7 +92,7 @@ describe.each(['kill', 'diskFull'] as const)('%s at any step', (fault) => {
       const services = createLibraryServices();
       const initialStore = createAppStore(services);
       await importDrive(initialStore, drive);
-      if (isMerged) await merge(initialStore);
+      if (isMerged) await mergeBothEvents(initialStore);
       const faulty = injectFault(services, fault, stepIndex);
       const [{ status }] = await Promise.allSettled([runChange(createAppStore(faulty.services))]);
 

@@ -56,14 +56,14 @@ export function createRouteMap(track: TelemetryTrack, routeRect: Rect): RouteMap
   const [firstPoint] = routePoints;
   if (!firstPoint) return null;
   const { projectCoordinate } = fitProjection(routePoints, routeRect, 0);
-  const project = (coordinate: Coordinate): Point => {
+  const projectToWidget = (coordinate: Coordinate): Point => {
     const { x, y } = projectCoordinate(coordinate);
     return { x: roundToStep(x), y: roundToStep(y) };
   };
   const segments = route.flatMap((line) =>
-    line.map(project).map(({ x, y }, index): PathSegment => [index === 0 ? 'M' : 'L', x, y]),
+    line.map(projectToWidget).map(({ x, y }, index): PathSegment => [index === 0 ? 'M' : 'L', x, y]),
   );
-  const startPoint = drawEndPoint(project(firstPoint), colors.accent);
+  const startPoint = drawEndPoint(projectToWidget(firstPoint), colors.accent);
 
   const drawTrail = memoizeLast((pointCount: number) => [
     strokePath(segments.slice(0, Math.max(pointCount, 1)), colors.accent, ROUTE_WIDTH),
@@ -79,13 +79,13 @@ export function createRouteMap(track: TelemetryTrack, routeRect: Rect): RouteMap
     staticCommands: [
       drawDotGrid(expandRect(routeRect, 12)),
       strokePath(segments, '#7C828D', ROUTE_WIDTH),
-      drawEndPoint(project(routePoints.at(-1) ?? firstPoint), colors.textSecondary),
+      drawEndPoint(projectToWidget(routePoints.at(-1) ?? firstPoint), colors.textSecondary),
     ],
     getProgressCommands: (eventTimeMs) => {
       const pointCount = findLastIndexAtOrBefore(routePoints, eventTimeMs, (point) => point.eventTimeMs) + 1;
       const sample = findSampleAt(track, eventTimeMs);
       if (!hasPosition(sample)) return drawTrail(pointCount);
-      const { x, y } = project(sample);
+      const { x, y } = projectToWidget(sample);
       return drawTrailAndMarker(pointCount, x, y, Math.round(sample.headingDeg / 2) * 2);
     },
   };

@@ -30,7 +30,7 @@ export function BrakingRows({
   }
   return (
     <Card style={styles.row}>
-      <View style={[styles.symbol, styles.calmSymbol]}>
+      <View style={[styles.symbol, styles.noBrakingSymbol]}>
         <Check size={18} color={colors.textPrimary} />
       </View>
       <AppText style={styles.text}>No hard braking</AppText>
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.alert,
   },
-  calmSymbol: { backgroundColor: colors.surfaceRaised },
+  noBrakingSymbol: { backgroundColor: colors.surfaceRaised },
   text: { flex: 1 },
   figure: { alignItems: 'flex-end' },
   outline: {

@@ -6,7 +6,7 @@ import {
   getSafeArea,
   getTelemetryRowHeight,
   HEIGHTS,
-  placeTiles,
+  layOutTiles,
   TILE_SHAPE,
   type PlayerLayout,
   type PlayerLayoutInput,
@@ -63,5 +63,5 @@ export function layOutLandscape(input: PlayerLayoutInput): PlayerLayout {
     aboveRow,
     Math.min(aboveRow.height, getGridHeight(grid, columnWidth, TILE_SHAPE.tallest)),
   );
-  return { ...frame, telemetryRow, tiles: placeTiles(grid, gridArea, isDirecting) };
+  return { ...frame, telemetryRow, tiles: layOutTiles(grid, gridArea, isDirecting) };
 }

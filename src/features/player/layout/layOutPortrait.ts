@@ -8,7 +8,7 @@ import {
   getTelemetryRowHeight,
   getTimelineHeight,
   HEIGHTS,
-  placeTiles,
+  layOutTiles,
   TILE_SHAPE,
   type PlayerLayout,
   type PlayerLayoutInput,
@@ -74,11 +74,11 @@ export function layOutPortrait(input: PlayerLayoutInput): PlayerLayout {
     const [gridArea] = splitTop(insetSides(belowHint, spacing.row), Math.min(heights.grid, belowHint.height));
     return {
       ...videos,
-      tiles: placeTiles(grid, gridArea, true),
+      tiles: layOutTiles(grid, gridArea, true),
       directorHint: heights.row ? hint : undefined,
     };
   }
   const [gridArea, belowGrid] = splitTop(belowMain, Math.max(heights.grid - spacing.video, 0), spacing.card);
   const telemetryRow = heights.row ? insetSides(belowGrid, spacing.card) : undefined;
-  return { ...videos, tiles: placeTiles(grid, gridArea, false), telemetryRow };
+  return { ...videos, tiles: layOutTiles(grid, gridArea, false), telemetryRow };
 }

@@ -8,7 +8,7 @@ import {
   getSafeArea,
   getTimelineHeight,
   HEIGHTS,
-  placeTiles,
+  layOutTiles,
   TILE_SHAPE,
   type PlayerLayout,
   type PlayerLayoutInput,
@@ -74,7 +74,7 @@ export function layOutWide(input: PlayerLayoutInput): PlayerLayout {
     toolbar,
     main,
     mainOverlay: main,
-    tiles: placeTiles(grid, gridArea, isDirecting),
+    tiles: layOutTiles(grid, gridArea, isDirecting),
     roundedFrame: isDirecting ? main : videoColumn,
     clusterVariant: main.width >= MIN_FULL_CLUSTER_WIDTH ? 'full' : 'compact',
   };

@@ -116,7 +116,7 @@ export function chooseTileGrid(input: PlayerLayoutInput, area: Size): TileGrid {
   return isRowBetter ? getThreeTileRow(input.mainCamera) : grid;
 }
 
-export function placeTiles({ cameras, columnCount }: TileGrid, area: Rect, isDirecting: boolean): Tile[] {
+export function layOutTiles({ cameras, columnCount }: TileGrid, area: Rect, isDirecting: boolean): Tile[] {
   const rects = splitIntoGrid(area, cameras.length, columnCount, isDirecting ? spacing.panel : spacing.video);
   return cameras.map((camera, index) => ({ camera, rect: rects[index] as Rect }));
 }

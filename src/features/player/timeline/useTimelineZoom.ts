@@ -8,7 +8,7 @@ import { useKeyboardShortcuts } from '../../../components/playback/useKeyboardSh
 import {
   convertXToTime,
   followPlayhead,
-  placeVisibleRange,
+  computeVisibleRange,
   type TimeScale,
 } from '../../../domain/playback/timeScale';
 import type { TimeRange } from '../../../domain/time/timeRange';
@@ -45,7 +45,7 @@ export function useTimelineZoom(playback: Playback, durationMs: number, width: n
 
   function showRange(newSpanMs: number, anchorMs: number, anchorFraction: number): void {
     setZoomedRange(
-      newSpanMs < durationMs ? placeVisibleRange(newSpanMs, anchorMs, anchorFraction, durationMs) : null,
+      newSpanMs < durationMs ? computeVisibleRange(newSpanMs, anchorMs, anchorFraction, durationMs) : null,
     );
   }
 
