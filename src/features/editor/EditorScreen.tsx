@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.card },
   stageColumn: { flex: 1 },
   stageAbovePanel: { flex: 35 },
-  bottomPanel: { flex: 65 },
+  bottomPanel: { flex: 65, maxHeight: 620 },
   sideColumn: { width: 372, maxWidth: '58%', paddingTop: spacing.card, justifyContent: 'flex-end' },
   wideSideColumn: { width: 392, paddingRight: spacing.card, gap: spacing.card },
 });

@@ -52,7 +52,7 @@ export function EditorStage({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, marginBottom: spacing.card, gap: spacing.card },
+  stage: { flex: 1, marginTop: 4, marginBottom: spacing.card, gap: spacing.card },
   area: { flex: 1, minHeight: 0, alignItems: 'center', justifyContent: 'center' },
   insetArea: { marginHorizontal: spacing.row },
   areaBetweenActions: { marginHorizontal: ACTION_COLUMN_WIDTH },

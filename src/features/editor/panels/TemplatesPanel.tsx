@@ -95,7 +95,7 @@ export function TemplatesPanel({ editor }: { editor: Editor }): ReactNode {
           <ConfirmDialog
             isVisible={openDialog === 'delete'}
             title={`Delete "${editedTemplate.name}"?`}
-            message="Videos that use it keep their look. With sync on, it's deleted on your other devices too."
+            message="Videos that use it keep their look. With cloud sync on, it's deleted on your other devices too."
             confirmLabel="Delete"
             isDestructive
             onConfirm={() => {

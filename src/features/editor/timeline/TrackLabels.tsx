@@ -50,6 +50,7 @@ export function TrackLabels({ editor, scale, labeledRange }: TrackLabelsProps): 
           isTabular
           isCentered
           numberOfLines={1}
+          maxFontSizeMultiplier={1}
           style={[styles.label, { left: x - width / 2, width }]}
         >
           {text}
