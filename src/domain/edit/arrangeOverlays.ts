@@ -6,7 +6,7 @@ import {
   DESIGN_FRAME_SIZES,
   getAnchor,
   getAnchorPositions,
-  MARGINS,
+  getHorizontalLimits,
   STACK_GAP,
   type Anchor,
 } from './overlayAnchors';
@@ -29,7 +29,7 @@ const INTERIOR_SCREEN_RECTS: Record<Orientation, Rect> = {
 
 const PORTRAIT_CLUSTER_SCALE = 1.15;
 const PORTRAIT_TEXT_SCALE = 0.9;
-const PORTRAIT_SCALES: Partial<Record<OverlayType, number>> = { minimap: 0.55, infotainment: 0.48 };
+const PORTRAIT_SCALES: Partial<Record<OverlayType, number>> = { minimap: 0.55, infotainment: 0.43 };
 
 /** An annotation grows downwards, and Pro removes the app's watermark, so both end their stacks. */
 function getStackOrder(item: OverlayItem): number {
@@ -42,7 +42,7 @@ export function arrangeOverlays<Style extends ProjectStyle & { isSpeedAndLocatio
 ): Style {
   const { orientation, layoutId } = style;
   const frameSize = DESIGN_FRAME_SIZES[orientation];
-  const margin = MARGINS[orientation];
+  const { left, right } = getHorizontalLimits(orientation);
   const isPortrait = orientation === 'portrait';
   const items = style.overlays
     .filter(
@@ -59,9 +59,9 @@ export function arrangeOverlays<Style extends ProjectStyle & { isSpeedAndLocatio
     const isTop = anchor.startsWith('top');
     const y = nextYByAnchor[anchor] - (isTop ? 0 : height);
     nextYByAnchor[anchor] += (isTop ? 1 : -1) * (height + STACK_GAP);
-    if (anchor.endsWith('Left')) return { x: margin, y, width, height };
-    const freeWidth = frameSize.width - width;
-    return { x: anchor.endsWith('Right') ? freeWidth - margin : freeWidth / 2, y, width, height };
+    if (anchor.endsWith('Left')) return { x: left, y, width, height };
+    const centeredX = anchor.endsWith('Center') ? (frameSize.width - width) / 2 : Infinity;
+    return { x: Math.min(centeredX, right - width), y, width, height };
   }
 
   const clusterTypes = TELEMETRY_OVERLAY_TYPES.filter((type) => items.some((item) => item.type === type));
@@ -77,7 +77,7 @@ export function arrangeOverlays<Style extends ProjectStyle & { isSpeedAndLocatio
     if (type === 'vehicleData') {
       const height = VEHICLE_DATA_ROW_HEIGHT;
       return isPortrait
-        ? appendToStack(anchor, { width: frameSize.width - 2 * margin, height })
+        ? appendToStack(anchor, { width: right - left, height })
         : { x: 0, y: frameSize.height - height, width: frameSize.width, height };
     }
     if (type === 'infotainment' && layoutId === LAYOUT.interior) {

@@ -1,9 +1,12 @@
 import type { Rect } from '../math/geometry';
 import { constrainToUnitRect, createCenteredRect, getRectCenter } from '../math/rect';
+import type { Camera } from '../recording/camera';
 import type { EventTimeline } from '../recording/eventTimeline';
 import { toStoredTime } from '../recording/storedTime';
 import type { TimeRange } from '../time/timeRange';
+import { WHOLE_PICTURE_CROP } from './crop';
 import type { FrameSource } from './frameSources';
+import { LAYOUT } from './layout';
 import type { Project, StoredMask } from './project';
 import { locateTime, toStoredEnds } from './projectTimes';
 
@@ -30,6 +33,19 @@ export function addMask(
   const keyframes = [{ ...toStoredTime(timeline, eventTimeMs), rect }];
   const mask = { id, camera, start: null, end: null, keyframes };
   return { ...project, masks: [...project.masks, mask] };
+}
+
+/** Returns the view of `project` in which the masks of `camera` are edited: its whole picture and nothing else. */
+export function enlargeCamera(project: Project, camera: Camera): Project {
+  return {
+    ...project,
+    layoutId: LAYOUT.single,
+    orientation: 'landscape',
+    slotCameras: [camera],
+    crops: { [camera]: WHOLE_PICTURE_CROP },
+    overlays: [],
+    areDirectorCutsApplied: false,
+  };
 }
 
 export function removeMask(project: Project, id: string): Project {

@@ -13,8 +13,10 @@ import {
   transformOverlays,
 } from './editStyle';
 import { LAYOUT, LAYOUT_IDS } from './layout';
+import { SAFE_AREAS } from './overlayAnchors';
 import { groupOverlays } from './overlayGroups';
-import { getOverlayRect } from './overlayItem';
+import { getOverlayRect, isTelemetryOverlayType } from './overlayItem';
+import type { Project } from './project';
 import { extractStyle, type ProjectStyle } from './projectStyle';
 
 const project = createDefaultProject(buildTimeline(), ['@owner']);
@@ -61,6 +63,21 @@ test.each(arrangements)(
     expect(listOverlaps(fullProject)).toEqual([]);
   },
 );
+
+test.each(LAYOUT_IDS)('the default overlays of portrait layout %i lie inside the safe area', (layoutId) => {
+  const { overlays } = setOrientation(setLayout(project, layoutId), 'portrait');
+  const safeArea = expandRect(SAFE_AREAS.portrait, 1e-6);
+
+  const outsideIds = overlays
+    .filter((item) => {
+      const { width, height } = getBoundingRect([safeArea, getOverlayRect(item)]);
+      return width > safeArea.width + 1e-6 || height > safeArea.height + 1e-6;
+    })
+    .map(({ id }) => id);
+
+  // The interior's center screen is part of its dashboard.
+  expect(outsideIds).toEqual(layoutId === LAYOUT.interior ? ['infotainment'] : []);
+});
 
 test.each(createBuiltInTemplates(['@owner']))(
   'no overlay covers another in the template $name',
@@ -137,4 +154,53 @@ test('a template that was saved with the speed hidden has room for it in another
   const style = extractStyle(setSpeedAndLocationHidden(project, true));
 
   expect(applyTemplate(project, style)).toEqual(project);
+});
+
+describe('a cluster that the user moved', () => {
+  function moveCluster(source: Project, y: number) {
+    const items = source.overlays.filter(
+      ({ type }) => isTelemetryOverlayType(type) && !(type === 'speed' && source.isSpeedAndLocationHidden),
+    );
+    const rect = getBoundingRect(items.map(getOverlayRect));
+    return transformOverlays(
+      source,
+      items.map(({ id }) => id),
+      rect,
+      { ...rect, y },
+    );
+  }
+
+  test('closes the gap of the hidden speed', () => {
+    const changedProject = setSpeedAndLocationHidden(moveCluster(project, 0.5), true);
+
+    expect(getRect(changedProject, 'signals')).toMatchObject({
+      y: expect.closeTo(0.5),
+      width: expect.closeTo(0.05, 5),
+    });
+  });
+
+  test('takes the speed back, also if it was moved while the speed was hidden', () => {
+    const movedProject = moveCluster(setSpeedAndLocationHidden(project, true), 0.5);
+
+    expect(getRect(setSpeedAndLocationHidden(movedProject, false), 'speed')).toMatchObject({
+      x: expect.closeTo(0.46958, 4),
+      y: expect.closeTo(0.5),
+    });
+  });
+
+  test('has no gap in a template that is applied while the speed is hidden', () => {
+    const style = extractStyle(moveCluster(project, 0.5));
+
+    const changedProject = applyTemplate(setSpeedAndLocationHidden(project, true), style);
+
+    expect(getRect(changedProject, 'signals').width).toBeCloseTo(0.05, 5);
+  });
+});
+
+test('a city that was switched off stays off through orientation changes', () => {
+  const changedProject = setOverlayContent(project, 'timestamp', { fields: ['date'] });
+
+  const { overlays } = setOrientation(setOrientation(changedProject, 'portrait'), 'landscape');
+
+  expect(overlays.find(({ type }) => type === 'timestamp')?.fields).toEqual(['date']);
 });

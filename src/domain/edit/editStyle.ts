@@ -11,6 +11,7 @@ import {
 import { getWidgetSize } from '../overlay/widgetSizes';
 import { arrangeOverlays } from './arrangeOverlays';
 import { createOverlayItem, getDefaultFields, getDefaultOverlayTypes } from './createProject';
+import { insertSpeedIntoCluster, removeSpeedFromCluster } from './fitClusterToSpeed';
 import { REFERENCE_FRAME_SIZES, type LayoutId, type Orientation } from './layout';
 import { groupOverlays } from './overlayGroups';
 import { getOverlayRect, MAX_OVERLAY_COUNT, setOverlayRect, type OverlayItem } from './overlayItem';
@@ -55,7 +56,10 @@ export function setOrientation(project: Project, orientation: Orientation): Proj
       const newRect = constrainToUnitRect(createCenteredRect(getRectCenter(oldRect), size));
       return group.map((item) => {
         if (!item.isAutoPositioned) return mapOverlay(item, oldRect, newRect);
-        return item.type === 'timestamp'
+        // Fields that the user chose stay, so that a city that was switched off does not return.
+        const hasDefaultFields =
+          item.fields.join() === getDefaultFields(item.type, project.orientation).join();
+        return item.type === 'timestamp' && hasDefaultFields
           ? { ...item, fields: getDefaultFields(item.type, orientation) }
           : item;
       });
@@ -69,11 +73,12 @@ export function setOrientation(project: Project, orientation: Orientation): Proj
 
 /** The cluster and the stacks close the gaps that the hidden items leave. */
 export function setSpeedAndLocationHidden(project: Project, isSpeedAndLocationHidden: boolean): Project {
-  return arrangeOverlays({ ...project, isSpeedAndLocationHidden });
+  const changeCluster = isSpeedAndLocationHidden ? removeSpeedFromCluster : insertSpeedIntoCluster;
+  return arrangeOverlays(changeCluster({ ...project, isSpeedAndLocationHidden }));
 }
 
 export function applyTemplate(project: Project, style: ProjectStyle): Project {
-  return arrangeOverlays({ ...project, ...extractStyle(style) });
+  return setSpeedAndLocationHidden({ ...project, ...extractStyle(style) }, project.isSpeedAndLocationHidden);
 }
 
 function mapOverlay(item: OverlayItem, sourceRect: Rect, targetRect: Rect): OverlayItem {

@@ -3,9 +3,9 @@ import { VEHICLE_DATA_ROW_HEIGHT } from '../overlay/widgetSizes';
 import { LAYOUT, type LayoutId, type Orientation } from './layout';
 import type { OverlayType } from './overlayItem';
 import type { ProjectStyle } from './projectStyle';
-import { getSlotRects } from './slotRects';
+import { getSlotRects, hasInsetSlots } from './slotRects';
 
-// Every distance in this file is in design points.
+// Distances are in design points.
 
 export const DESIGN_FRAME_SIZES: Record<Orientation, Size> = {
   landscape: { width: 1200, height: 675 },
@@ -13,6 +13,15 @@ export const DESIGN_FRAME_SIZES: Record<Orientation, Size> = {
 };
 
 export const MARGINS: Record<Orientation, number> = { landscape: 20, portrait: 12 };
+
+/**
+ * Fractions of the frame. In portrait it leaves out an estimate of the header, caption and button column
+ * of vertical video apps. In landscape it is the title-safe area.
+ */
+export const SAFE_AREAS: Record<Orientation, Rect> = {
+  portrait: { x: 0.04, y: 0.1, width: 0.82, height: 0.69 },
+  landscape: { x: 0.05, y: 0.05, width: 0.9, height: 0.9 },
+};
 
 export const STACK_GAP = 8;
 
@@ -70,6 +79,14 @@ function createPositions(top: number, bottom: number): Record<Anchor, number> {
   };
 }
 
+/** In portrait, overlays stay clear of the button column of vertical video apps. */
+export function getHorizontalLimits(orientation: Orientation): { left: number; right: number } {
+  const { width } = DESIGN_FRAME_SIZES[orientation];
+  if (orientation === 'landscape') return { left: MARGINS.landscape, right: width - MARGINS.landscape };
+  const safeArea = SAFE_AREAS.portrait;
+  return { left: safeArea.x * width, right: (safeArea.x + safeArea.width) * width };
+}
+
 /** Returns the first free y of each anchor: clear of insets, camera labels and the row of small cameras. */
 export function getAnchorPositions(style: ProjectStyle, hasVehicleData: boolean): Record<Anchor, number> {
   const { layoutId, orientation, areCameraLabelsShown } = style;
@@ -99,20 +116,12 @@ export function getAnchorPositions(style: ProjectStyle, hasVehicleData: boolean)
     }
   }
 
-  const bottomCenter = frameSize.height - margin - labelClearance;
-  switch (layoutId) {
-    case LAYOUT.single:
-      return { ...createPositions(PORTRAIT_LIMITS.top, PORTRAIT_LIMITS.bottom), bottomCenter };
-    case LAYOUT.backInset:
-    case LAYOUT.repeaterInsets:
-    case LAYOUT.frontOverThree:
-      return { ...createPositions(PORTRAIT_LIMITS.top, aboveSlot), bottomCenter };
-    case LAYOUT.interior:
-      return createPositions(belowSlot, PORTRAIT_LIMITS.interiorBottom);
-    default: {
-      // The rows of a grid are low, so an overlay away from the edges would cover a horizon.
-      const stackHeight = PORTRAIT_WATERMARK_CLEARANCE + (hasVehicleData ? stripHeight + STACK_GAP : 0);
-      return { ...createPositions(margin, bottomCenter - stackHeight), bottomCenter };
-    }
-  }
+  if (layoutId === LAYOUT.interior) return createPositions(belowSlot, PORTRAIT_LIMITS.interiorBottom);
+  const bottomCenter = hasInsetSlots(layoutId) ? aboveSlot : PORTRAIT_LIMITS.bottom;
+  const stackHeight = PORTRAIT_WATERMARK_CLEARANCE + (hasVehicleData ? stripHeight + STACK_GAP : 0);
+  const bottom = Math.min(
+    bottomCenter - stackHeight,
+    layoutId === LAYOUT.frontOverThree ? aboveSlot : Infinity,
+  );
+  return { ...createPositions(PORTRAIT_LIMITS.top, bottom), bottomCenter };
 }

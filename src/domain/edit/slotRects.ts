@@ -62,6 +62,12 @@ export function hasInsetSlots(layoutId: LayoutId): boolean {
   return layoutId in INSET_RECTS;
 }
 
+/** True if `slotRect`, in pixels of the reference frame, takes up less than a third of it. */
+export function isSlotSmall(slotRect: Rect, orientation: Orientation): boolean {
+  const { width, height } = REFERENCE_FRAME_SIZES[orientation];
+  return 3 * slotRect.width * slotRect.height < width * height;
+}
+
 /** Returns whole pixels of `frameSize`, by slot index. */
 export function getSlotRects(
   layoutId: LayoutId,

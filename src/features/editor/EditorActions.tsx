@@ -11,6 +11,7 @@ import { proposeSpeedRange, putSpeedRange, removeSpeedRange } from '../../domain
 import { removeOverlays, setOrientation } from '../../domain/edit/editStyle';
 import type { FrameSource } from '../../domain/edit/frameSources';
 import { isAppWatermark } from '../../domain/edit/overlayItem';
+import { isSlotSmall } from '../../domain/edit/slotRects';
 import { colors } from '../../domain/overlay/colors';
 import { CAMERA_LABELS } from '../../domain/recording/camera';
 import { useAppNavigation } from '../../navigation/routes';
@@ -60,6 +61,7 @@ export function EditorActions({
     const id = device.createRandomId();
     commitEdit((current) => addMask(current, timeline, id, source, playback.getEventTimeMs()));
     setSelection({ type: 'mask', id });
+    editor.setIsMaskCameraEnlarged(isSlotSmall(source.slotRect, project.orientation));
   }
 
   function addSpeedRange(): void {
@@ -77,8 +79,11 @@ export function EditorActions({
     else if (tool !== 'privacy') {
       editor.selectTool('overlays');
       setOpenSheet('overlays');
-    } else if (primarySource && !secondSource) addMaskToSource(primarySource);
-    else setOpenSheet('maskCamera');
+    } else if (primarySource && !secondSource && !editor.isMaskCameraEnlarged) addMaskToSource(primarySource);
+    else {
+      editor.setIsMaskCameraEnlarged(false);
+      setOpenSheet('maskCamera');
+    }
   }
 
   function removeItem(): void {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { FOUR_CAMERAS, type EventOptions } from '../../../test/builders/writeDrive';
 import { createExportFixture } from '../../../test/exportFixture';
 import { createFakeVideoPlayers } from '../../../test/fakeVideoPlayers';
@@ -175,6 +176,20 @@ test('shows the length that results from a speed range, and refuses one that wou
   expect(screen.getByLabelText('Final length 0:50')).toBeOnTheScreen();
   expect(screen.getByText(/Speed ranges can't overlap/)).toBeOnTheScreen();
   expect(readProject().speedRanges).toHaveLength(1);
+});
+
+test('a mask on a small camera is edited on its enlarged picture, which the project does not keep', async () => {
+  const { readProject } = await renderEditor();
+  const readMaskWidth = () =>
+    StyleSheet.flatten(screen.getByRole('button', { name: 'Mask 1 on Back' }).props.style).width;
+  await pressButton('Privacy');
+  await pressButton('Add mask');
+  await pressButton('Back');
+
+  expect(readMaskWidth()).toBeGreaterThan(70);
+  await pressButton('Show the whole layout');
+  expect(readMaskWidth()).toBeLessThan(30);
+  expect(readProject().layoutId).toBe(6);
 });
 
 test('a template keeps the masks of the project', async () => {

@@ -43,7 +43,7 @@ function EventEditor({ event }: { event: OpenedEvent }): ReactNode {
   const isWide = windowClass === 'wide';
   const isPanelOpen = tool === 'layout' || tool === 'templates';
   const isCoveredByPanel = isPanelOpen && !isWide;
-  const hasSideActions = project.orientation === 'portrait';
+  const hasSideActions = editor.previewProject.orientation === 'portrait';
   const actions = !isCoveredByPanel && (
     <EditorActions
       editor={editor}

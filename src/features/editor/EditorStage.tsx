@@ -26,7 +26,7 @@ export function EditorStage({
   children,
 }: EditorStageProps): ReactNode {
   const [areaSize, onAreaLayout] = useLayoutSize();
-  const frameSize = REFERENCE_FRAME_SIZES[editor.project.orientation];
+  const frameSize = REFERENCE_FRAME_SIZES[editor.previewProject.orientation];
   const scale = Math.min(areaSize.width / frameSize.width, areaSize.height / frameSize.height);
   const canvasSize = { width: frameSize.width * scale, height: frameSize.height * scale };
   const isAtWindowEdges = isFullBleed && !hasSideActions && canvasSize.width > areaSize.width - 1;

@@ -6,6 +6,7 @@ import { useEventTimeSelector } from '../../components/playback/useEventTimeSele
 import { usePlayback } from '../../components/playback/usePlayback';
 import { useEventVehicleData } from '../../components/vehicleData/useEventVehicleData';
 import { createFrameComposer, type Scene } from '../../domain/edit/composeFrame';
+import { enlargeCamera } from '../../domain/edit/editMasks';
 import type { EventData } from '../../domain/edit/eventData';
 import { REFERENCE_FRAME_SIZES } from '../../domain/edit/layout';
 import { isAppWatermark, type OverlayItem } from '../../domain/edit/overlayItem';
@@ -36,6 +37,8 @@ export type Editor = ProjectHistory & {
   eventData: EventData;
   vehicleDataStatus: ReturnType<typeof useEventVehicleData>['status'];
   playback: Playback;
+  /** What the canvas draws: `project` with its watermark, or the enlarged camera. */
+  previewProject: Project;
   /** At the playhead, in pixels of the reference frame. */
   scene: Scene;
   /** The items that the preview draws. */
@@ -45,6 +48,9 @@ export type Editor = ProjectHistory & {
   selectTool: (tool: Tool) => void;
   selection: Selection;
   setSelection: (selection: Selection) => void;
+  /** While true, the canvas shows only the camera of the selected mask. */
+  isMaskCameraEnlarged: boolean;
+  setIsMaskCameraEnlarged: (isEnlarged: boolean) => void;
 };
 
 /** The watermark is as it will be exported. Pro widgets stay, because they can be previewed for free. */
@@ -62,6 +68,7 @@ export function useEditor(event: OpenedEvent): Editor {
   const isPro = useAtomValue(isProAtom);
   const [tool, setTool] = useState<Tool>('overlays');
   const [selection, setSelection] = useState<Selection>(null);
+  const [isMaskCameraEnlarged, setIsMaskCameraEnlarged] = useState(false);
 
   const rateRanges = useMemo(
     () =>
@@ -78,15 +85,21 @@ export function useEditor(event: OpenedEvent): Editor {
   const playback = usePlayback({ timeline, range, rateRanges, initialEventTimeMs });
 
   // The overlays keep their identity through a drag of a crop or a range, so their layers are reused.
-  const { overlays, orientation } = project;
+  const { overlays } = project;
   const previewOverlays = useMemo(
     () => getPreviewOverlays({ ...committedProject, overlays }, isPro),
     [committedProject, overlays, isPro],
   );
+  const enlargedCamera =
+    isMaskCameraEnlarged && selection?.type === 'mask'
+      ? project.masks.find(({ id }) => id === selection.id)?.camera
+      : undefined;
   const previewProject = useMemo(
-    () => ({ ...project, overlays: previewOverlays }),
-    [project, previewOverlays],
+    () =>
+      enlargedCamera ? enlargeCamera(project, enlargedCamera) : { ...project, overlays: previewOverlays },
+    [project, previewOverlays, enlargedCamera],
   );
+  const { orientation } = previewProject;
   const composer = useMemo(
     () => createFrameComposer(eventData, REFERENCE_FRAME_SIZES[orientation]),
     [eventData, orientation],
@@ -99,6 +112,12 @@ export function useEditor(event: OpenedEvent): Editor {
     ),
   );
 
+  // A drag selects its mask when it starts, and the canvas must not change under it.
+  function changeSelection(nextSelection: Selection): void {
+    setSelection(nextSelection);
+    if (nextSelection?.type !== 'mask' || !enlargedCamera) setIsMaskCameraEnlarged(false);
+  }
+
   const visibleOverlays = previewOverlays.filter(({ type }) =>
     isOverlayDrawn(type, eventData, project.isSpeedAndLocationHidden),
   );
@@ -109,6 +128,7 @@ export function useEditor(event: OpenedEvent): Editor {
     eventData,
     vehicleDataStatus: vehicleData.status,
     playback,
+    previewProject,
     scene,
     visibleOverlays,
     selectedOverlays:
@@ -116,9 +136,11 @@ export function useEditor(event: OpenedEvent): Editor {
     tool,
     selectTool: (nextTool) => {
       setTool(nextTool);
-      if (nextTool !== tool) setSelection(null);
+      if (nextTool !== tool) changeSelection(null);
     },
     selection,
-    setSelection,
+    setSelection: changeSelection,
+    isMaskCameraEnlarged: enlargedCamera !== undefined,
+    setIsMaskCameraEnlarged,
   };
 }

@@ -1,7 +1,8 @@
-import { useSetAtom } from 'jotai';
+import { useSetAtom, useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import type { EventSummary } from '../../domain/recording/eventSummary';
+import { exportingSourceIdsAtom } from '../../storage/export/exportJobs';
 import { deleteEventsAtom } from '../../storage/library/editLibrary';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { toastAtom, useRunAction } from '../../ui/toast';
@@ -15,6 +16,7 @@ export function useDeleteEvents(): {
   requestDeletion: (request: DeletionRequest) => void;
   deletionDialog: ReactNode;
 } {
+  const store = useStore();
   const deleteEvents = useSetAtom(deleteEventsAtom);
   const setSelectedEventIds = useSetAtom(selectedEventIdsAtom);
   const showToast = useSetAtom(toastAtom);
@@ -36,6 +38,12 @@ export function useDeleteEvents(): {
 
   return {
     requestDeletion(nextRequest) {
+      const exportingIds = store.get(exportingSourceIdsAtom);
+      if (nextRequest.events.some(({ mergedFrom }) => mergedFrom.some((id) => exportingIds.has(id)))) {
+        return showToast({
+          message: 'An export still needs this footage. Let it finish or cancel it first.',
+        });
+      }
       setRequest(nextRequest);
       setStatus('asking');
     },

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createPreviewArchiver } from '../../../dev/preview/files/previewArchiver';
 import { buildClip } from '../../../test/builders/buildClip';
 import type { EventOptions } from '../../../test/builders/writeDrive';
+import { readPacketFile } from '../../../test/builders/writePacketFile';
 import { listFiles } from '../../../test/directoryContent';
 import { createFakeVideoExporter } from '../../../test/fakeVideoExporter';
 import { listClipRequests, scanHub, startTestHub } from '../../../test/hubFixture';
@@ -16,6 +17,7 @@ import {
   launchLibrary,
   listContainerFiles,
 } from '../../../test/libraryFixture';
+import { createMemoryByteSource } from '../../../test/memoryByteSource';
 import { readZip, verifyChecksums } from '../../../test/readZip';
 import type { EvidenceSelection } from '../../domain/evidence/evidenceSelection';
 import type { Services } from '../../services/services';
@@ -38,11 +40,15 @@ function createStore(services: Services) {
   });
 }
 
-async function importEvents(events = [DRIVING_EVENT], mode: 'copy' | 'link' = 'copy') {
+async function importEvents(
+  events = [DRIVING_EVENT],
+  mode: 'copy' | 'link' = 'copy',
+  kind: 'drive' | 'cloud' = 'drive',
+) {
   const services = createLibraryServices();
   const store = createStore(services);
   const driveDirectory = createDrive(...events);
-  const summaries = await importDrive(store, driveDirectory, mode);
+  const summaries = await importDrive(store, driveDirectory, mode, kind);
   const findDrivePath = (name: string) =>
     path.join(
       driveDirectory,
@@ -73,29 +79,26 @@ function listTemporaryFiles(store: AppStore) {
   return listContainerFiles(store).filter((filePath) => filePath.startsWith('temporary/'));
 }
 
-test.each(['copy', 'link'] as const)(
-  'holds the selected originals of a %s, and their hashes',
-  async (mode) => {
-    const { store, findDrivePath } = await importEvents([DRIVING_EVENT], mode);
+test.each([
+  ['copy', 'drive'],
+  ['link', 'drive'],
+  ['link', 'cloud'],
+] as const)('holds the selected originals of a %s from a %s, and their hashes', async (mode, kind) => {
+  const { store, findDrivePath } = await importEvents([DRIVING_EVENT], mode, kind);
 
-    const { contents, names } = await createPackage(store, {
-      range: { startMs: 1000, endMs: 2500 },
-      cameras: ['back'],
-    });
+  const { contents, names } = await createPackage(store, {
+    range: { startMs: 1000, endMs: 2500 },
+    cameras: ['back'],
+  });
 
-    const originalNames = ['2026-11-15_09-00-01-back.mp4', '2026-11-15_09-00-02-back.mp4', 'event.json'];
-    const hashedNames = [
-      ...originalNames.map((name) => `originals/${name}`),
-      'summary.html',
-      'telemetry.csv',
-    ];
-    expect(names).toEqual(['SHA256SUMS.txt', ...hashedNames]);
-    expect(verifyChecksums(contents)).toEqual(hashedNames);
-    for (const name of originalNames) {
-      expect(contents[`originals/${name}`].equals(readFileSync(findDrivePath(name)))).toBe(true);
-    }
-  },
-);
+  const originalNames = ['2026-11-15_09-00-01-back.mp4', '2026-11-15_09-00-02-back.mp4', 'event.json'];
+  const hashedNames = [...originalNames.map((name) => `originals/${name}`), 'summary.html', 'telemetry.csv'];
+  expect(names).toEqual(['SHA256SUMS.txt', ...hashedNames]);
+  expect(verifyChecksums(contents)).toEqual(hashedNames);
+  for (const name of originalNames) {
+    expect(contents[`originals/${name}`].equals(readFileSync(findDrivePath(name)))).toBe(true);
+  }
+});
 
 test('limits the telemetry to the range', async () => {
   const { store } = await importEvents();
@@ -170,6 +173,18 @@ test('hashes the viewing copy too', async () => {
   const { contents } = await createPackage(store, { hasViewingCopy: true });
 
   expect(verifyChecksums(contents)).toContain('viewing-copy.mp4');
+});
+
+test('the viewing copy shows the camera names and the running clock, and no watermark', async () => {
+  const { store } = await importEvents();
+
+  const { contents } = await createPackage(store, { hasViewingCopy: true });
+
+  const { payloads } = await readPacketFile(async () => createMemoryByteSource(contents['viewing-copy.mp4']));
+  expect([0, 89].map((index) => JSON.parse(payloads[index]).texts)).toEqual([
+    ['Front', 'Back', expect.stringMatching(/9:00:00/), 'Nov 15, 2026'],
+    ['Front', 'Back', expect.stringMatching(/9:00:02/), 'Nov 15, 2026'],
+  ]);
 });
 
 test('leaves out a linked clip that is gone or replaced, and says so', async () => {

@@ -56,6 +56,14 @@ export const activeExportJobAtom = atom((get) => {
   return jobs.find(({ state }) => state.status === 'rendering') ?? jobs.at(-1) ?? null;
 });
 
+/** The source events that a queued, rendering or paused job still reads. */
+export const exportingSourceIdsAtom = atom((get): ReadonlySet<string> => {
+  const parts = get(exportJobsAtom)
+    .filter(isJobUnfinished)
+    .flatMap(({ request }) => request.parts);
+  return new Set(parts.flatMap(({ eventId, sourceEventIds }) => sourceEventIds ?? eventId));
+});
+
 export const exportedBytesAtom = atom((get) =>
   sumBy(get(exportJobsAtom), ({ state }) => (state.status === 'done' ? state.sizeBytes : 0)),
 );

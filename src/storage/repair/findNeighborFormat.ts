@@ -14,25 +14,36 @@ import type { StoreAccess } from '../storeAccess';
 const MAX_NEIGHBOR_DISTANCE_MS = 24 * 3_600_000;
 const MAX_ATTEMPT_COUNT = 3;
 
+/** Cars with four and with six cameras encode differently, and one library can hold the footage of both. */
+function hasPillarCameras(clips: readonly StoredClip[]): boolean {
+  return clips.some(({ camera }) => camera === 'leftPillar' || camera === 'rightPillar');
+}
+
 /** Returns the same camera's other clips, nearest first: the event's own, then those of other events. */
 function listNeighbors(store: StoreAccess, summary: EventSummary, damagedClip: StoredClip): StoredClip[] {
   const getDistanceMs = (timestamp: string): number =>
     Math.abs(toLocalMs(timestamp) - toLocalMs(damagedClip.segmentTimestamp));
-  const listClips = (summaries: EventSummary[]): StoredClip[] =>
-    summaries
-      .flatMap((listedSummary) => readEventManifests(store.get, listedSummary))
-      .flatMap((manifest) => manifest.clips)
+  const readClips = (listedSummary: EventSummary): StoredClip[] =>
+    readEventManifests(store.get, listedSummary).flatMap((manifest) => manifest.clips);
+  const selectNeighbors = (clips: StoredClip[]): StoredClip[] =>
+    clips
       .filter(({ camera, probe }) => camera === damagedClip.camera && (probe?.status ?? 'ok') === 'ok')
       .sort(
         (first, second) => getDistanceMs(first.segmentTimestamp) - getDistanceMs(second.segmentTimestamp),
       );
 
-  const otherSummaries = store
+  const ownClips = readClips(summary);
+  const otherClips = store
     .get(eventSummariesAtom)
     .filter(({ id, kind }) => id !== summary.id && kind !== 'imported')
-    .filter(({ lastSegmentLocalTime }) => getDistanceMs(lastSegmentLocalTime) <= MAX_NEIGHBOR_DISTANCE_MS);
-  const otherClips = listClips(otherSummaries).filter((clip) => !requiresDownload(store, clip.location));
-  return [...listClips([summary]), ...otherClips];
+    .filter(({ lastSegmentLocalTime }) => getDistanceMs(lastSegmentLocalTime) <= MAX_NEIGHBOR_DISTANCE_MS)
+    .map(readClips)
+    .filter((clips) => hasPillarCameras(clips) === hasPillarCameras(ownClips))
+    .flat();
+  return [
+    ...selectNeighbors(ownClips),
+    ...selectNeighbors(otherClips).filter((clip) => !requiresDownload(store, clip.location)),
+  ];
 }
 
 async function readClipFormat(

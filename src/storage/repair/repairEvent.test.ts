@@ -92,6 +92,16 @@ test.each([
   expect(await repairEvent(store)).toMatchObject(expectedState);
 });
 
+test('does not take parameter sets from a car with other cameras', async () => {
+  const otherEvent: EventOptions = {
+    startLocalTime: '2026-11-15T08:00:00',
+    cameras: ['front', 'leftPillar'],
+  };
+  const { store } = await importEvents([UNPLAYABLE_EVENT, otherEvent]);
+
+  expect(await repairEvent(store)).toMatchObject({ repairedCount: 0 });
+});
+
 test('does not take parameter sets from another camera', async () => {
   const getClipOverrides = (camera) => (camera === 'back' ? ({ damage: 'noMoov' } as const) : undefined);
   const { store } = await importEvents([{ ...UNPLAYABLE_EVENT, getClipOverrides }]);

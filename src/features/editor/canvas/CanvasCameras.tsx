@@ -8,7 +8,7 @@ import type { Editor } from '../useEditor';
 
 /** Every camera that a cut can show stays mounted, so that a cut has no black frame. */
 export function CanvasCameras({ editor }: { editor: Editor }): ReactNode {
-  const { project, timeline, eventData, playback, scene } = editor;
+  const { previewProject: project, timeline, eventData, playback, scene } = editor;
   const frameSize = REFERENCE_FRAME_SIZES[project.orientation];
   const slotCameras = resolveSlotCameras(project.layoutId, project.slotCameras, timeline.cameras);
   const cameras = timeline.cameras.filter(

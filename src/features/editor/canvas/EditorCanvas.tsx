@@ -17,7 +17,7 @@ type EditorCanvasProps = { editor: Editor; size: Size; areGuidesShown: boolean; 
 
 /** Draws the scene that the export draws, scaled to `size`. */
 export function EditorCanvas({ editor, size, areGuidesShown, isRounded }: EditorCanvasProps): ReactNode {
-  const { project, playback, scene, revision } = editor;
+  const { previewProject: project, playback, scene, revision } = editor;
   const scale = size.width / REFERENCE_FRAME_SIZES[project.orientation].width;
   const dragValue = useSharedValue<CanvasDrag | null>(null);
   return (
@@ -34,7 +34,9 @@ export function EditorCanvas({ editor, size, areGuidesShown, isRounded }: Editor
             revision={revision}
           />
         ))}
-        {areGuidesShown && <SafeAreaGuides orientation={project.orientation} size={size} />}
+        {areGuidesShown && !editor.isMaskCameraEnlarged && (
+          <SafeAreaGuides orientation={project.orientation} size={size} />
+        )}
       </View>
       <CanvasControls
         editor={editor}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Orientation } from '../../../domain/edit/layout';
-import { SAFE_AREAS } from '../../../domain/edit/snapLines';
+import { SAFE_AREAS } from '../../../domain/edit/overlayAnchors';
 import type { Size } from '../../../domain/math/geometry';
 import { scaleRect } from '../../../domain/math/rect';
 import { applyOpacity, colors } from '../../../domain/overlay/colors';

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { setMaskKeyframe } from '../../../domain/edit/editMasks';
 import { transformOverlays } from '../../../domain/edit/editStyle';
 import { REFERENCE_FRAME_SIZES } from '../../../domain/edit/layout';
+import { SAFE_AREAS } from '../../../domain/edit/overlayAnchors';
 import { groupOverlays } from '../../../domain/edit/overlayGroups';
 import { getOverlayRect, isAppWatermark, type OverlayItem } from '../../../domain/edit/overlayItem';
 import {
@@ -12,7 +13,7 @@ import {
   isMaskActive,
 } from '../../../domain/edit/privacyMasks';
 import { resolveMasks } from '../../../domain/edit/projectTimes';
-import { createSnapLines, SAFE_AREAS } from '../../../domain/edit/snapLines';
+import { createSnapLines } from '../../../domain/edit/snapLines';
 import type { Rect, Size } from '../../../domain/math/geometry';
 import {
   getBoundingRect,
@@ -42,7 +43,7 @@ export type CanvasTargets = {
 /** The Privacy tool edits masks; the other tools edit overlays and slots. */
 export function useCanvasTargets(editor: Editor, canvasSize: Size, areGuidesShown: boolean): CanvasTargets {
   const { project, timeline, playback, scene, tool, selection, visibleOverlays, selectedOverlays } = editor;
-  const frameSize = REFERENCE_FRAME_SIZES[project.orientation];
+  const frameSize = REFERENCE_FRAME_SIZES[editor.previewProject.orientation];
   const canvasRect = scaleRect(UNIT_RECT, canvasSize);
   const convertToCanvas = (frameRect: Rect): Rect =>
     scaleRect(normalizeRect(frameRect, frameSize), canvasSize);

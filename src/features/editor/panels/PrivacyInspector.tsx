@@ -1,5 +1,7 @@
 import DiamondMinus from 'lucide-react-native/icons/diamond-minus';
 import DiamondPlus from 'lucide-react-native/icons/diamond-plus';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEventTimeSelector } from '../../../components/playback/useEventTimeSelector';
@@ -21,7 +23,7 @@ import { RangePicker } from './RangePicker';
 const SWITCH_LABEL = 'Hide speed and location';
 
 export function PrivacyInspector({ editor }: { editor: Editor }): ReactNode {
-  const { project, timeline } = editor;
+  const { project, timeline, isMaskCameraEnlarged } = editor;
   const masks = resolveMasks(project, timeline);
   const mask = findSelectedMask(editor);
   return (
@@ -49,6 +51,15 @@ export function PrivacyInspector({ editor }: { editor: Editor }): ReactNode {
             type="mask"
             items={masks.map((item) => ({ ...item, detail: CAMERA_LABELS[item.camera] }))}
           />
+          {mask && (
+            <IconButton
+              icon={isMaskCameraEnlarged ? ZoomOut : ZoomIn}
+              iconSize={22}
+              accessibilityLabel={isMaskCameraEnlarged ? 'Show the whole layout' : 'Enlarge the camera'}
+              isActive={isMaskCameraEnlarged}
+              onPress={() => editor.setIsMaskCameraEnlarged(!isMaskCameraEnlarged)}
+            />
+          )}
           {mask && <RangeEdgeChips editor={editor} hasIcons={false} />}
           {mask && <KeyframeButton editor={editor} mask={mask} />}
         </InspectorChipRow>
