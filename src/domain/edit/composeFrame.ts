@@ -16,7 +16,7 @@ import type { Project } from './project';
 import { resolveMasks } from './projectTimes';
 import { createCameraLabelLayers, createInsetBorderLayers, createNoVideoLayers } from './slotLayers';
 
-/** The sources and layers of a stretch of event time without a cut or a segment boundary. */
+/** The sources and layers of a range of event time without a cut or a segment boundary. */
 export type Scene = { sources: FrameSource[]; layers: AnimatedLayer[] };
 
 export type FrameLayer = Omit<AnimatedLayer, 'getCommands'> & { commands: DrawCommand[] };

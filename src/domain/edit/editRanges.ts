@@ -49,7 +49,7 @@ export function setRangeEdge(
   return moveRangeEdge(isBeyondOtherEdge ? limits : range, edge, timeMs, limits);
 }
 
-/** Returns the stretch around `eventTimeMs` that no speed range except `ignoredId` occupies. */
+/** Returns the range around `eventTimeMs` that no speed range except `ignoredId` occupies. */
 export function findFreeRange(
   project: Project,
   timeline: EventTimeline,

@@ -35,7 +35,7 @@ export function getOutputFrameCount(parts: readonly ResolvedPart[], frameRate: n
   return Math.max(1, Math.round((getOutputDurationMs(parts) * frameRate) / 1000));
 }
 
-/** Lays one frame grid over all parts, and splits it at cuts, speed changes and clip boundaries. */
+/** Numbers the frames across all parts. A new segment starts where the camera, speed or clip changes. */
 export function splitOutput(parts: readonly ResolvedPart[], frameRate: number): OutputSegment[] {
   const totalFrameCount = getOutputFrameCount(parts, frameRate);
   const segments: OutputSegment[] = [];

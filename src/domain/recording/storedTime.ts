@@ -4,7 +4,7 @@ import type { TimeRange } from '../time/timeRange';
 import { findSegmentAt, type EventTimeline } from './eventTimeline';
 import { isVideoEventId } from './sourceEventId';
 
-// Event time shifts when a segment is added, repaired or merged, so stored times count from a segment.
+// A stored time is relative to a segment, because an import, repair or merge changes event times.
 const segmentReferenceSchema = z.object({
   sourceEventId: z.string(),
   segmentTimestamp: localTimestampSchema,

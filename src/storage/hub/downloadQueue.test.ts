@@ -130,7 +130,7 @@ test.each(['oversize', 'serverError'] as const)(
   },
 );
 
-test('leaves out a file that has vanished and reports it', async () => {
+test('leaves out a file that is missing and reports it', async () => {
   const { store, events } = await setUpQueue(() => 'notFound', 'teslausb');
 
   await store.set(enqueueDownloadsAtom, events);

@@ -61,13 +61,13 @@ export function listLinkedClips(segments: readonly TimelineSegment[]): LinkedCli
     .map(({ location, sizeBytes, status }) => ({ location, sizeBytes, isProbed: status === 'ok' }));
 }
 
-/** Like `prepareLinkedClips`, and a clip that has vanished shows as damaged from then on. */
+/** Like `prepareLinkedClips`, and a clip that is missing shows as damaged from then on. */
 export async function prepareEventClips(
   store: StoreAccess,
   summaryId: string,
   clips: readonly LinkedClip[],
   options: PreparationOptions,
 ): Promise<void> {
-  const vanishedKeys = await prepareLinkedClips(store, summaryId, clips, options);
-  setAbsentKeys(store, summaryId, [...store.get(getAbsentKeysAtom(summaryId)), ...vanishedKeys]);
+  const missingKeys = await prepareLinkedClips(store, summaryId, clips, options);
+  setAbsentKeys(store, summaryId, [...store.get(getAbsentKeysAtom(summaryId)), ...missingKeys]);
 }

@@ -83,7 +83,7 @@ test('reconnects when the drive is picked again at another path and level', asyn
   expect(await store.set(reconnectEventAtom, EVENT_ID)).toMatchObject({ status: 'ready' });
 });
 
-test('shows a clip that vanished from the drive as damaged, and an event that vanished as absent', async () => {
+test('shows a clip that is missing from the drive as damaged, and a missing event as absent', async () => {
   const store = await launchLibrary();
   const drive = createDrive({});
   await importDrive(store, drive, 'link');

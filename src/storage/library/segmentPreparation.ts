@@ -4,10 +4,8 @@ import type { StorageErrorCode } from '../../domain/files/storageError';
 import { getStorageErrorCode } from '../../domain/files/transfer';
 import { findSegmentAt } from '../../domain/recording/eventTimeline';
 import type { LocalTimestamp } from '../../domain/time/localTimestamp';
-import { getCurrentEventAtom, listLinkedClips, prepareEventClips, type OpenedEvent } from './eventAccess';
+import { getCurrentEventAtom, listLinkedClips, prepareEventClips } from './eventAccess';
 import { requiresDownload } from './mediaAccess';
-import { requireOpenedEventAtom } from './openedEvent';
-import type { PreparationOptions } from './probeStoredClips';
 
 export type SegmentFetch =
   | { status: 'fetching'; segmentTimestamp: LocalTimestamp; progressFraction: number }
@@ -51,16 +49,5 @@ export const prepareSegmentsAtom = atom(
     }
     // A later call may have taken over the state.
     if (get(fetchAtom) === reportedFetch) set(fetchAtom, null);
-  },
-);
-
-/** Opens the event and probes every clip, so that its timeline is exact. Rejects with a `StorageError`. */
-export const prepareEventAtom = atom(
-  null,
-  async (get, set, eventId: string, options: PreparationOptions): Promise<OpenedEvent> => {
-    const event = await set(requireOpenedEventAtom, eventId);
-    const unprobedClips = listLinkedClips(event.timeline.segments).filter((clip) => !clip.isProbed);
-    await prepareEventClips({ get, set }, event.summary.id, unprobedClips, options);
-    return get(getCurrentEventAtom(eventId)) ?? event;
   },
 );

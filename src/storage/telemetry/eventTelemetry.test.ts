@@ -6,11 +6,12 @@ import { importDrive } from '../../../test/importDrive';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import { createTestStore } from '../../../test/testServices';
 import { StorageError } from '../../domain/files/storageError';
+import { createSilentTransfer } from '../../domain/files/transfer';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { createAppStore, type AppStore } from '../appStore';
 import { STREAM_CACHE_DIRECTORY } from '../library/containerPaths';
+import { listLinkedClips, prepareEventClips } from '../library/eventAccess';
 import { requireOpenedEventAtom } from '../library/openedEvent';
-import { prepareEventAtom } from '../library/segmentPreparation';
 import { getEventTelemetryAtom, loadEventTrackAtom, type EventTelemetry } from './eventTelemetry';
 
 const DRIVE: EventOptions = {
@@ -131,9 +132,9 @@ describe('an event linked to a cloud directory', () => {
   });
 
   test('does not download a probed segment again', async () => {
-    const { store, services, id } = await openEvent(DRIVE, 'link', 'cloud');
-    const transferOptions = { signal: new AbortController().signal, onProgress: () => {} };
-    const { timeline } = await store.set(prepareEventAtom, id, transferOptions);
+    const { store, services, id, timeline: unprobedTimeline } = await openEvent(DRIVE, 'link', 'cloud');
+    await prepareEventClips(store, id, listLinkedClips(unprobedTimeline.segments), createSilentTransfer());
+    const { timeline } = await store.set(requireOpenedEventAtom, id);
     await services.files.deletePath(STREAM_CACHE_DIRECTORY);
     const copyFile = jest.spyOn(services.externalStorage, 'copyFile');
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });

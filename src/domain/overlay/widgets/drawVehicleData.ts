@@ -100,12 +100,12 @@ type FieldValue = { field: VehicleDataField; text: string };
 function drawStrip(rect: Rect, values: readonly FieldValue[]): DrawCommand[] {
   const getTypicalWidth = (count: number): number =>
     sumBy(values.slice(0, count), ({ field }) => TYPICAL_FIELD_WIDTHS[field]);
-  const stretch = (rect.width - 2 * STRIP_PADDING) / getTypicalWidth(values.length);
+  const widthScale = (rect.width - 2 * STRIP_PADDING) / getTypicalWidth(values.length);
   const fieldCommands = values.flatMap(({ field, text }, index) => {
     const label = VEHICLE_DATA_LABELS[field];
     const labelX = ICON_WIDTH + measureText(text, VALUE_FONT_SIZE) + LABEL_GAP;
     const width = labelX + measureText(label, LABEL_FONT_SIZE);
-    const cellWidth = TYPICAL_FIELD_WIDTHS[field] * stretch;
+    const cellWidth = TYPICAL_FIELD_WIDTHS[field] * widthScale;
     const scale = Math.min(1, cellWidth / (width + LABEL_GAP));
     const commands = [
       ...drawField(field, text, VALUE_FONT_SIZE),
@@ -115,7 +115,7 @@ function drawStrip(rect: Rect, values: readonly FieldValue[]): DrawCommand[] {
         fontIndex: FONT.medium,
       }),
     ];
-    const x = STRIP_PADDING + getTypicalWidth(index) * stretch + (cellWidth - width * scale) / 2;
+    const x = STRIP_PADDING + getTypicalWidth(index) * widthScale + (cellWidth - width * scale) / 2;
     return transformCommands(commands, scale, x, rect.height / 2);
   });
   return [fillPath(createRectPath(rect), colors.background), ...fieldCommands];
