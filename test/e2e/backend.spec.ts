@@ -1,13 +1,13 @@
-import { getPixel, type RgbaImage } from '../builders/readPictureCode';
 import { writeDrive } from '../builders/writeDrive';
 import { closeSettings, enableSync, openSettings, pairApps, signIn, test } from './support/backend';
-import { measureOnCanvas, openEditor } from './support/editor';
+import { openEditor } from './support/editor';
 import { exportVideo } from './support/exportedVideo';
 import { openExportScreen } from './support/exportJob';
 import { expect } from './support/fixtures';
 import { importDrive, openEvent } from './support/importDrive';
 import type { App } from './support/launchApp';
 import { getButton, pausePlayback, seekTo } from './support/player';
+import { capturePreview, listDifferingLayers } from './support/previewComparison';
 
 const MAX_SYNC_DELAY_MS = 60_000;
 
@@ -57,43 +57,31 @@ test(
   },
 );
 
-/** Counts the pixels of text within `rect`, which is in fractions of the frame. */
-function countWhitePixels(frame: RgbaImage, rect: Awaited<ReturnType<typeof measureOnCanvas>>) {
-  let pixelCount = 0;
-  for (let y = rect.y * frame.height; y < (rect.y + rect.height) * frame.height; y += 1) {
-    for (let x = rect.x * frame.width; x < (rect.x + rect.width) * frame.width; x += 1) {
-      if (Math.min(...getPixel(frame, x, y)) > 200) pixelCount += 1;
-    }
-  }
-  return pixelCount;
-}
-
 test('signing in with the mailed code fills the vehicle-data overlay in an export', async ({
   backend,
   launch,
   driveDirectory,
 }) => {
-  const app = await launch({ backendUrl: backend.backendUrl, ownedSource: 'purchase' });
+  const app = await launch({
+    backendUrl: backend.backendUrl,
+    ownedSource: 'purchase',
+    viewport: 'tablet',
+    deviceScaleFactor: 2,
+  });
   const overlay = app.page.getByTestId('editor-canvas').getByTestId('layer-overlay-vehicleData-content');
   // The development backend has snapshots for this time, because the sample drive has an event then.
   const event = { startLocalTime: '2026-09-14T16:42:00', utcOffsetMinutes: -420 };
   await importDrive(
     app,
-    writeDrive(driveDirectory, [{ ...event, cameras: ['front'], segmentDurationsMs: [1_000] }]),
+    writeDrive(driveDirectory, [
+      { ...event, cameras: ['front'], segmentDurationsMs: [1_000], telemetry: () => ({ speedKph: 47 }) },
+    ]),
   );
 
-  async function exportOverlayPixelCount() {
-    const rect = await measureOnCanvas(app, overlay);
-    await openExportScreen(app);
-    return countWhitePixels(await (await exportVideo(app)).readFrame(500), rect);
-  }
-
   await openEditor(app);
-  await getButton(app, 'Add overlay').click();
   await app.page.getByRole('switch', { name: 'Vehicle data' }).click();
-  await getButton(app, 'Close Overlays').click();
   await expect(overlay).toContainText('—');
-  const signedOutPixelCount = await exportOverlayPixelCount();
+  const signedOutPreview = await capturePreview(app);
 
   await app.relaunch();
   await openSettings(app, 'Vehicle data');
@@ -104,7 +92,14 @@ test('signing in with the mailed code fills the vehicle-data overlay in an expor
   await expect(overlay).toContainText('72%');
   await expect(overlay).toContainText('346 km');
   await expect(overlay).not.toContainText('—');
-  expect(await exportOverlayPixelCount()).toBeGreaterThan(3 * signedOutPixelCount + 300);
+  const signedInPreview = await capturePreview(app);
+  await openExportScreen(app);
+  const frame = await (await exportVideo(app)).readFrame(0);
+
+  expect(listDifferingLayers(signedInPreview, frame)).toEqual([]);
+  expect(listDifferingLayers(signedOutPreview, frame).map(({ id }) => id)).toContain(
+    'layer-overlay-vehicleData-content',
+  );
 });
 
 test('sends nothing to the backend while Settings is browsed without sync or sign-in', async ({
