@@ -17,6 +17,7 @@ const annotationRecordSchema = z.object({
   ...commonFields,
   sourceEventId: z.string().min(1).max(256),
   segmentTimestamp: z.iso.datetime({ local: true }),
+  referenceClip: z.object({ camera: z.string().max(32), sizeBytes: z.int().min(0) }).optional(),
   startMs: z.number().min(0),
   endMs: z.number().min(0),
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/),

@@ -79,3 +79,16 @@ test('opens annotations stored in version 1', () => {
   expect(store.get(getAnnotationsAtom(TIMELINE))).toEqual([{ id: 'kept', ...INPUT }]);
   expect(store.get(annotationRecords.getRecordAtom('removed'))?.deleted).toBe(true);
 });
+
+test.each([
+  ['the same recording under a variant id', 'source-event.2000', {}, 1],
+  ["another car's recording under the same id", 'source-event', { sizeBytes: 2000 }, 0],
+  ['the same id with a damaged clip', 'source-event', { sizeBytes: 2000, status: 'damaged' }, 1],
+  ['the same id with a repaired clip', 'source-event', { sizeBytes: 2000, repairedFrom: {} }, 1],
+  ['a variant id with a damaged clip', 'source-event.2000', { status: 'damaged' }, 0],
+])('matches an annotation against %s', (_title, sourceEventId, clipFields, expectedCount) => {
+  const timeline = buildTimeline({ sourceEventId, segmentDurationsMs: [60_000, 20_000] });
+  Object.assign(timeline.segments[1].clips.front, clipFields);
+
+  expect(createStoreWithAnnotation().store.get(getAnnotationsAtom(timeline))).toHaveLength(expectedCount);
+});

@@ -2,11 +2,12 @@ import { atom, type Atom } from 'jotai';
 import {
   annotationInputSchema,
   annotationSchema,
+  findReferenceClip,
   resolveAnnotations,
   type AnnotationInput,
   type TimelineAnnotation,
 } from '../domain/edit/annotation';
-import type { EventTimeline } from '../domain/recording/eventTimeline';
+import { findSegmentAt, type EventTimeline } from '../domain/recording/eventTimeline';
 import { toStoredRange } from '../domain/recording/storedTime';
 import { getServices } from '../services/services';
 import { createRecordCollection } from './records/recordCollection';
@@ -32,8 +33,9 @@ export const saveAnnotationAtom = atom(
     const { name, color, ...range } = annotationInputSchema.parse(input);
     const id = annotationId ?? getServices(get).device.createRandomId();
     const updatedAt = getNextUpdatedAt(get, get(annotationRecords.getRecordAtom(id))?.updatedAt ?? 0);
+    const referenceClip = findReferenceClip(findSegmentAt(timeline, range.startMs));
     set(annotationRecords.saveRecordsAtom, [
-      { id, name, color, ...toStoredRange(timeline, range), updatedAt, deleted: false },
+      { id, name, color, ...toStoredRange(timeline, range), referenceClip, updatedAt, deleted: false },
     ]);
   },
 );

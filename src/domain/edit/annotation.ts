@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import { CAMERAS, cameraSchema } from '../recording/camera';
+import { getBaseId } from '../recording/sourceEventId';
 import { toEventRange, storedRangeSchema } from '../recording/storedTime';
-import type { EventTimeline } from '../recording/eventTimeline';
+import type { EventTimeline, TimelineClip, TimelineSegment } from '../recording/eventTimeline';
 import type { TimeRange } from '../time/timeRange';
 
 export const annotationSchema = storedRangeSchema.extend({
   id: z.string(),
   name: z.string(),
+  /** Distinguishes two cars' recordings with the same names, whose ids depend on the order of import. */
+  referenceClip: z.object({ camera: cameraSchema, sizeBytes: z.number() }).optional(),
   /** `#RRGGBB`. */
   color: z.string(),
   /** Epoch milliseconds. */
@@ -43,14 +47,38 @@ export type AnnotationInput = z.infer<typeof annotationInputSchema>;
 /** An annotation in event time. */
 export type TimelineAnnotation = TimeRange & Pick<Annotation, 'id' | 'name' | 'color'>;
 
+function isIntactClip(clip: TimelineClip | undefined): clip is TimelineClip {
+  return clip?.status === 'ok' && clip.repairedFrom === null;
+}
+
+export function findReferenceClip(segment: TimelineSegment): Annotation['referenceClip'] {
+  const clip = CAMERAS.map((camera) => segment.clips[camera]).find(isIntactClip);
+  return clip && { camera: clip.camera, sizeBytes: clip.sizeBytes };
+}
+
+/** The size of the reference clip identifies the recording. Without an intact clip to compare, the id does. */
+function resolveRange(timeline: EventTimeline, annotation: Annotation): TimeRange | null {
+  const { referenceClip, segmentTimestamp, sourceEventId } = annotation;
+  const segment = timeline.segments.find(
+    (candidate) =>
+      candidate.timestamp === segmentTimestamp &&
+      getBaseId(candidate.sourceEventId) === getBaseId(sourceEventId),
+  );
+  const clip = referenceClip && segment?.clips[referenceClip.camera];
+  if (!segment || !isIntactClip(clip)) return toEventRange(timeline, annotation);
+  if (clip.sizeBytes !== referenceClip?.sizeBytes) return null;
+  return toEventRange(timeline, { ...annotation, sourceEventId: segment.sourceEventId });
+}
+
 /** Returns the annotations that belong to `timeline` and are not deleted, ordered by `startMs`. */
 export function resolveAnnotations(
   timeline: EventTimeline,
   annotations: readonly Annotation[],
 ): TimelineAnnotation[] {
   return annotations
-    .flatMap(({ id, name, color, deleted, ...storedRange }) => {
-      const range = deleted ? null : toEventRange(timeline, storedRange);
+    .flatMap((annotation) => {
+      const { id, name, color, deleted } = annotation;
+      const range = deleted ? null : resolveRange(timeline, annotation);
       return range ? [{ id, name, color, ...range }] : [];
     })
     .sort((first, second) => first.startMs - second.startMs);
