@@ -57,6 +57,8 @@ export class SimulatedPlayback {
         },
         resolveMedia: async ({ filePath }) => ({ uri: filePath }),
         isSourceAbsent: async () => this.isSourceAbsent,
+        readFrameTimesMs: async ({ durationMs, frameRate }) =>
+          Array.from({ length: (durationMs * frameRate) / 1000 }, (_, index) => (index * 1000) / frameRate),
         requestTick: () => (this.isTickRequested = true),
         onSnapshot: (snapshot) => (this.snapshot = snapshot),
         onEnded: () => (this.endCount += 1),

@@ -13,6 +13,7 @@ import { getSource } from '../../storage/sources/getSource';
 import { PlaybackController } from './engine/playbackController';
 import type { PlaybackSnapshot } from './engine/playbackEnvironment';
 import { INITIAL_PLAYBACK_STATE, LOADING_CAMERA_STATE } from './engine/playbackSnapshot';
+import { createFrameTimesReader } from './frameTimesReader';
 import type { CameraState, Playback } from './playback';
 
 /** Displays refresh up to 120 times a second, but the footage has 36 frames. */
@@ -84,6 +85,7 @@ export function createPlayback(
       videoPlayers,
       resolveMedia: (location) => store.set(resolveMediaAtom, location),
       isSourceAbsent: (location) => isSourceAbsent(store, location),
+      readFrameTimesMs: createFrameTimesReader(store),
       requestTick,
       onSnapshot: publishSnapshot,
       onEnded: () => store.set(endCountAtom, (count) => count + 1),

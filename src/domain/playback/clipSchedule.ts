@@ -2,8 +2,6 @@ import { clamp } from '../math/clamp';
 import type { Camera } from '../recording/camera';
 import { findSegmentAt, type EventTimeline, type PlayableClip } from '../recording/eventTimeline';
 
-const NOMINAL_FRAME_RATE = 36;
-
 export function getClipKey({ location }: PlayableClip): string {
   return `${location.rootId}/${location.filePath}`;
 }
@@ -29,20 +27,4 @@ export function getClipTimeMs(clip: PlayableClip, eventTimeMs: number): number {
 
 export function isSegmentUnprobed(timeline: EventTimeline, eventTimeMs: number): boolean {
   return Object.values(findSegmentAt(timeline, eventTimeMs).clips).some((clip) => clip.status === 'unprobed');
-}
-
-/** Returns the middle of the target frame, so that variable frame times do not select its neighbor. */
-export function getSteppedTimeMs(
-  timeline: EventTimeline,
-  camera: Camera,
-  eventTimeMs: number,
-  frameCount: number,
-): number {
-  const clip = findClipAt(timeline, camera, eventTimeMs);
-  const originMs = clip?.startMs ?? 0;
-  const frameDurationMs = 1000 / (clip?.frameRate ?? NOMINAL_FRAME_RATE);
-  const frameIndex = Math.floor(
-    (Math.min(eventTimeMs, timeline.durationMs - 1) - originMs) / frameDurationMs,
-  );
-  return clamp(originMs + (frameIndex + frameCount + 0.5) * frameDurationMs, 0, timeline.durationMs);
 }

@@ -1,6 +1,7 @@
 import { clamp } from '../../../domain/math/clamp';
-import { getSteppedTimeMs, isSegmentUnprobed } from '../../../domain/playback/clipSchedule';
+import { findClipAt, isSegmentUnprobed } from '../../../domain/playback/clipSchedule';
 import { MAX_PLAYER_RATE } from '../../../domain/playback/driftCorrection';
+import { getSteppedTimeMs } from '../../../domain/playback/frameStep';
 import { getProgramRate, type PlaybackProgram } from '../../../domain/playback/playbackProgram';
 import type { Camera } from '../../../domain/recording/camera';
 import type { EventTimeline } from '../../../domain/recording/eventTimeline';
@@ -27,6 +28,7 @@ export class PlaybackController implements PlaybackCommands {
   /** The rate since the last tick, or 0 if the clock was not meant to run. */
   private clockRate = 0;
   private tickMonotonicMs = 0;
+  private lastFrameStep = Promise.resolve();
   private snapshot: PlaybackSnapshot = { eventTimeMs: 0, state: INITIAL_PLAYBACK_STATE, cameraStates: {} };
 
   constructor(
@@ -71,7 +73,7 @@ export class PlaybackController implements PlaybackCommands {
 
   stepFrames = (frameCount: number): void => {
     this.pause();
-    this.seek(getSteppedTimeMs(this.timeline, this.getCameras()[0] ?? 'front', this.eventTimeMs, frameCount));
+    this.lastFrameStep = this.lastFrameStep.then(() => this.performFrameStep(frameCount));
   };
 
   scrub = (eventTimeMs: number): void => {
@@ -130,6 +132,15 @@ export class PlaybackController implements PlaybackCommands {
     else this.pool.releaseAll();
     this.publishSnapshot();
     if (hasEnded) this.environment.onEnded();
+  }
+
+  private async performFrameStep(frameCount: number): Promise<void> {
+    const { eventTimeMs } = this;
+    const clip = findClipAt(this.timeline, this.getCameras()[0] ?? 'front', eventTimeMs);
+    const frameTimesMs = clip && (await this.environment.readFrameTimesMs(clip));
+    const isSuperseded = this.isPlaying || this.eventTimeMs !== eventTimeMs;
+    if (isSuperseded) return;
+    this.seek(getSteppedTimeMs(clip && frameTimesMs && { ...clip, frameTimesMs }, eventTimeMs, frameCount));
   }
 
   /** Returns true if playing stopped at the end of the range. */

@@ -1,5 +1,6 @@
 import type { FileLocation, MediaReference } from '../../../domain/files/fileLocation';
 import type { Camera } from '../../../domain/recording/camera';
+import type { PlayableClip } from '../../../domain/recording/eventTimeline';
 import type { Clock } from '../../../services/clock';
 import type { VideoPlayers } from '../../../services/videoPlayers';
 import type { CameraState, PlaybackState } from '../playback';
@@ -17,6 +18,8 @@ export type PlaybackEnvironment = {
   resolveMedia(location: FileLocation): Promise<MediaReference>;
   /** Tells an absent source from a bad clip, after a clip has failed. Never rejects. */
   isSourceAbsent(location: FileLocation): Promise<boolean>;
+  /** Returns the clip time of every frame in ascending order, or null if the clip is unreadable. */
+  readFrameTimesMs(clip: PlayableClip): Promise<readonly number[] | null>;
   /** Asks for one call of `tick` at the next display frame. */
   requestTick(): void;
   /** Called by every tick. `state` and each camera state keep their identity while they are unchanged. */
