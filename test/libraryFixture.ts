@@ -10,7 +10,7 @@ import { readEventManifests } from '../src/storage/library/manifests';
 import { recoverLibrary } from '../src/storage/library/startLibraryMaintenance';
 import { writeDrive, type EventOptions } from './builders/writeDrive';
 import { listFiles } from './directoryContent';
-import { createTemporaryDirectory } from './temporaryDirectory';
+import { createTemporaryDirectory } from './support/temporaryDirectory';
 import { createTestServices } from './testServices';
 
 export const TWO_CAMERAS = ['front', 'back'] as const;

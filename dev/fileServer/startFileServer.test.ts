@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 import { createPreviewContainerFiles } from '../preview/files/previewContainerFiles';
 import { createPreviewExternalStorage } from '../preview/files/previewExternalStorage';
 import { startFileServer, type FileServer } from './startFileServer';

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { waitUntil } from '../../test/waitUntil';
+import { waitUntil } from '../../test/support/waitUntil';
 import { createUniqueEmail, setUpTestBackend } from './testBackend';
 
 const DAY_MS = 86_400_000;

@@ -1,4 +1,4 @@
-import { waitUntil } from '../../test/waitUntil';
+import { waitUntil } from '../../test/support/waitUntil';
 import { connectDatabase } from '../database';
 import { deleteExpiredRows } from '../repositories/maintenance';
 import { buildAnnotationRecord, createUniqueEmail, setUpTestBackend, START_EPOCH_MS } from './testBackend';

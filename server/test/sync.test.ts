@@ -1,4 +1,4 @@
-import { waitUntil } from '../../test/waitUntil';
+import { waitUntil } from '../../test/support/waitUntil';
 import { buildAnnotationRecord, setUpTestBackend, START_EPOCH_MS } from './testBackend';
 
 const backend = setUpTestBackend();

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { renderScreen } from '../../test/renderScreen';
+import { renderScreen } from '../../test/support/renderScreen';
 import { createTestStore } from '../../test/testServices';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 

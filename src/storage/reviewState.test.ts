@@ -2,7 +2,7 @@ import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
 import { writeDrive } from '../../test/builders/writeDrive';
 import storedTexts from '../../test/fixtures/storedFormats/reviewState.v1.json';
 import { importDrive } from '../../test/importDrive';
-import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 import { createTestStore } from '../../test/testServices';
 import { createAppStore } from './appStore';
 import { mergeEventsAtom, splitEventAtom } from './library/editLibrary';

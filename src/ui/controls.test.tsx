@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderScreen } from '../../test/renderScreen';
+import { renderScreen } from '../../test/support/renderScreen';
 import { createTestStore } from '../../test/testServices';
 import { StorageError } from '../domain/files/storageError';
 import { Button } from './Button';

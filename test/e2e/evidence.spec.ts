@@ -9,7 +9,7 @@ import { buildSummaryData } from '../builders/buildSummaryData';
 import { buildTrack } from '../builders/buildTelemetry';
 import { readPictureCodes } from '../builders/readPictureCode';
 import { FOUR_CAMERAS, writeEvent } from '../builders/writeDrive';
-import { verifyChecksums } from '../readZip';
+import { verifyChecksums } from '../support/readZip';
 import {
   dragRangeHandle,
   getCreateButton,

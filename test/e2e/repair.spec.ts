@@ -3,7 +3,7 @@ import { readClipTelemetry } from '../../src/domain/telemetry/readClipTelemetry'
 import { readPictureCode } from '../builders/readPictureCode';
 import { FOUR_CAMERAS, writeEvent } from '../builders/writeDrive';
 import { createMemoryByteSource } from '../memoryByteSource';
-import { verifyChecksums } from '../readZip';
+import { verifyChecksums } from '../support/readZip';
 import { holdWrites, listTemporaryFiles, openEvidence, shareEvidence } from './support/evidence';
 import { openExportedVideo } from './support/exportedVideo';
 import { expect, test } from './support/fixtures';

@@ -1,5 +1,5 @@
-import { startTestHub } from '../../../test/hubFixture';
 import { createDrive } from '../../../test/libraryFixture';
+import { startTestHub } from '../../../test/support/hubFixture';
 import { sendHubRequest } from './sendHubRequest';
 
 const driveDirectory = createDrive({});

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
-import { usePhotoPermission } from '../usePhotoPermission';
+import { usePhotoPermission } from '../photos/usePhotoPermission';
 import { IMPORT_SOURCES, listImportSources, type ImportSource } from './importSources';
 import { PhotosSettingsLink } from './PhotosSettingsLink';
 

@@ -2,7 +2,7 @@ import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import type { EventData } from '../../domain/edit/eventData';
 import type { VehicleDataSnapshot } from '../../domain/vehicleData/vehicleDataSnapshot';
-import { readEventData } from '../../storage/eventData';
+import { readEventData } from '../../storage/edit/eventData';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
 import { useEventTelemetry } from '../telemetry/useEventTelemetry';
 

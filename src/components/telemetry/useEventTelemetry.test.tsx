@@ -2,7 +2,7 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 import { writeDrive } from '../../../test/builders/writeDrive';
 import { importDrive } from '../../../test/importDrive';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { createTestStore } from '../../../test/testServices';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { requireOpenedEventAtom } from '../../storage/library/openedEvent';

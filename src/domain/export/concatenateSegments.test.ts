@@ -7,7 +7,7 @@ import {
   SEQUENCE_SET,
   writePacketFile,
 } from '../../../test/builders/writePacketFile';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { StorageError } from '../files/storageError';
 import { concatenateSegments, type Concatenation } from './concatenateSegments';
 import { getVideoTrack, runWithMediaInput } from './mediaInput';

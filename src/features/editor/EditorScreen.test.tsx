@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { FOUR_CAMERAS, type EventOptions } from '../../../test/builders/writeDrive';
-import { createExportFixture } from '../../../test/exportFixture';
 import { createFakeVideoPlayers } from '../../../test/fakeVideoPlayers';
-import { renderScreen } from '../../../test/renderScreen';
+import { createExportFixture } from '../../../test/support/exportFixture';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { resolveMasks } from '../../domain/edit/projectTimes';
-import { entitlementAtom } from '../../storage/entitlement';
-import { getProject } from '../../storage/projects';
+import { getProject } from '../../storage/edit/projects';
+import { entitlementAtom } from '../../storage/pro/entitlement';
 import { settingsAtom } from '../../storage/settings';
 import { loadEventTrackAtom } from '../../storage/telemetry/eventTelemetry';
 import { savedTemplatesAtom } from '../../storage/templates';

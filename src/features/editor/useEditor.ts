@@ -18,8 +18,8 @@ import { getOpeningTimeMs } from '../../domain/playback/openingPosition';
 import type { Camera } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { isTimeInRange } from '../../domain/time/timeRange';
-import { isProAtom } from '../../storage/entitlement';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
+import { isProAtom } from '../../storage/pro/entitlement';
 import { useProjectHistory, type ProjectHistory } from './useProjectHistory';
 
 export type Tool = 'layout' | 'overlays' | 'trim' | 'hyperlapse' | 'privacy' | 'templates';

@@ -9,7 +9,7 @@ import {
 } from '../../domain/edit/editHistory';
 import type { Project } from '../../domain/edit/project';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
-import { getProject, saveProjectAtom } from '../../storage/projects';
+import { getProject, saveProjectAtom } from '../../storage/edit/projects';
 import { useRunAction } from '../../ui/toast';
 
 export type ProjectUpdate = (project: Project) => Project;

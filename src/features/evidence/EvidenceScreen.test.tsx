@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeVideoPlayers } from '../../../test/fakeVideoPlayers';
 import { importDrive } from '../../../test/importDrive';
 import { createDrive } from '../../../test/libraryFixture';
-import { renderScreen } from '../../../test/renderScreen';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { StorageError } from '../../domain/files/storageError';
 import { EvidenceScreen } from './EvidenceScreen';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createExportFixture, QUALITY, waitForJob } from '../../../test/exportFixture';
-import { renderScreen } from '../../../test/renderScreen';
+import { createExportFixture, QUALITY, waitForJob } from '../../../test/support/exportFixture';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { StorageError } from '../../domain/files/storageError';
 import type { PhotoPermission } from '../../services/photoLibrary';
 import { startExportAtom } from '../../storage/export/exportActions';

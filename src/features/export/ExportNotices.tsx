@@ -8,7 +8,7 @@ import type { ExportRequest } from '../../domain/export/exportRequest';
 import type { SoundOmissionReason } from '../../domain/export/planSound';
 import { formatByteSize } from '../../domain/format/formatMeasurement';
 import { useAppNavigation } from '../../navigation/routes';
-import { isProAtom } from '../../storage/entitlement';
+import { isProAtom } from '../../storage/pro/entitlement';
 import { Notice } from '../../ui/Notice';
 
 const PRO_OVERLAY_NAMES: Record<ProOverlayType, string> = {

@@ -10,8 +10,8 @@ import {
 } from '../../domain/export/exportQuality';
 import { getRequestOrientation, type ExportRequest } from '../../domain/export/exportRequest';
 import { useAppNavigation } from '../../navigation/routes';
-import { isProAtom } from '../../storage/entitlement';
 import { startExportAtom } from '../../storage/export/exportActions';
+import { isProAtom } from '../../storage/pro/entitlement';
 import { settingsAtom } from '../../storage/settings';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createExportFixture, waitForJob } from '../../../test/exportFixture';
-import { renderScreen } from '../../../test/renderScreen';
+import { createExportFixture, waitForJob } from '../../../test/support/exportFixture';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createOverlayItem } from '../../domain/edit/createProject';
 import { toStoredRange } from '../../domain/recording/storedTime';
-import { entitlementAtom } from '../../storage/entitlement';
+import { saveProjectAtom } from '../../storage/edit/projects';
 import { pendingExportRequestAtom } from '../../storage/export/exportActions';
 import { exportJobsAtom } from '../../storage/export/exportJobs';
-import { saveProjectAtom } from '../../storage/projects';
+import { entitlementAtom } from '../../storage/pro/entitlement';
 import { settingsAtom } from '../../storage/settings';
 import { ExportScreen } from './ExportScreen';
 

@@ -3,9 +3,9 @@ import { useMemo, type ReactNode } from 'react';
 import { OpenedEventGate } from '../../components/event/OpenedEventGate';
 import { formatEventTitle } from '../../domain/format/formatEvent';
 import type { ScreenProps } from '../../navigation/routes';
+import { getProject } from '../../storage/edit/projects';
 import { pendingExportRequestAtom } from '../../storage/export/exportActions';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
-import { getProject } from '../../storage/projects';
 import { ExportOptions } from './ExportOptions';
 
 function EventExportOptions({ event }: { event: OpenedEvent }): ReactNode {

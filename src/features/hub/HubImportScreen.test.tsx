@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
-import { pressButton } from '../../../test/pressControl';
-import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/support/pressControl';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import type { HubNetwork } from '../../services/hubNetwork';
 import type { PhotoLibrary } from '../../services/photoLibrary';

@@ -6,7 +6,7 @@ import { ImportFooter } from '../../components/import/ImportFooter';
 import { ImportJobPanel } from '../../components/import/ImportJobPanel';
 import { ImportScreenFrame } from '../../components/import/ImportScreenFrame';
 import { useFinishImport } from '../../components/import/useFinishImport';
-import { usePhotoPermission } from '../../components/usePhotoPermission';
+import { usePhotoPermission } from '../../components/photos/usePhotoPermission';
 import { importJobAtom, type ImportJob } from '../../storage/import/importJob';
 import { importPhotosAtom } from '../../storage/import/importPhotos';
 import { StateView } from '../../ui/StateView';

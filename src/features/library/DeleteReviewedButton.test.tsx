@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createExportFixture, QUALITY, waitForJob } from '../../../test/exportFixture';
-import { renderScreen } from '../../../test/renderScreen';
+import { createExportFixture, QUALITY, waitForJob } from '../../../test/support/exportFixture';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { startExportAtom } from '../../storage/export/exportActions';
 import { setReviewStateAtom } from '../../storage/reviewState';
 import { DeleteReviewedButton } from './DeleteReviewedButton';

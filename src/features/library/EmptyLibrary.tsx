@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CarDiagram } from '../../components/CarDiagram';
+import { CarDiagram } from '../../components/car/CarDiagram';
 import { colors } from '../../domain/overlay/colors';
 import { AppText } from '../../ui/AppText';
 import { Screen } from '../../ui/Screen';

@@ -1,6 +1,6 @@
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useMemo, type ReactNode } from 'react';
-import { DateFilterPicker } from '../../components/DateFilterPicker';
+import { DateFilterPicker } from '../../components/dateFilter/DateFilterPicker';
 import { REASON_ICONS } from '../../components/event/ReasonLabel';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { CAR_SIDE_LABELS, CAR_SIDES } from '../../domain/library/libraryEntry';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { buildEventSummary } from '../../../test/builders/buildEventSummary';
 import { buildLargeLibrary } from '../../../test/builders/buildLargeLibrary';
-import { renderScreen } from '../../../test/renderScreen';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { summaryRecords } from '../../storage/library/eventSummaries';
 import { LibraryScreen } from './LibraryScreen';

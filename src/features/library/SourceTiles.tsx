@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IMPORT_SOURCES, listImportSources, type ImportSource } from '../../components/import/importSources';
 import { PhotosSettingsLink } from '../../components/import/PhotosSettingsLink';
-import { usePhotoPermission } from '../../components/usePhotoPermission';
+import { usePhotoPermission } from '../../components/photos/usePhotoPermission';
 import { colors } from '../../domain/overlay/colors';
 import { useAppNavigation } from '../../navigation/routes';
 import { pickDirectoryAtom } from '../../storage/import/scan';

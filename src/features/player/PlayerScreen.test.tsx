@@ -3,8 +3,8 @@ import { writeDrive, type EventOptions } from '../../../test/builders/writeDrive
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createFakeVideoPlayers } from '../../../test/fakeVideoPlayers';
 import { importDrive } from '../../../test/importDrive';
-import { renderScreen } from '../../../test/renderScreen';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { createTestStore } from '../../../test/testServices';
 import { StorageError } from '../../domain/files/storageError';
 import type { PhotoPermission } from '../../services/photoLibrary';

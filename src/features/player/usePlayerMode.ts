@@ -8,7 +8,7 @@ import { getOpeningCamera } from '../../domain/playback/openingPosition';
 import type { Camera } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { isPlayerFullscreenAtom } from '../../navigation/librarySidebar';
-import { getDirectorCutsAtom } from '../../storage/directorCuts';
+import { getDirectorCutsAtom } from '../../storage/edit/directorCuts';
 
 export type PlayerMode = {
   cuts: readonly DirectorCut[];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFaultyBilling } from '../../../test/fakeBilling';
-import { pressButton } from '../../../test/pressControl';
-import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/support/pressControl';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { ProScreen } from './ProScreen';
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import interiorImage from '../../../assets/images/pro-interior.jpg';
 import { colors } from '../../domain/overlay/colors';
 import { useAppNavigation } from '../../navigation/routes';
-import { isProAtom } from '../../storage/entitlement';
+import { isProAtom } from '../../storage/pro/entitlement';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';

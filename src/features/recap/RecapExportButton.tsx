@@ -8,7 +8,7 @@ import type { RecapView } from '../../domain/recap/recapClip';
 import type { RecapEntry } from '../../domain/recap/recapEntries';
 import { useAppNavigation } from '../../navigation/routes';
 import { pendingExportRequestAtom } from '../../storage/export/exportActions';
-import { collectRecapPartsAtom } from '../../storage/recapExport';
+import { collectRecapPartsAtom } from '../../storage/export/recapExport';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { toastAtom, useRunAction } from '../../ui/toast';

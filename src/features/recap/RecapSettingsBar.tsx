@@ -4,7 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Video from 'lucide-react-native/icons/video';
 import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { DateFilterPicker } from '../../components/DateFilterPicker';
+import { DateFilterPicker } from '../../components/dateFilter/DateFilterPicker';
 import { REASON_ICONS } from '../../components/event/ReasonLabel';
 import { formatDateFilter } from '../../domain/library/dateFilter';
 import { getReasonType } from '../../domain/library/libraryFilter';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import proBannerImage from '../../../assets/images/pro-banner.jpg';
 import { applyOpacity, colors } from '../../domain/overlay/colors';
 import { useAppNavigation } from '../../navigation/routes';
-import { isProAtom } from '../../storage/entitlement';
+import { isProAtom } from '../../storage/pro/entitlement';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Logo } from '../../ui/Logo';

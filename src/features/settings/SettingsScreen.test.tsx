@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
 import { createFaultyBilling } from '../../../test/fakeBilling';
-import { pressButton, pressControl } from '../../../test/pressControl';
-import { renderScreen } from '../../../test/renderScreen';
+import { pressButton, pressControl } from '../../../test/support/pressControl';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { settingsAtom } from '../../storage/settings';
 import { SettingsScreen } from './SettingsScreen';

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { pressButton } from '../../../test/pressControl';
-import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/support/pressControl';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { BackendError } from '../../services/backendError';
 import { isSyncEnabledAtom } from '../../storage/sync/syncState';

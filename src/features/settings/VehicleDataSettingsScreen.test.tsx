@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVehicleData';
-import { pressButton } from '../../../test/pressControl';
-import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/support/pressControl';
+import { renderScreen } from '../../../test/support/renderScreen';
 import { createTestStore } from '../../../test/testServices';
 import { VehicleDataSettingsScreen } from './VehicleDataSettingsScreen';
 

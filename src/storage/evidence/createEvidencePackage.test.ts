@@ -6,10 +6,7 @@ import type { EventOptions } from '../../../test/builders/writeDrive';
 import { readPacketFile } from '../../../test/builders/writePacketFile';
 import { listFiles } from '../../../test/directoryContent';
 import { createFakeVideoExporter } from '../../../test/fakeVideoExporter';
-import { listClipRequests, scanHub, startTestHub } from '../../../test/hubFixture';
 import { importDrive } from '../../../test/importDrive';
-import { injectWriteFault } from '../../../test/injectWriteFault';
-import { runForEachStep, type Fault } from '../../../test/libraryFaults';
 import {
   createDrive,
   createLibraryServices,
@@ -18,7 +15,10 @@ import {
   listContainerFiles,
 } from '../../../test/libraryFixture';
 import { createMemoryByteSource } from '../../../test/memoryByteSource';
-import { readZip, verifyChecksums } from '../../../test/readZip';
+import { listClipRequests, scanHub, startTestHub } from '../../../test/support/hubFixture';
+import { injectWriteFault } from '../../../test/support/injectWriteFault';
+import { runForEachStep, type Fault } from '../../../test/support/libraryFaults';
+import { readZip, verifyChecksums } from '../../../test/support/readZip';
 import type { EvidenceSelection } from '../../domain/evidence/evidenceSelection';
 import type { Services } from '../../services/services';
 import { createAppStore, type AppStore } from '../appStore';

@@ -7,7 +7,7 @@ import { runWithMediaInput } from '../../domain/export/mediaInput';
 import { listClipsToCopy, planSegments } from '../../domain/export/planSegments';
 import { planSound, type SoundOmissionReason } from '../../domain/export/planSound';
 import { getOutputDurationMs, type ResolvedPart } from '../../domain/export/splitOutput';
-import { readEventData } from '../eventData';
+import { readEventData } from '../edit/eventData';
 import { openByteSourceAtom } from '../library/mediaAccess';
 import { requireOpenedEventAtom } from '../library/openedEvent';
 

@@ -9,10 +9,10 @@ import {
   readFakeFrames,
   readJobFrames,
   waitForJob,
-} from '../../../test/exportFixture';
+} from '../../../test/support/exportFixture';
 import { createTestStore } from '../../../test/testServices';
 import { createSingleCameraProject } from '../../domain/edit/createProject';
-import { entitlementAtom } from '../entitlement';
+import { entitlementAtom } from '../pro/entitlement';
 import { describeExportAtom } from './describeExport';
 import {
   deleteExportAtom,

@@ -3,8 +3,8 @@ import { estimateOutputBytes, getRequiredBytes, type ExportQuality } from '../..
 import type { ExportRequest } from '../../domain/export/exportRequest';
 import { StorageError } from '../../domain/files/storageError';
 import { getServices } from '../../services/services';
-import { isProAtom } from '../entitlement';
 import { getEventSummaryAtom } from '../library/eventSummaries';
+import { isProAtom } from '../pro/entitlement';
 import { describeExportAtom } from './describeExport';
 import { deleteUnneededFiles } from './exportCleanup';
 import { exportJobRecords, getExportJobAtom, updateJobAtom } from './exportJobs';

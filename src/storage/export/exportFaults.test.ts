@@ -4,7 +4,7 @@ import {
   QUALITY,
   readJobFrames,
   waitForJob,
-} from '../../../test/exportFixture';
+} from '../../../test/support/exportFixture';
 import { StorageError } from '../../domain/files/storageError';
 import type { Services } from '../../services/services';
 import { createAppStore } from '../appStore';

@@ -5,10 +5,10 @@ import {
   QUALITY,
   readJobFrames,
   waitForJob,
-} from '../../../test/exportFixture';
+} from '../../../test/support/exportFixture';
 import { StorageError } from '../../domain/files/storageError';
 import { createAppStore } from '../appStore';
-import { saveDirectorCutsAtom } from '../directorCuts';
+import { saveDirectorCutsAtom } from '../edit/directorCuts';
 import { deleteEventsAtom } from '../library/editLibrary';
 import { resumeExportAtom, startExportAtom } from './exportActions';
 import { exportJobsAtom } from './exportJobs';

@@ -4,7 +4,7 @@ import {
   QUALITY,
   readJobFrames,
   waitForJob,
-} from '../../../test/exportFixture';
+} from '../../../test/support/exportFixture';
 import type { SegmentPlan } from '../../domain/export/segmentPlan';
 import { startExportAtom } from './exportActions';
 import { startExportQueue } from './startExportQueue';

@@ -1,7 +1,7 @@
 import { FOUR_CAMERAS, writeDrive } from '../../../test/builders/writeDrive';
-import { createExportFixture, QUALITY, readJobFrames, waitForJob } from '../../../test/exportFixture';
 import { importDrive } from '../../../test/importDrive';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { createExportFixture, QUALITY, readJobFrames, waitForJob } from '../../../test/support/exportFixture';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { mergeEventsAtom, splitEventAtom } from '../library/editLibrary';
 import { resumeExportAtom, startExportAtom } from './exportActions';
 

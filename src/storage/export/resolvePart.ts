@@ -6,7 +6,7 @@ import { listClipsToProbe } from '../../domain/export/listClipsToProbe';
 import { selectSourceEvents } from '../../domain/export/selectSourceEvents';
 import type { ResolvedPart } from '../../domain/export/splitOutput';
 import { needsTelemetry } from '../../domain/overlay/widgets/createWidgetParts';
-import { readEventData } from '../eventData';
+import { readEventData } from '../edit/eventData';
 import {
   getCurrentEventAtom,
   listLinkedClips,

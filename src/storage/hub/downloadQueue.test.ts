@@ -1,12 +1,10 @@
 import type { FileFault } from '../../../dev/fakeHub';
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import { readClips } from '../../../test/directoryContent';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import hubFixture from '../../../test/fixtures/storedFormats/hub.v1.json';
 import downloadFixture from '../../../test/fixtures/storedFormats/hubDownload.v1.json';
 import pausedFixture from '../../../test/fixtures/storedFormats/hubDownloadsPaused.v1.json';
-import { listClipRequests, scanHub, startTestHub } from '../../../test/hubFixture';
-import { injectFault, runForEachStep } from '../../../test/libraryFaults';
-import { readClips } from '../../../test/directoryContent';
 import {
   createDrive,
   createLibraryServices,
@@ -16,6 +14,8 @@ import {
   listContainerFiles,
   listReferencedFiles,
 } from '../../../test/libraryFixture';
+import { listClipRequests, scanHub, startTestHub } from '../../../test/support/hubFixture';
+import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
 import type { HubProtocolName } from '../../domain/hub/hubProtocols';
 import { createAppStore } from '../appStore';
 import {

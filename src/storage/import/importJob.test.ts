@@ -1,8 +1,7 @@
 import { renameSync } from 'node:fs';
 import path from 'node:path';
-import { importDrive, scanDirectory } from '../../../test/importDrive';
-import { injectFault, runForEachStep } from '../../../test/libraryFaults';
 import { readClips } from '../../../test/directoryContent';
+import { importDrive, scanDirectory } from '../../../test/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -12,7 +11,8 @@ import {
   listContainerFiles,
   listReferencedFiles,
 } from '../../../test/libraryFixture';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { StorageError } from '../../domain/files/storageError';
 import { createAppStore } from '../appStore';
 import { eventSummariesAtom } from '../library/eventSummaries';

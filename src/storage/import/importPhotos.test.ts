@@ -8,7 +8,7 @@ import {
   listContainerFiles,
   listReferencedFiles,
 } from '../../../test/libraryFixture';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import type { PhotoLibrary } from '../../services/photoLibrary';
 import { eventSummariesAtom } from '../library/eventSummaries';
 import { requireOpenedEventAtom } from '../library/openedEvent';

@@ -11,7 +11,7 @@ import {
   recordFileReads,
   TWO_CAMERAS,
 } from '../../../test/libraryFixture';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { StorageError } from '../../domain/files/storageError';
 import { deleteEventsAtom } from '../library/editLibrary';
 import { getScanAtom, pickDirectoryAtom, rescanAtom } from './scan';

@@ -1,6 +1,5 @@
-import { importDrive } from '../../../test/importDrive';
-import { injectFault, runForEachStep } from '../../../test/libraryFaults';
 import { listFiles } from '../../../test/directoryContent';
+import { importDrive } from '../../../test/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -9,6 +8,7 @@ import {
   listContainerFiles,
   listReferencedFiles,
 } from '../../../test/libraryFixture';
+import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
 import { createAppStore, type AppStore } from '../appStore';
 import { deleteEventsAtom, mergeEventsAtom, splitEventAtom } from './editLibrary';
 import { getEventSummaryAtom, summaryRecords } from './eventSummaries';

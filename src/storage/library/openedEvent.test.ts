@@ -2,8 +2,8 @@ import { renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { createNodeExternalStorage } from '../../../dev/node/nodeExternalStorage';
 import { buildClip } from '../../../test/builders/buildClip';
-import { importDrive, scanDirectory } from '../../../test/importDrive';
 import { readClips } from '../../../test/directoryContent';
+import { importDrive, scanDirectory } from '../../../test/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -14,7 +14,7 @@ import {
   listReferencedFiles,
   recordFileReads,
 } from '../../../test/libraryFixture';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { copyLinkedEventsAtom, reconnectEventAtom } from '../import/startImport';
 import { getOpenedEventStateAtom, openEventAtom, requireOpenedEventAtom } from './openedEvent';
 import { attachRepairedClipAtom } from './repairedClips';

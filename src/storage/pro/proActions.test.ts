@@ -2,7 +2,7 @@ import { createFaultyBilling } from '../../../test/fakeBilling';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createTestStore } from '../../../test/testServices';
 import { createAppStore } from '../appStore';
-import { entitlementAtom, isProAtom } from '../entitlement';
+import { entitlementAtom, isProAtom } from './entitlement';
 import { purchaseProAtom, refreshEntitlementAtom, restorePurchaseAtom } from './proActions';
 import { startEntitlementRefresh } from './startEntitlementRefresh';
 

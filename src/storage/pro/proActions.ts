@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import type { EntitlementSource, OwnershipResult, PurchaseResult } from '../../services/billing';
 import { getServices } from '../../services/services';
-import { entitlementAtom } from '../entitlement';
+import { entitlementAtom } from './entitlement';
 
 /** Counts stored answers, so that a slow query cannot revoke a purchase that completed meanwhile. */
 const entitlementRevisionAtom = atom(0);

@@ -3,8 +3,6 @@ import path from 'node:path';
 import type { EventOptions } from '../../../test/builders/writeDrive';
 import { listFiles, readClips } from '../../../test/directoryContent';
 import { importDrive } from '../../../test/importDrive';
-import { injectWriteFault } from '../../../test/injectWriteFault';
-import { runForEachStep, type Fault } from '../../../test/libraryFaults';
 import {
   createDrive,
   createLibraryServices,
@@ -14,6 +12,8 @@ import {
   listContainerFiles,
   listReferencedFiles,
 } from '../../../test/libraryFixture';
+import { injectWriteFault } from '../../../test/support/injectWriteFault';
+import { runForEachStep, type Fault } from '../../../test/support/libraryFaults';
 import { createAppStore, type AppStore } from '../appStore';
 import { getCurrentEventAtom } from '../library/eventAccess';
 import { openEventAtom } from '../library/openedEvent';

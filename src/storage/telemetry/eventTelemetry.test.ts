@@ -3,7 +3,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { writeDrive, type EventOptions } from '../../../test/builders/writeDrive';
 import { importDrive } from '../../../test/importDrive';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { createTestStore } from '../../../test/testServices';
 import { StorageError } from '../../domain/files/storageError';
 import { createSilentTransfer } from '../../domain/files/transfer';

@@ -1,6 +1,6 @@
 import { globSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { readZip } from '../../readZip';
+import { readZip } from '../../support/readZip';
 import type { App } from './launchApp';
 import { dragFingers, getButton } from './player';
 

@@ -7,7 +7,7 @@ import { moveRect, resizeRect } from '../../../domain/edit/dragRect';
 import { adjustCrop } from '../../../domain/edit/editCrop';
 import type { Point, Size } from '../../../domain/math/geometry';
 import { colors } from '../../../domain/overlay/colors';
-import { isProAtom } from '../../../storage/entitlement';
+import { isProAtom } from '../../../storage/pro/entitlement';
 import { isProOverlayType } from '../overlayCatalog';
 import type { Editor } from '../useEditor';
 import { getRectStyle, type CanvasTarget, type DragValue } from './canvasDrag';

@@ -5,7 +5,7 @@ import { VehicleDataNotice } from '../../../components/vehicleData/VehicleDataNo
 import { setOverlayContent } from '../../../domain/edit/editStyle';
 import { VEHICLE_DATA_FIELDS, type OverlayField, type OverlayItem } from '../../../domain/edit/overlayItem';
 import { useAppNavigation } from '../../../navigation/routes';
-import { isProAtom } from '../../../storage/entitlement';
+import { isProAtom } from '../../../storage/pro/entitlement';
 import { ListRow } from '../../../ui/ListRow';
 import { ListSection } from '../../../ui/ListSection';
 import { Sheet } from '../../../ui/Sheet';

@@ -13,7 +13,7 @@ import {
 } from '../../../domain/edit/overlayItem';
 import { colors } from '../../../domain/overlay/colors';
 import { useAppNavigation } from '../../../navigation/routes';
-import { isProAtom } from '../../../storage/entitlement';
+import { isProAtom } from '../../../storage/pro/entitlement';
 import { AppText } from '../../../ui/AppText';
 import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';

@@ -14,7 +14,7 @@ import {
 } from '../../../domain/edit/overlayItem';
 import { isOverlayDrawn, needsTelemetry } from '../../../domain/overlay/widgets/createWidgetParts';
 import { useServices } from '../../../services/services';
-import { isProAtom } from '../../../storage/entitlement';
+import { isProAtom } from '../../../storage/pro/entitlement';
 import { settingsAtom } from '../../../storage/settings';
 import { Badge } from '../../../ui/Badge';
 import { ListRow } from '../../../ui/ListRow';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { TelemetryScript } from '../../../../test/builders/buildClip';
-import { renderStudyPanel } from '../../../../test/renderStudyPanel';
+import { renderStudyPanel } from '../../../../test/support/renderStudyPanel';
 import { AnalysisPanel } from './AnalysisPanel';
 
 const telemetry: TelemetryScript = (timeMs) => ({

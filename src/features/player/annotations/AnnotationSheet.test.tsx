@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderStudyPanel } from '../../../../test/renderStudyPanel';
+import { renderStudyPanel } from '../../../../test/support/renderStudyPanel';
 import { getAnnotationsAtom, saveAnnotationAtom } from '../../../storage/annotations';
 import { Button } from '../../../ui/Button';
 import { AnnotationSheet, type AnnotationSelection } from './AnnotationSheet';

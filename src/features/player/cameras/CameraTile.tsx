@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
-import { CarDiagram } from '../../../components/CarDiagram';
+import { CarDiagram } from '../../../components/car/CarDiagram';
 import type { CameraState, Playback } from '../../../components/playback/playback';
 import type { Size } from '../../../domain/math/geometry';
 import { applyOpacity, cameraColors, colors } from '../../../domain/overlay/colors';

@@ -5,7 +5,7 @@ import { addCut, moveCut, removeCut, type DirectorCut } from '../../../domain/ed
 import type { Camera } from '../../../domain/recording/camera';
 import type { EventTimeline } from '../../../domain/recording/eventTimeline';
 import { useServices } from '../../../services/services';
-import { saveDirectorCutsAtom } from '../../../storage/directorCuts';
+import { saveDirectorCutsAtom } from '../../../storage/edit/directorCuts';
 import { useRunAction } from '../../../ui/toast';
 
 export type Director = {

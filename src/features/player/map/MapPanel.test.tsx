@@ -5,10 +5,10 @@ import type { TelemetryScript } from '../../../../test/builders/buildClip';
 import type { EventOptions } from '../../../../test/builders/writeDrive';
 import { createFakeDevice } from '../../../../test/fakeDevice';
 import storedPreferences from '../../../../test/fixtures/storedFormats/mapPreferences.v1.json';
-import { renderStudyPanel } from '../../../../test/renderStudyPanel';
+import { renderStudyPanel } from '../../../../test/support/renderStudyPanel';
 import type { SatelliteMapProps } from '../../../services/satelliteMap';
 import { createAppStore } from '../../../storage/appStore';
-import { mapPreferencesAtom } from '../../../storage/mapPreferences';
+import { mapPreferencesAtom } from '../../../storage/preferences/mapPreferences';
 import { MapPanel } from './MapPanel';
 
 /** Drives north, without a position from 6 s to 8 s. */

@@ -10,7 +10,7 @@ import { buildRoute } from '../../../domain/route/route';
 import { useServices } from '../../../services/services';
 import { isConnectedAtom } from '../../../storage/connectivity';
 import type { OpenedEvent } from '../../../storage/library/openedEvent';
-import { mapPreferencesAtom } from '../../../storage/mapPreferences';
+import { mapPreferencesAtom } from '../../../storage/preferences/mapPreferences';
 import { Badge } from '../../../ui/Badge';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';

@@ -1,10 +1,10 @@
 import { atom } from 'jotai';
-import { createSingleCameraProject } from '../domain/edit/createProject';
-import type { ExportPart } from '../domain/export/exportRequest';
-import { planRecapClip, type RecapView } from '../domain/recap/recapClip';
-import { CAMERA_LABELS } from '../domain/recording/camera';
-import { describeReason } from '../domain/recording/reason';
-import { openEventAtom } from './library/openedEvent';
+import { createSingleCameraProject } from '../../domain/edit/createProject';
+import type { ExportPart } from '../../domain/export/exportRequest';
+import { planRecapClip, type RecapView } from '../../domain/recap/recapClip';
+import { CAMERA_LABELS } from '../../domain/recording/camera';
+import { describeReason } from '../../domain/recording/reason';
+import { openEventAtom } from '../library/openedEvent';
 
 type CollectOptions = { signal: AbortSignal; onProgress: (openedCount: number) => void };
 

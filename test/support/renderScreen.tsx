@@ -5,8 +5,8 @@ import { Provider } from 'jotai';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import type { AppStore } from '../src/storage/appStore';
-import { ToastHost } from '../src/ui/ToastHost';
+import type { AppStore } from '../../src/storage/appStore';
+import { ToastHost } from '../../src/ui/ToastHost';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,8 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { DATE_PRESET_NAMES, formatDateFilter, type DateFilter } from '../domain/library/dateFilter';
-import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
+import { DATE_PRESET_NAMES, formatDateFilter, type DateFilter } from '../../domain/library/dateFilter';
+import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { DayRangeCalendar } from './DayRangeCalendar';
 
 type DateFilterPickerProps = {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
-import { cameraColors, colors } from '../domain/overlay/colors';
-import { CAMERAS, type Camera } from '../domain/recording/camera';
-import { CarBody } from './car/CarBody';
-import { CAMERA_MOUNTS } from './car/carGeometry';
-import { FieldOfView } from './car/FieldOfView';
+import { cameraColors, colors } from '../../domain/overlay/colors';
+import { CAMERAS, type Camera } from '../../domain/recording/camera';
+import { CarBody } from './CarBody';
+import { CAMERA_MOUNTS } from './carGeometry';
+import { FieldOfView } from './FieldOfView';
 
 type CarDiagramProps = {
   /** Width and height. */

@@ -1,10 +1,10 @@
 import { atom, type Atom } from 'jotai';
 import { z } from 'zod';
-import { resolveDirectorCuts, storedCutSchema, type DirectorCut } from '../domain/edit/directorCuts';
-import type { EventTimeline } from '../domain/recording/eventTimeline';
-import { getSourceEventIds } from '../domain/recording/timelineIds';
-import { toEventTimeMs, toStoredTime } from '../domain/recording/storedTime';
-import { createRecordCollection } from './records/recordCollection';
+import { resolveDirectorCuts, storedCutSchema, type DirectorCut } from '../../domain/edit/directorCuts';
+import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import { toEventTimeMs, toStoredTime } from '../../domain/recording/storedTime';
+import { getSourceEventIds } from '../../domain/recording/timelineIds';
+import { createRecordCollection } from '../records/recordCollection';
 
 // `id` is the source event's id, so a merge or a split changes no record.
 const cutRecords = createRecordCollection({

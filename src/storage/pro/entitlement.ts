@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import { z } from 'zod';
-import { createRecordAtom } from './records/singleRecord';
+import { createRecordAtom } from '../records/singleRecord';
 
 const entitlementSchema = z.object({
   source: z.enum(['purchase', 'legacy', 'none']),

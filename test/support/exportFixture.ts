@@ -1,19 +1,19 @@
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { createDefaultProject } from '../src/domain/edit/createProject';
-import type { ExportJob } from '../src/domain/export/exportJob';
-import type { Services } from '../src/services/services';
-import { createAppStore, type AppStore } from '../src/storage/appStore';
-import { getExportJobAtom } from '../src/storage/export/exportJobs';
-import { isQueueRunningAtom } from '../src/storage/export/exportQueue';
-import { requireOpenedEventAtom } from '../src/storage/library/openedEvent';
-import { FOUR_CAMERAS, writeDrive, type EventOptions } from './builders/writeDrive';
-import { readPacketFile } from './builders/writePacketFile';
-import { createFakeDevice } from './fakeDevice';
-import { createFakeBackgroundTask, createFakeVideoExporter, type FakeFrame } from './fakeVideoExporter';
-import { importDrive } from './importDrive';
+import { createDefaultProject } from '../../src/domain/edit/createProject';
+import type { ExportJob } from '../../src/domain/export/exportJob';
+import type { Services } from '../../src/services/services';
+import { createAppStore, type AppStore } from '../../src/storage/appStore';
+import { getExportJobAtom } from '../../src/storage/export/exportJobs';
+import { isQueueRunningAtom } from '../../src/storage/export/exportQueue';
+import { requireOpenedEventAtom } from '../../src/storage/library/openedEvent';
+import { FOUR_CAMERAS, writeDrive, type EventOptions } from '../builders/writeDrive';
+import { readPacketFile } from '../builders/writePacketFile';
+import { createFakeDevice } from '../fakeDevice';
+import { createFakeBackgroundTask, createFakeVideoExporter, type FakeFrame } from '../fakeVideoExporter';
+import { importDrive } from '../importDrive';
+import { createTestServices } from '../testServices';
 import { createTemporaryDirectory } from './temporaryDirectory';
-import { createTestServices } from './testServices';
 
 export const QUALITY = { resolution: '720p', frameRate: 30 } as const;
 

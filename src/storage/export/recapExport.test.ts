@@ -1,8 +1,8 @@
-import { writeDrive } from '../../test/builders/writeDrive';
-import { importDrive } from '../../test/importDrive';
-import { createTemporaryDirectory } from '../../test/temporaryDirectory';
-import { createTestStore } from '../../test/testServices';
-import { DEFAULT_RECAP_VIEW } from '../domain/recap/recapClip';
+import { writeDrive } from '../../../test/builders/writeDrive';
+import { importDrive } from '../../../test/importDrive';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
+import { createTestStore } from '../../../test/testServices';
+import { DEFAULT_RECAP_VIEW } from '../../domain/recap/recapClip';
 import { collectRecapPartsAtom } from './recapExport';
 
 const EVENTS = [

@@ -1,9 +1,9 @@
 import { atom } from 'jotai';
-import { getClipTimeMs } from '../domain/playback/clipSchedule';
-import { getLocalMsAt, type EventTimeline, type PlayableClip } from '../domain/recording/eventTimeline';
-import { getServices } from '../services/services';
-import { SHARED_FILES_DIRECTORY } from './library/containerPaths';
-import { resolveMediaAtom } from './library/mediaAccess';
+import { getClipTimeMs } from '../../domain/playback/clipSchedule';
+import { getLocalMsAt, type EventTimeline, type PlayableClip } from '../../domain/recording/eventTimeline';
+import { getServices } from '../../services/services';
+import { SHARED_FILES_DIRECTORY } from './containerPaths';
+import { resolveMediaAtom } from './mediaAccess';
 
 /** Returns a name such as "2026-09-14_16-42-19.400-front.jpg", from the car's wall clock. */
 function getFrameFileName(timeline: EventTimeline, clip: PlayableClip, eventTimeMs: number): string {

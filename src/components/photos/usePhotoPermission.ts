@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { PhotoPermission } from '../services/photoLibrary';
-import { useServices } from '../services/services';
+import type { PhotoPermission } from '../../services/photoLibrary';
+import { useServices } from '../../services/services';
 
 /** Reads the permission again when the user returns from the system settings. */
 export function usePhotoPermission(): PhotoPermission {

@@ -1,26 +1,26 @@
-import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
-import { buildEventData, composeReferenceFrame } from '../../test/builders/buildEventData';
-import { buildTimeline } from '../../test/builders/buildTimeline';
-import storedTexts from '../../test/fixtures/storedFormats/project.v1.json';
-import { createTestStore } from '../../test/testServices';
-import { addMask, removeMask, setMaskKeyframe, setMaskRange } from '../domain/edit/editMasks';
-import { putSpeedRange } from '../domain/edit/editRanges';
-import { setLayout } from '../domain/edit/editStyle';
-import { LAYOUT } from '../domain/edit/layout';
-import { getMaskRectAt } from '../domain/edit/privacyMasks';
-import type { Project } from '../domain/edit/project';
+import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import { buildEventData, composeReferenceFrame } from '../../../test/builders/buildEventData';
+import { buildTimeline } from '../../../test/builders/buildTimeline';
+import storedTexts from '../../../test/fixtures/storedFormats/project.v1.json';
+import { createTestStore } from '../../../test/testServices';
+import { addMask, removeMask, setMaskKeyframe, setMaskRange } from '../../domain/edit/editMasks';
+import { putSpeedRange } from '../../domain/edit/editRanges';
+import { setLayout } from '../../domain/edit/editStyle';
+import { LAYOUT } from '../../domain/edit/layout';
+import { getMaskRectAt } from '../../domain/edit/privacyMasks';
+import type { Project } from '../../domain/edit/project';
 import {
   getProjectTimeMapping,
   resolveMasks,
   resolveSpeedRanges,
   resolveTrimRange,
   setTrimRange,
-} from '../domain/edit/projectTimes';
-import type { EventTimeline } from '../domain/recording/eventTimeline';
-import type { TimeRange } from '../domain/time/timeRange';
-import { createAppStore, type AppStore } from './appStore';
+} from '../../domain/edit/projectTimes';
+import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import type { TimeRange } from '../../domain/time/timeRange';
+import { createAppStore, type AppStore } from '../appStore';
+import { settingsAtom } from '../settings';
 import { getProject, saveProjectAtom } from './projects';
-import { settingsAtom } from './settings';
 
 const firstTimeline = buildTimeline({ sourceEventId: 'first' });
 const secondTimeline = buildTimeline({ sourceEventId: 'second', startLocalTime: '2026-11-15T09:01:00' });

@@ -1,9 +1,9 @@
 import type { Getter } from 'jotai';
-import type { EventData } from '../domain/edit/eventData';
-import { getAnnotationsAtom } from './annotations';
+import type { EventData } from '../../domain/edit/eventData';
+import { getAnnotationsAtom } from '../annotations';
+import type { OpenedEvent } from '../library/openedEvent';
+import { displayFormatAtom, settingsAtom } from '../settings';
 import { getDirectorCutsAtom } from './directorCuts';
-import type { OpenedEvent } from './library/openedEvent';
-import { displayFormatAtom, settingsAtom } from './settings';
 
 /** Adds the stored cuts, annotations and settings to what the caller has loaded. */
 export function readEventData(

@@ -1,4 +1,4 @@
-import type { Services } from '../src/services/services';
+import type { Services } from '../../src/services/services';
 import { injectFault, type Fault } from './libraryFaults';
 
 /** Like `injectFault`, and each write to a container file is a step too. */

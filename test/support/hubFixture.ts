@@ -1,7 +1,7 @@
-import { FAKE_HUB_USERNAME, startFakeHub, type FakeHub, type FakeHubOptions } from '../dev/fakeHub';
-import type { AppStore } from '../src/storage/appStore';
-import { connectHubAtom, scanHubAtom } from '../src/storage/hub/manageHubs';
-import { getScanAtom } from '../src/storage/import/scan';
+import { FAKE_HUB_USERNAME, startFakeHub, type FakeHub, type FakeHubOptions } from '../../dev/fakeHub';
+import type { AppStore } from '../../src/storage/appStore';
+import { connectHubAtom, scanHubAtom } from '../../src/storage/hub/manageHubs';
+import { getScanAtom } from '../../src/storage/import/scan';
 
 const startedHubs: FakeHub[] = [];
 

@@ -1,12 +1,12 @@
 import { atom, type Getter } from 'jotai';
-import { createDefaultProject } from '../domain/edit/createProject';
-import type { Project } from '../domain/edit/project';
-import { combineSavedProjects, createSavedProject, savedProjectSchema } from '../domain/edit/savedProject';
-import type { EventTimeline } from '../domain/recording/eventTimeline';
-import { getSourceEventIds } from '../domain/recording/timelineIds';
-import { getServices } from '../services/services';
-import { createRecordCollection } from './records/recordCollection';
-import { settingsAtom } from './settings';
+import { createDefaultProject } from '../../domain/edit/createProject';
+import type { Project } from '../../domain/edit/project';
+import { combineSavedProjects, createSavedProject, savedProjectSchema } from '../../domain/edit/savedProject';
+import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import { getSourceEventIds } from '../../domain/recording/timelineIds';
+import { getServices } from '../../services/services';
+import { createRecordCollection } from '../records/recordCollection';
+import { settingsAtom } from '../settings';
 
 const projectCollection = createRecordCollection({ name: 'project', schema: savedProjectSchema });
 

@@ -1,8 +1,8 @@
-import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
-import { buildTimeline } from '../../test/builders/buildTimeline';
-import storedTexts from '../../test/fixtures/storedFormats/directorCuts.v1.json';
-import { createTestStore } from '../../test/testServices';
-import { createAppStore } from './appStore';
+import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import { buildTimeline } from '../../../test/builders/buildTimeline';
+import storedTexts from '../../../test/fixtures/storedFormats/directorCuts.v1.json';
+import { createTestStore } from '../../../test/testServices';
+import { createAppStore } from '../appStore';
 import { getDirectorCutsAtom, saveDirectorCutsAtom } from './directorCuts';
 
 const firstTimeline = buildTimeline({ sourceEventId: 'first' });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createRecordAtom } from './records/singleRecord';
+import { createRecordAtom } from '../records/singleRecord';
 
 export const mapPreferencesAtom = createRecordAtom(
   { name: 'mapPreferences', schema: z.object({ isImageryShown: z.boolean() }) },

@@ -1,5 +1,5 @@
-import { StorageError } from '../src/domain/files/storageError';
-import type { Services } from '../src/services/services';
+import { StorageError } from '../../src/domain/files/storageError';
+import type { Services } from '../../src/services/services';
 
 /** After a `kill` no write or deletion has an effect. After `diskFull` deletions and renames still work. */
 export type Fault = 'kill' | 'diskFull' | { action: () => void };
