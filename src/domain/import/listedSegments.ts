@@ -2,9 +2,9 @@ import { groupBy } from '../collections/groupBy';
 import { joinPath } from '../files/filePath';
 import { clamp } from '../math/clamp';
 import { parseClipName } from '../recording/fileNames';
-import { MAX_MERGE_GAP_MS, NOMINAL_NAME_STEPS_MS } from '../recording/mergeRules';
+import { MAX_CONTINUOUS_NAME_STEP_MS, NOMINAL_NAME_STEPS_MS } from '../recording/mergeRules';
 import { toLocalMs, type LocalTimestamp } from '../time/localTimestamp';
-import type { ListedClip, ListedDirectory } from './listing';
+import type { ListedClip, ListedDirectory, ListedEvent } from './listing';
 
 const NOMINAL_SEGMENT_MS = 60_000;
 const MIN_SEGMENT_MS = 1_000;
@@ -46,7 +46,7 @@ export function splitIntoRuns(segments: readonly ListedSegment[]): ListedSegment
   const runs: ListedSegment[][] = [];
   let previousLocalMs = -Infinity;
   for (const segment of segments) {
-    if (segment.localMs - previousLocalMs > NOMINAL_SEGMENT_MS + MAX_MERGE_GAP_MS) runs.push([]);
+    if (segment.localMs - previousLocalMs > MAX_CONTINUOUS_NAME_STEP_MS) runs.push([]);
     runs.at(-1)?.push(segment);
     previousLocalMs = segment.localMs;
   }
@@ -89,4 +89,17 @@ export function estimateDurations(
     previousMs = estimatedDurationMs;
     return segment.clips.map((clip) => ({ ...clip, estimatedDurationMs }));
   });
+}
+
+/**
+ * Whether the names leave open which event the Recent segment at `index` belongs to: its duration decides if
+ * no segment follows at a nominal step, and only its header shows that a drive is encrypted.
+ */
+export function needsProbeToGroup(listedEvent: ListedEvent, index: number): boolean {
+  const listed = listedEvent[index];
+  if (listed?.category !== 'recent') return false;
+  const hasNominalStep = listed.clips.some((clip) =>
+    NOMINAL_NAME_STEPS_MS.includes(clip.estimatedDurationMs),
+  );
+  return index === 0 || index === listedEvent.length - 1 || !hasNominalStep;
 }

@@ -36,6 +36,13 @@ export function isDifferentRecording(storedClip: StoredClip, incomingClip: Store
   return canBeDifferentRecording(storedClip, incomingClip) && isPresumedReadable(incomingClip);
 }
 
+/** A Saved and a Sentry directory with one name are two events, unless one is a copy of the other. */
+export function isDifferentDirectory(manifest: Manifest, { category, clips }: ListedSourceEvent): boolean {
+  if (category === null || category === manifest.kind) return false;
+  const storedTimestamps = new Set(manifest.clips.map((clip) => clip.segmentTimestamp));
+  return !clips.some((clip) => storedTimestamps.has(clip.segmentTimestamp));
+}
+
 /** Whether `incomingClip` takes the place of `storedClip`, which is the same recording and still has its file. */
 export function shouldReplaceClip(storedClip: StoredClip, incomingClip: StoredClip): boolean {
   if (isDifferentRecording(storedClip, incomingClip)) return false;

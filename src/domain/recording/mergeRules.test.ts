@@ -47,6 +47,18 @@ test.each([
   expect(isRecentContinuation(earlierSegment, laterSegment)).toBe(isContinuation);
 });
 
+test.each([
+  ['09:00:30', true],
+  ['09:01:02', true],
+  ['09:01:03', false],
+])('an unreadable Recent segment at %s stays with a 10 s one at 09:00:00: %s', (time, isContinuation) => {
+  const earlierSegment = buildEventSummary({ kind: 'recent', durationMs: 10_000 });
+  const startLocalTime = `2026-11-15T${time}`;
+  const laterSegment = buildEventSummary({ kind: 'recent', startLocalTime, durationMs: 0 });
+
+  expect(isRecentContinuation(earlierSegment, laterSegment)).toBe(isContinuation);
+});
+
 test('a split leaves a source event without a readable clip with its neighbor', () => {
   const summaries = [0, 5, 5, 0, 5].map((durationMs, index) =>
     buildEventSummary({ id: String(index), durationMs }),

@@ -10,12 +10,15 @@ import { storeSourceEvent, type FileMove } from '../library/pendingChanges';
 import type { StoreAccess } from '../storeAccess';
 
 /** What an import adds to a source event. Its container paths are staged files, and `clips` can be empty. */
-export type SourceEventAddition = Manifest;
+export type SourceEventAddition = Manifest & {
+  /** It omits what was already stored, so it is discarded if the user has deleted the source event since. */
+  isIncremental?: boolean;
+};
 
 /** Adds `addition` to the stored source event with its id, or creates that. */
 export function commitSourceEvent(
   store: StoreAccess,
-  addition: SourceEventAddition,
+  { isIncremental = false, ...addition }: SourceEventAddition,
   precedingSourceId: string | null,
 ): Promise<void> {
   const { files } = getServices(store.get);
@@ -43,6 +46,7 @@ export function commitSourceEvent(
 
   return runWithLibraryLock(store, async () => {
     const stored = readManifest(store.get, addition.id);
+    if (isIncremental && !stored) return;
     const clipsByKey = indexClips(stored);
     for (const clip of addition.clips) clipsByKey.set(getClipKey(clip), await planClipMove(clip));
     if (clipsByKey.size === 0) return;

@@ -14,6 +14,8 @@ export type ImportOptions = {
   mode: ImportMode;
   /** Probes the clips of a drive although they are only linked. */
   shouldProbeLinks?: boolean;
+  /** Skips a source event that the library does not hold, because the user has deleted it. */
+  isLimitedToLibrary?: boolean;
   /** The caller deletes it. A complete file that is already there is not copied again. */
   stagingDirectory: string;
   signal: AbortSignal;

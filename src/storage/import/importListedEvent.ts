@@ -1,5 +1,6 @@
 import { sumBy } from '../../domain/collections/sumBy';
 import { throwIfCancelled } from '../../domain/files/transfer';
+import { needsProbeToGroup } from '../../domain/import/listedSegments';
 import { measureListedEvent, type ListedEvent } from '../../domain/import/listing';
 import type { EventSummary } from '../../domain/recording/eventSummary';
 import type { LocalTimestamp } from '../../domain/time/localTimestamp';
@@ -8,6 +9,7 @@ import { summaryIndexAtom } from '../library/eventSummaries';
 import { keyedLockAtom } from '../library/libraryLock';
 import type { FootageSource } from '../sources/footageSource';
 import type { StoreAccess } from '../storeAccess';
+import { detachLostLinks } from './detachLostLinks';
 import type { ImportOptions } from './fileAcquirer';
 import { importSourceEvent, type ClipCounts } from './importSourceEvent';
 
@@ -53,24 +55,31 @@ export async function importListedEvent(
   options: ImportOptions,
 ): Promise<ImportOutcome> {
   const results: { id: string; counts: ClipCounts }[] = [];
-  for (const listed of listedEvent) {
+  for (const [index, listed] of listedEvent.entries()) {
     throwIfCancelled(options.signal);
     const precedingSourceId = results.at(-1)?.id ?? null;
+    const followsEncryptedClip = (results.at(-1)?.counts.encryptedClipCount ?? 0) > 0;
+    const shouldProbeLinks =
+      options.shouldProbeLinks || followsEncryptedClip || needsProbeToGroup(listedEvent, index);
     // An import job and the download queue can meet on the same names.
     const result = await store.get(keyedLockAtom)(`import/${listed.id}`, () =>
-      importSourceEvent(store, source, listed, precedingSourceId, options),
+      importSourceEvent(store, source, listed, precedingSourceId, { ...options, shouldProbeLinks }),
     );
     results.push(result);
   }
 
   const { findSummary } = store.get(summaryIndexAtom);
   const summaries = [...new Set(results.flatMap(({ id }) => findSummary(id) ?? []))];
+  for (const summary of summaries) {
+    if (options.mode === 'copy' && summary.storageKind !== 'device')
+      await detachLostLinks(store, source, listedEvent, summary);
+  }
   const skippedEvents = summaries.filter((summary) => summary.durationMs === 0).map(describeUnplayableEvent);
   const emptyIds = skippedEvents.filter(({ reason }) => reason === 'empty').map(({ key }) => key);
   if (emptyIds.length > 0) await store.set(deleteEventsAtom, emptyIds);
 
   const outcome = combineOutcomes(results.map(({ counts }) => counts));
-  if (summaries.length === 0) {
+  if (summaries.length === 0 && outcome.encryptedClipCount + outcome.unreadableClipCount > 0) {
     const { startLocalTime } = measureListedEvent(listedEvent);
     const reason = outcome.encryptedClipCount > 0 ? 'encrypted' : 'unreadable';
     skippedEvents.push({

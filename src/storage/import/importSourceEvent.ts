@@ -1,20 +1,14 @@
 import { getListedKind, type ListedFile, type ListedSourceEvent } from '../../domain/import/listing';
-import {
-  canBeDifferentRecording,
-  indexClips,
-  isDifferentRecording,
-  shouldReplaceClip,
-  sortByMatch,
-} from '../../domain/import/reimportRules';
+import { indexClips, shouldReplaceClip } from '../../domain/import/reimportRules';
 import { MAX_EVENT_JSON_BYTES } from '../../domain/recording/eventInfo';
 import { getClipKey, isClipCopied, type Manifest, type StoredClip } from '../../domain/recording/manifest';
-import { createVariantId } from '../../domain/recording/sourceEventId';
 import { getServices } from '../../services/services';
 import { hasContainerCopy } from '../library/findAbsentFiles';
 import { readManifestsByBaseId } from '../library/manifests';
 import type { FootageSource } from '../sources/footageSource';
 import { getSourceName } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
+import { chooseTarget } from './chooseTarget';
 import { commitSourceEvent } from './commitSourceEvent';
 import { createFileAcquirer, type FileAcquirer, type ImportOptions } from './fileAcquirer';
 import { isFileEncrypted, MAX_THUMBNAIL_BYTES, readEventJson } from './sidecarFiles';
@@ -25,7 +19,8 @@ export type ClipCounts = {
   unreadableClipCount: number;
 };
 
-type Target = { id: string; stored: Manifest | null };
+const ZERO_COUNTS: ClipCounts = { damagedClipCount: 0, encryptedClipCount: 0, unreadableClipCount: 0 };
+
 type Sidecars = Pick<Manifest, 'info' | 'eventJsonPath' | 'thumbnailPath'>;
 
 /** Returns the listed clips as links, without those that have vanished. */
@@ -50,39 +45,6 @@ async function linkClips(
   return linkedClips;
 }
 
-async function findConflictingClip(
-  acquirer: FileAcquirer,
-  manifest: Manifest,
-  linkedClips: readonly StoredClip[],
-): Promise<StoredClip | null> {
-  const storedClips = indexClips(manifest);
-  for (const linkedClip of linkedClips) {
-    const storedClip = storedClips.get(getClipKey(linkedClip));
-    if (!storedClip || !canBeDifferentRecording(storedClip, linkedClip)) continue;
-    const clip = await acquirer.acquireClip(linkedClip);
-    if (clip && isDifferentRecording(storedClip, clip)) return clip;
-  }
-  return null;
-}
-
-/** Finds the stored source event that is the same recording, or an id that no other recording has. */
-async function chooseTarget(
-  acquirer: FileAcquirer,
-  listed: ListedSourceEvent,
-  linkedClips: readonly StoredClip[],
-  manifests: readonly Manifest[],
-): Promise<Target> {
-  let conflictingBytes = 0;
-  for (const manifest of sortByMatch(manifests, listed.clips)) {
-    const conflictingClip = await findConflictingClip(acquirer, manifest, linkedClips);
-    if (!conflictingClip) return { id: manifest.id, stored: manifest };
-    conflictingBytes = conflictingClip.sizeBytes;
-  }
-  let { id } = listed;
-  while (manifests.some((manifest) => manifest.id === id)) id = createVariantId(id, conflictingBytes);
-  return { id, stored: null };
-}
-
 /** Returns the clips to add or replace, and counts those that cannot be played. */
 async function acquireClips(
   store: StoreAccess,
@@ -93,7 +55,7 @@ async function acquireClips(
 ): Promise<{ clips: StoredClip[]; counts: ClipCounts }> {
   const storedClips = indexClips(stored);
   const clips: StoredClip[] = [];
-  const counts = { damagedClipCount: 0, encryptedClipCount: 0, unreadableClipCount: 0 };
+  const counts = { ...ZERO_COUNTS };
   for (const linkedClip of linkedClips) {
     const storedClip = storedClips.get(getClipKey(linkedClip));
     const hasCopy = storedClip !== undefined && (await hasContainerCopy(store, storedClip));
@@ -161,15 +123,17 @@ export async function importSourceEvent(
   precedingSourceId: string | null,
   options: ImportOptions,
 ): Promise<{ id: string; counts: ClipCounts }> {
+  if (options.isLimitedToLibrary && readManifestsByBaseId(store.get, listed.id).length === 0)
+    return { id: listed.id, counts: ZERO_COUNTS };
   const acquirer = createFileAcquirer(getServices(store.get).files, source, options);
   const linkedClips = await linkClips(acquirer, source.rootId, listed);
-  const manifests = readManifestsByBaseId(store.get, listed.id);
-  const { id, stored } = await chooseTarget(acquirer, listed, linkedClips, manifests);
+  const { id, stored } = await chooseTarget(store, acquirer, listed, linkedClips, options.signal);
   const { clips, counts } = await acquireClips(store, acquirer, linkedClips, stored, options);
   const sidecars = await acquireSidecars(store, acquirer, listed, stored);
-  const kind = stored?.kind ?? getListedKind(listed.category, sidecars.info);
+  const kind = listed.category ?? stored?.kind ?? getListedKind(null, sidecars.info);
   const origin = { kind: source.kind, name: getSourceName(store.get, source.rootId) };
-  await commitSourceEvent(store, { id, kind, origin, clips, ...sidecars }, precedingSourceId);
+  const addition = { id, kind, origin, clips, ...sidecars, isIncremental: stored !== null };
+  await commitSourceEvent(store, addition, precedingSourceId);
   const vanishedCount = listed.clips.length - linkedClips.length;
   return { id, counts: { ...counts, unreadableClipCount: counts.unreadableClipCount + vanishedCount } };
 }

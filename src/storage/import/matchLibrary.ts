@@ -58,7 +58,7 @@ export function createLibraryMatcher(store: StoreAccess, source: FootageSource):
       const [manifest] = sortByMatch(readManifestsByBaseId(store.get, listed.id), listed.clips);
       if (!manifest || countMatchingClips(manifest, listed.clips) === 0) continue;
       await relinkClips(manifest, listed);
-      const copiedClip = manifest.clips.find(isClipCopied);
+      const copiedClip = manifest.clips.find((clip) => isClipCopied(clip) && clip.sizeBytes > 0);
       if (copiedClip && !(await hasContainerCopy(store, copiedClip))) idsWithoutFootage.push(manifest.id);
     }
     return idsWithoutFootage.flatMap((id) => store.get(summaryIndexAtom).findSummary(id) ?? []);

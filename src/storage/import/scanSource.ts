@@ -86,15 +86,16 @@ export async function scanSource(
     if (!firstClip) return;
     const listedEvent = [{ ...firstListed, clips }, ...unreadEvent.slice(1)];
     const measures = measureListedEvent(listedEvent);
+    const kind = getListedKind(firstListed.category, info);
     // A backup can hold the same event more than once.
-    const signature = `${firstListed.id} ${measures.sizeBytes} ${measures.durationMs} ${info !== null}`;
+    const signature = `${firstListed.id} ${kind} ${measures.sizeBytes} ${measures.durationMs} ${info !== null}`;
     if (seenSignatures.has(signature)) return;
     seenSignatures.add(signature);
     findings.events.push({
       ...measures,
       key: `${rootId}/${firstClip.filePath}`,
       rootId,
-      kind: getListedKind(firstListed.category, info),
+      kind,
       info,
       listedEvent,
       summariesWithoutFootage: await matchLibrary(listedEvent),

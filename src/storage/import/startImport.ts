@@ -11,6 +11,7 @@ import { readEventManifests } from '../library/manifests';
 import { openEventAtom, type OpenedEventState } from '../library/openedEvent';
 import { getSource } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
+import type { ImportOptions } from './fileAcquirer';
 import { runImportJob } from './importJob';
 import { importListedEvent } from './importListedEvent';
 import { pickDirectoryAtom } from './scan';
@@ -20,7 +21,7 @@ type SourcedEvent = { rootId: string; listedEvent: ListedEvent };
 async function importEvents(
   store: StoreAccess,
   events: readonly SourcedEvent[],
-  mode: ImportMode,
+  { mode, isLimitedToLibrary }: Pick<ImportOptions, 'mode' | 'isLimitedToLibrary'>,
 ): Promise<void> {
   const sources = [...new Set(events.map(({ rootId }) => getSource(store, rootId)))];
   if (!sources[0]) return;
@@ -32,7 +33,8 @@ async function importEvents(
     },
     tasks: events.map(({ rootId, listedEvent }) => ({
       sizeBytes: measureListedEvent(listedEvent).sizeBytes ?? 0,
-      run: (options) => importListedEvent(store, getSource(store, rootId), listedEvent, options),
+      run: (options) =>
+        importListedEvent(store, getSource(store, rootId), listedEvent, { ...options, isLimitedToLibrary }),
     })),
   });
 }
@@ -40,7 +42,8 @@ async function importEvents(
 /** Takes the events of a scan. Resolves when the job has ended; `importJobAtom` holds progress and result. */
 export const importScannedEventsAtom = atom(
   null,
-  (get, set, events: readonly SourcedEvent[], mode: ImportMode) => importEvents({ get, set }, events, mode),
+  (get, set, events: readonly SourcedEvent[], mode: ImportMode) =>
+    importEvents({ get, set }, events, { mode }),
 );
 
 /** Links one event without a job, so that it can be played at once. Resolves to null if it has no clip to play. */
@@ -96,7 +99,7 @@ export const copyLinkedEventsAtom = atom(null, (get, set, eventIds: readonly str
       listedEvent: rootListings.map(({ listed }) => listed),
     }));
   });
-  return importEvents({ get, set }, events, 'copy');
+  return importEvents({ get, set }, events, { mode: 'copy', isLimitedToLibrary: true });
 });
 
 /** Lets the user pick the drive or cloud directory again, moves broken links to it, and opens the event. */
