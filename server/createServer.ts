@@ -22,7 +22,7 @@ import { registerUploadRoutes } from './routes/uploadRoutes';
 export type ServerOptions = {
   databaseUrl: string;
   mailer: Mailer;
-  /** Addresses whose `X-Forwarded-For` header is believed. */
+  /** Addresses whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   log: LogOptions;
   getCurrentTime: () => Date;

@@ -13,7 +13,7 @@ export type RateLimitScope = 'client' | 'device' | 'email' | 'account';
 
 export type RateLimit = { scope: RateLimitScope; maxCount: number; windowMs: number };
 
-// The limits of an action are counted in order, so a refused client uses up nobody else's allowance.
+// The limits of an action are counted in order, so a refused request consumes no other client's quota.
 const CODE_ATTEMPT_LIMITS = [
   { scope: 'client', maxCount: 50, windowMs: HOUR_MS },
   { scope: 'device', maxCount: 10, windowMs: HOUR_MS },

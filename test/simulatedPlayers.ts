@@ -32,7 +32,7 @@ export function createRandom(seed: number): () => number {
   };
 }
 
-/** A player in simulated time. `clipTimeMs` is the truth that the controller only sees through reports. */
+/** A player in simulated time. `clipTimeMs` is its actual position, of which the controller receives only delayed reports. */
 export class SimulatedPlayer implements VideoPlayer {
   clipTimeMs = 0;
   rate = 1;

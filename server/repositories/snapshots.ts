@@ -6,7 +6,7 @@ import { MAX_SNAPSHOTS_PER_ACCOUNT } from '../limits';
 
 /**
  * Stores one snapshot per second; a later upload for the same second replaces the earlier one, so a
- * retry is harmless. Returns the number of distinct seconds. The account must be locked by `transaction`.
+ * retry is idempotent. Returns the number of distinct seconds. The account must be locked by `transaction`.
  */
 export async function storeSnapshots(
   transaction: Database,

@@ -95,7 +95,7 @@ export async function listGroupDevices(
   return devices.map(({ id, name, linked_at }) => ({ id, name, linkedAt: linked_at.getTime() }));
 }
 
-/** Removing the last device deletes the group, whose records nobody could read or delete any more. */
+/** Removing the last device deletes the group, whose records would be unreachable. */
 export async function unlinkDevice(database: Database, callerId: string, deviceId: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const group = await lockRequiredGroup(transaction, callerId);

@@ -16,7 +16,7 @@ import { exportVideo } from './support/exportedVideo';
 import { expect, test } from './support/fixtures';
 import { importDrive } from './support/importDrive';
 import type { App } from './support/launchApp';
-import { getButton, pausePlayback, pinch, readTimecodeMs, seekTo } from './support/player';
+import { getButton, pausePlayback, performPinch, readTimecodeMs, seekTo } from './support/player';
 
 const MASK_RGB = [0x15, 0x17, 0x1a];
 const MAX_CHANNEL_ERROR = 12;
@@ -36,7 +36,7 @@ async function measureItems(app: App, names: string[]) {
   return rects;
 }
 
-function approximate(rect: object) {
+function matchRect(rect: object) {
   return Object.fromEntries(Object.entries(rect).map(([key, value]) => [key, expect.closeTo(value, 2)]));
 }
 
@@ -79,7 +79,7 @@ test(
     await getButton(app, 'Done').click();
 
     expect(expectedRects[0].y + expectedRects[0].height / 2).toBeCloseTo(0.35, 1);
-    await expect.poll(() => measureItems(app, itemNames)).toEqual(expectedRects.map(approximate));
+    await expect.poll(() => measureItems(app, itemNames)).toEqual(expectedRects.map(matchRect));
     await expect(getCanvasItem(app, 'Left repeater camera')).toBeHidden();
   },
 );
@@ -139,11 +139,11 @@ test('an overlay snaps to the center, is resized by a corner, and both steps can
   await app.page.mouse.up();
   await expect
     .poll(() => measureItems(app, ['Timestamp']))
-    .toEqual([approximate({ x, y, width: 2 * width, height: 2 * height })]);
+    .toEqual([matchRect({ x, y, width: 2 * width, height: 2 * height })]);
 
   await getButton(app, 'Undo').click();
   await getButton(app, 'Undo').click();
-  await expect.poll(() => measureOnCanvas(app, layer)).toEqual(approximate(initialRect));
+  await expect.poll(() => measureOnCanvas(app, layer)).toEqual(matchRect(initialRect));
 });
 
 test('a slot takes another camera, and a pinch and a drag crop it', async ({ app, driveDirectory }) => {
@@ -157,7 +157,7 @@ test('a slot takes another camera, and a pinch and a drag crop it', async ({ app
 
   await getCanvas(app).hover();
   const canvas = (await getCanvas(app).boundingBox())!;
-  await pinch(app, { x: canvas.x + canvas.width / 2, y: canvas.y + canvas.height / 2 }, 160, 240);
+  await performPinch(app, { x: canvas.x + canvas.width / 2, y: canvas.y + canvas.height / 2 }, 160, 240);
   await expect
     .poll(async () => (await readCanvasCodes(app))[0]?.bounds.width)
     .toBeGreaterThan(bounds.width * 1.15);

@@ -11,7 +11,7 @@ import {
   getTimelinePoint,
   openPausedEvent,
   pausePlayback,
-  pinch,
+  performPinch,
   readMainPicture,
   readPictures,
   readTimecodeMs,
@@ -65,7 +65,7 @@ test('changes the main camera by swipe and key, and zooms it by pinch', async ({
   await expect.poll(async () => (await readMainPicture(app))?.camera).toBe('back');
 
   const unzoomedWidth = (await readMainPicture(app))!.bounds.width;
-  await pinch(app, MAIN_CENTER, 100, 200);
+  await performPinch(app, MAIN_CENTER, 100, 200);
   await expect
     .poll(async () => (await readMainPicture(app))?.bounds.width)
     .toBeGreaterThan(unzoomedWidth * 1.3);
@@ -83,7 +83,7 @@ test('reaches single frames of an 11-minute event by pinching the timeline', asy
   });
   const center = await getTimelinePoint(app, 0.5);
 
-  for (let pinchCount = 0; pinchCount < 5; pinchCount += 1) await pinch(app, center, 30, 330);
+  for (let pinchCount = 0; pinchCount < 5; pinchCount += 1) await performPinch(app, center, 30, 330);
   await app.page.mouse.click(center.x, center.y);
   await expect.poll(() => readTimecodeMs(app)).toBeGreaterThan(300_000);
   const centerTimeMs = await readTimecodeMs(app);

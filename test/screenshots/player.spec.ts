@@ -4,7 +4,7 @@ import { SAMPLE_DRIVE_DIRECTORY } from '../../dev/paths';
 import { expect, test } from '../e2e/support/fixtures';
 import { importDrive, openEvent } from '../e2e/support/importDrive';
 import type { App } from '../e2e/support/launchApp';
-import { getButton, getTimelinePoint, pausePlayback, pinch, seekTo } from '../e2e/support/player';
+import { getButton, getTimelinePoint, pausePlayback, performPinch, seekTo } from '../e2e/support/player';
 import { captureScreen, SCREENSHOT_LAUNCH_OPTIONS } from './support/screenshots';
 
 const DRIVE_DURATION_MS = 50_000;
@@ -52,7 +52,7 @@ test('a drive', async ({ launch }) => {
   await getButton(app, /^Close /).click();
   await expect(app.page.getByRole('dialog')).toHaveCount(0);
   await seekTo(app, 36_500, DRIVE_DURATION_MS);
-  await pinch(app, await getTimelinePoint(app, 0.73), 20, 170);
+  await performPinch(app, await getTimelinePoint(app, 0.73), 20, 170);
   await captureScreen(app, 'player-zoomed-timeline', ['phone']);
 });
 

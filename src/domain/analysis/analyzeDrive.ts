@@ -58,7 +58,7 @@ function findHighestSample(
   return track.reduce((highest, sample) => (getValue(sample) > getValue(highest) ? sample : highest));
 }
 
-/** Integrates speed, which unlike position is present in tunnels and does not wander at a standstill. */
+/** Integrates speed, which unlike position is present in tunnels and does not drift at a standstill. */
 function computeDistanceKm(run: TelemetryTrack): number {
   return run.reduce((distanceKm, sample, index) => {
     const previousSample = index > 0 ? (run[index - 1] as TelemetrySample) : sample;

@@ -17,7 +17,7 @@ const UNTITLED_EVENT_LABELS: Record<EventKind, string> = {
   imported: 'Imported video',
 };
 
-/** Returns "Grand Ave, Oakland", or the kind of event if it has no place. */
+/** Returns "Grand Ave, Oakland", or the kind of event if it has no location. */
 export function formatEventTitle({
   kind,
   city,

@@ -15,7 +15,7 @@ export function isEventStarred(summary: EventSummary, { starredIds }: ReviewInde
   return summary.mergedFrom.some((id) => starredIds.has(id));
 }
 
-/** Splits the reviewed events into those that "Delete reviewed" removes and the starred ones that it spares. */
+/** Splits the reviewed events into those that "Delete reviewed" removes and the starred ones that it keeps. */
 export function partitionReviewedEvents(
   summaries: readonly EventSummary[],
   reviewIndex: ReviewIndex,

@@ -21,7 +21,7 @@ function getAdvance(character: string): number {
 
 /**
  * Estimates the width of one line. The platform's text engine draws it, so the estimate is close for
- * ASCII in the heaviest font and generous otherwise.
+ * ASCII in the heaviest font and an overestimate otherwise.
  */
 export function measureText(text: string, fontSize: number): number {
   let totalAdvance = 0;

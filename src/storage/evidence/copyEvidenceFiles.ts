@@ -9,7 +9,7 @@ import type { PreparationOptions } from '../library/probeStoredClips';
 import { getSource } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
 
-/** Returns false if the file is gone, or if another recording has taken its name. */
+/** Returns false if the file is missing, or if another recording has taken its name. */
 async function copyFile(
   store: StoreAccess,
   { location, sizeBytes }: EvidenceFile,
@@ -21,7 +21,7 @@ async function copyFile(
     await store.set(copyToContainerAtom, location, destinationPath, options);
   } catch (error) {
     if (!hasStorageErrorCode(error, 'notFound')) throw error;
-    // Rejects if the whole source is gone, which is not a missing file.
+    // Rejects if the whole source is unavailable, which is not a missing file.
     if (location.rootId !== CONTAINER_ROOT_ID) await getSource(store, location.rootId).connect();
     return false;
   }

@@ -19,7 +19,7 @@ import { commitSourceEvent } from './commitSourceEvent';
 import { runImportJob, type ImportTask } from './importJob';
 import { combineOutcomes, type ImportOutcome } from './importListedEvent';
 
-/** A cut-off time, so that a nonsensical `creation_time` is not shown as the recording date. */
+/** A cut-off time, so that an implausible `creation_time` is not shown as the recording date. */
 const MIN_CREATION_EPOCH_MS = Date.UTC(2000, 0, 1);
 
 /** Keeps the name for the evidence package. iOS chooses its demuxer by the extension. */

@@ -55,7 +55,7 @@ function compareNewestFirst(first: FoundEvent, second: FoundEvent): number {
   );
 }
 
-/** Stops the scan of that kind and forgets its events. */
+/** Stops the scan of that kind and discards its events. */
 export const clearScanAtom = atom(null, (get, set, kind: SourceKind) => {
   get(getScanStateAtom(kind)).controller?.abort();
   set(getScanStateAtom(kind), IDLE_STATE);

@@ -56,7 +56,7 @@ export const loadScanPreviewAtom = atom(
     const loadOnce = async (): Promise<ScanPreview> => {
       if (signal.aborted) return fallback;
       const preview = await loadPreview({ get, set }, event, signal);
-      // The stream cache can evict a fetched file, so only what a drive gave is remembered.
+      // The stream cache can evict a fetched file, so only a preview from a drive is cached.
       if (preview.thumbnailUri && getSource({ get, set }, event.rootId).getLocalUri)
         previewsByKey.set(event.key, preview);
       return preview;

@@ -27,7 +27,7 @@ export function extractTemporaryFrame(
   signal: AbortSignal,
 ): Promise<string | null> {
   const { device, frameExtractor } = getServices(store.get);
-  // Requests wait here, not in the extractor, so that one whose view has gone costs nothing.
+  // Requests wait here, not in the extractor, so that one whose view is unmounted is skipped.
   const extraction = store.get(keyedLockAtom)('frameExtractor', async () => {
     if (signal.aborted || requiresDownload(store, clip.location)) return null;
     const outputPath = `${STREAM_CACHE_DIRECTORY}/${device.createRandomId()}.jpg`;

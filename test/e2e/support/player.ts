@@ -102,7 +102,7 @@ export async function dragFingers(app: App, paths: [Point, Point][]) {
 }
 
 /** Moves two fingers from `startDistance` to `endDistance` apart, horizontally around `center`. */
-export function pinch(app: App, center: Point, startDistance: number, endDistance: number) {
+export function performPinch(app: App, center: Point, startDistance: number, endDistance: number) {
   const getPath = (direction: number): [Point, Point] => [
     { x: center.x + (direction * startDistance) / 2, y: center.y },
     { x: center.x + (direction * endDistance) / 2, y: center.y },

@@ -35,10 +35,12 @@ export function TrackLabels({ editor, scale, labeledRange }: TrackLabelsProps): 
   for (const range of resolveSpeedRanges(editor.project, editor.timeline)) {
     const { left, width } = getSpanStyle(scale, range);
     const x = clamp(left + width / 2, SPEED_LABEL_WIDTH / 2, scale.width - SPEED_LABEL_WIDTH / 2);
-    const hasRoom = labels.every((label) => Math.abs(label.x - x) > 0.4 * (label.width + SPEED_LABEL_WIDTH));
+    const isWideEnough = labels.every(
+      (label) => Math.abs(label.x - x) > 0.4 * (label.width + SPEED_LABEL_WIDTH),
+    );
     const durationMs = range.endMs - range.startMs;
     const text = `${formatSeconds(durationMs)} to ${formatSeconds(durationMs / range.speed)}`;
-    if (width > 0 && hasRoom) labels.push({ x, width: SPEED_LABEL_WIDTH, text });
+    if (width > 0 && isWideEnough) labels.push({ x, width: SPEED_LABEL_WIDTH, text });
   }
   return (
     <View aria-hidden style={styles.labels}>

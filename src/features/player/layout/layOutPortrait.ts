@@ -54,7 +54,7 @@ export function layOutPortrait(input: PlayerLayoutInput): PlayerLayout {
   if (isMapOpen || isAnalysisOpen) {
     const maxMainHeight = aboveTransport.height * MAX_MAIN_FRACTION_WITH_PANEL;
     const mainHeight = Math.min(heights.main, stage.width / aspectRatio, maxMainHeight);
-    // The speed card scrubs, and takes the place of the timeline.
+    // The speed card scrubs, and replaces the timeline.
     const hasTimeline = !(isAnalysisOpen && hasTelemetry) && stage.height - mainHeight >= MIN_PANEL_HEIGHT;
     const [main, panelArea] = splitTop(hasTimeline ? stage : aboveTransport, mainHeight, spacing.card);
     return {

@@ -19,7 +19,7 @@ import { AppPressable } from '../../../ui/AppPressable';
 import { AppText } from '../../../ui/AppText';
 import type { Icon } from '../../../ui/icon';
 import { sizes, typography } from '../../../ui/tokens';
-import { MARKER_ICON_WIDTH, placeMarkers } from './placeMarkers';
+import { MARKER_ICON_WIDTH, layOutMarkers } from './layOutMarkers';
 
 export const MARKER_LANE_HEIGHT = 20;
 
@@ -108,7 +108,7 @@ export function MarkerLane({
     if (type === 'annotation') onEditAnnotation(key);
   }
 
-  return placeMarkers(markers, scale.width).map(({ left, width }, index) => {
+  return layOutMarkers(markers, scale.width).map(({ left, width }, index) => {
     const marker = markers[index] as (typeof markers)[number];
     const { type, x, name, icon: MarkerIcon, backgroundColor, color, iconColor = color } = marker;
     const hasLabel = width > MARKER_ICON_WIDTH;

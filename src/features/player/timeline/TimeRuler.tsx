@@ -8,7 +8,7 @@ const TICK_INTERVALS_MS = [20, 50, 100, 200, 500, 1_000, 2_000, 6_000, 12_000, 6
 const MIN_TICK_SPACING = 5;
 const TICKS_PER_LONG_TICK = 5;
 
-/** Takes the place of the speed curve without telemetry, and shows the zoom. */
+/** Replaces the speed curve without telemetry, and shows the zoom. */
 export function TimeRuler({ scale, height }: { scale: TimeScale; height: number }): ReactNode {
   const { range, width } = scale;
   const minIntervalMs = ((range.endMs - range.startMs) * MIN_TICK_SPACING) / Math.max(width, 1);

@@ -14,14 +14,14 @@ const MIN_LABELED_WIDTH = 52;
  * Returns one placement for each marker, which must be ordered by `x`. A chip is shortened, down to its icon,
  * to end before the next one, and is pushed along by the previous one, so that every marker can be tapped.
  */
-export function placeMarkers(markers: readonly MarkerRequest[], laneWidth: number): MarkerPlacement[] {
+export function layOutMarkers(markers: readonly MarkerRequest[], laneWidth: number): MarkerPlacement[] {
   let freeLeft = 0;
   return markers.map(({ x, inset, width }, index) => {
     const nextMarker = markers[index + 1];
     const maxRight = nextMarker
       ? Math.min(nextMarker.x - nextMarker.inset, laneWidth - MARKER_ICON_WIDTH) - MARKER_GAP
       : laneWidth;
-    // More than three markers at one time overlap, so that none strays far from it.
+    // More than three markers at one time overlap, so that the offset from their time stays small.
     const minLeft = Math.min(freeLeft, x + MAX_DISPLACEMENT, laneWidth - MARKER_ICON_WIDTH);
     const left = Math.max(nextMarker ? x - inset : Math.min(x - inset, laneWidth - width), minLeft);
     const availableWidth = maxRight - left;
