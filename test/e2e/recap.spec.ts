@@ -1,10 +1,11 @@
 import { renameSync } from 'node:fs';
+import path from 'node:path';
 import { FOUR_CAMERAS, writeDrive } from '../builders/writeDrive';
 import { expect, test } from './support/fixtures';
 import { importDrive } from './support/importDrive';
 import type { App } from './support/launchApp';
 import { getButton, readMainPicture } from './support/player';
-import { chooseRecapOption } from './support/recap';
+import { chooseRecapOption, startRecapPaused } from './support/recap';
 
 const LAUNCH_OPTIONS = { launchTime: '2026-11-15T17:00:00-08:00' };
 
@@ -40,8 +41,7 @@ test('plays 5 s around each trigger from its camera, preloads the next event and
   const { page } = app;
   await importDrive(app, writeDrive(driveDirectory, EVENTS.slice(0, 2)));
 
-  await getButton(app, 'Recap').click();
-  await getButton(app, 'Pause').click();
+  await startRecapPaused(app, getButton(app, 'Recap'));
   await expect(page.getByText('2 events · 10 seconds')).toBeVisible();
   await expect(page.getByTestId('recap-heading')).toContainText(/1:00 AM\s*Impact/);
   await expect(page.getByTestId('recap-current')).toContainText('Left repeater');
@@ -63,12 +63,10 @@ test('a tap skips, and the player opens at the moment on screen', async ({ launc
   const app = await launch(LAUNCH_OPTIONS);
   const { page } = app;
   await importDrive(app, writeDrive(driveDirectory, EVENTS));
-  await getButton(app, 'Recap').click();
-  await getButton(app, 'Pause').click();
+  await startRecapPaused(app, getButton(app, 'Recap'));
   await expect(getButton(app, 'Open this moment')).toBeVisible();
 
-  await page.getByTestId('recap-current').click();
-  await getButton(app, 'Pause').click();
+  await startRecapPaused(app, page.getByTestId('recap-current'));
   await expect(page.getByText('2 of 3')).toBeVisible();
   await getButton(app, 'Open this moment').click();
 
@@ -132,6 +130,20 @@ test('an absent drive is named, and the recap plays once it is back', async ({ l
   await expectPicture(app, 'leftRepeater', 17_500, 22_500);
   await getButton(app, 'Next event').click();
   await expectPicture(app, 'back', 117_500, 122_500);
+});
+
+test('moves on from the events of an absent drive to a copied event', async ({ launch, driveDirectory }) => {
+  const app = await launch(LAUNCH_OPTIONS);
+  const linkedDirectory = writeDrive(path.join(driveDirectory, 'linked'), EVENTS.slice(0, 2));
+  await importDrive(app, linkedDirectory, 'link');
+  await importDrive(app, writeDrive(path.join(driveDirectory, 'copied'), EVENTS.slice(2)));
+  renameSync(linkedDirectory, `${linkedDirectory}-unplugged`);
+
+  await startRecapPaused(app, getButton(app, 'Recap'));
+  await expect(app.page.getByRole('heading', { name: 'Connect the drive' })).toBeVisible();
+  await getButton(app, 'Play').click();
+
+  await expectPicture(app, 'rightPillar', 217_500, 222_500);
 });
 
 test('exports linked events that were never opened', async ({ launch, driveDirectory }) => {

@@ -1,7 +1,12 @@
 import { buildEventSummary } from '../../../test/builders/buildEventSummary';
 import { createEntryIndexer } from '../library/libraryEntry';
 import { toLocalMs } from '../time/localTimestamp';
-import { filterRecapEntries, getDefaultRecapFilter, toRecapEntries } from './recapEntries';
+import {
+  filterRecapEntries,
+  findNextPlayableIndex,
+  getDefaultRecapFilter,
+  toRecapEntries,
+} from './recapEntries';
 import { formatSpanLabels, getRecapSpan } from './recapScale';
 
 const ENTRIES = toRecapEntries(
@@ -67,3 +72,21 @@ test.each([
     formatSpanLabels(getRecapSpan(ENTRIES, dates, CURRENT_LOCAL_MS), { hourCycle }, CURRENT_LOCAL_MS),
   ).toEqual(expectedLabels);
 });
+
+test.each([
+  [['drive', 'drive', 'device'], true, 2],
+  [['drive', 'drive', 'hub'], true, 2],
+  [['drive', 'drive', 'drive'], true, -1],
+  [['drive', 'drive', 'drive'], false, 1],
+  [['device'], false, -1],
+] as const)(
+  'after the first of %j with isSourceAbsent %s, the next index is %i',
+  (kinds, isSourceAbsent, expectedIndex) => {
+    const entries = kinds.map((storageKind) => ({
+      ...ENTRIES[0]!,
+      summary: buildEventSummary({ storageKind }),
+    }));
+
+    expect(findNextPlayableIndex(entries, 0, isSourceAbsent)).toBe(expectedIndex);
+  },
+);

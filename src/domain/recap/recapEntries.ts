@@ -44,3 +44,18 @@ export function filterRecapEntries(
       (reasonType === null || getReasonType(entry) === reasonType),
   );
 }
+
+/**
+ * The index of the event that follows an unplayable one, or -1. An absent source also rules out the
+ * other events that are linked to the same kind of source.
+ */
+export function findNextPlayableIndex(
+  entries: readonly RecapEntry[],
+  currentIndex: number,
+  isSourceAbsent: boolean,
+): number {
+  const absentKind = isSourceAbsent ? entries[currentIndex]?.summary.storageKind : undefined;
+  return entries.findIndex(
+    ({ summary }, index) => index > currentIndex && summary.storageKind !== absentKind,
+  );
+}

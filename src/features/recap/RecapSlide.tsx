@@ -17,7 +17,7 @@ import { settingsAtom } from '../../storage/settings';
 import { StateView } from '../../ui/StateView';
 import { RecapVideoControls, VIDEO_LABELS_HEIGHT } from './RecapVideoControls';
 
-const MISSING_CAMERA_DURATION_MS = 2_000;
+const MESSAGE_DURATION_MS = 3_000;
 
 type SlideProps = {
   /** False while the slide preloads under the current one. */
@@ -26,9 +26,20 @@ type SlideProps = {
   /** The current slide writes its position here, from 0 to 1. */
   progressValue: SharedValue<number>;
   onEnded: () => void;
+  /** Called once the reason why the event cannot be opened has been shown. */
+  onUnplayable: (isSourceAbsent: boolean) => void;
   onSkip: (offset: -1 | 1) => void;
   onOpen: (eventTimeMs?: number) => void;
 };
+
+function useMessageTimeout(isRunning: boolean, onTimeout: () => void): void {
+  const handleTimeout = useEffectEvent(onTimeout);
+  useEffect(() => {
+    if (!isRunning) return;
+    const timeout = setTimeout(() => handleTimeout(), MESSAGE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isRunning]);
+}
 
 /** One event of the montage: its video, or the reason why it has none. */
 export function RecapSlide({
@@ -37,7 +48,7 @@ export function RecapSlide({
   ...slideProps
 }: SlideProps & { eventId: string; view: RecapView }): ReactNode {
   const state = useOpenedEvent(eventId);
-  const { isCurrent, progressValue } = slideProps;
+  const { isCurrent, isPlaying, progressValue, onUnplayable } = slideProps;
   useEffect(() => {
     if (isCurrent) progressValue.set(0);
   }, [isCurrent, progressValue]);
@@ -46,6 +57,11 @@ export function RecapSlide({
   const openEvent = useSetAtom(openEventAtom);
   const reopenIfAbsent = useEffectEvent(() => state.status === 'sourceAbsent' && openEvent(eventId));
   useEffect(() => void (isCurrent && reopenIfAbsent()), [isCurrent]);
+
+  const hasProblem = state.status === 'sourceAbsent' || state.status === 'failed';
+  useMessageTimeout(hasProblem && isCurrent && isPlaying, () =>
+    onUnplayable(state.status === 'sourceAbsent' && state.errorCode !== 'notFound'),
+  );
 
   function renderContent(): ReactNode {
     if (state.status === 'loading')
@@ -146,13 +162,7 @@ function MissingCamera({
   onEnded,
   onOpen,
 }: SlideProps & { clip: RecapClip }): ReactNode {
-  const handleEnded = useEffectEvent(onEnded);
-  useEffect(() => {
-    if (!isCurrent || !isPlaying) return;
-    const timeout = setTimeout(() => handleEnded(), MISSING_CAMERA_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [isCurrent, isPlaying]);
-
+  useMessageTimeout(isCurrent && isPlaying, onEnded);
   return (
     <Message>
       <StateView

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { formatInteger } from '../../domain/format/formatMeasurement';
 import type { RecapView } from '../../domain/recap/recapClip';
-import type { RecapEntry } from '../../domain/recap/recapEntries';
+import { findNextPlayableIndex, type RecapEntry } from '../../domain/recap/recapEntries';
 import { Badge } from '../../ui/Badge';
 import { spacing } from '../../ui/tokens';
 import { RecapProgress } from './RecapProgress';
@@ -35,6 +35,9 @@ export function RecapStage({ entries, view, sequence, onOpen, style }: RecapStag
           isPlaying={isPlaying}
           progressValue={progressValue}
           onEnded={finishCurrent}
+          onUnplayable={(isSourceAbsent) =>
+            playAt(findNextPlayableIndex(entries, currentIndex, isSourceAbsent))
+          }
           onSkip={(offset) => playAt(currentIndex + offset)}
           onOpen={(eventTimeMs) => onOpen(eventId, eventTimeMs)}
         />
