@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { DrawingView } from '../../../components/overlay/DrawingView';
 import { mapRect, scaleRect } from '../../../domain/math/rect';
 import type { AnimatedLayer } from '../../../domain/overlay/layer';
-import { getCurrentDrag, getRectStyle, type DragValue } from './canvasDrag';
+import { getCurrentDrag, getDrawnRect, getRectStyle, type DragValue } from './canvasDrag';
 
 type CanvasLayerProps = {
   layer: AnimatedLayer;
@@ -33,7 +33,7 @@ export const CanvasLayer = memo(function CanvasLayer({
       drag && dragged?.type === 'overlays' && overlayId !== null && dragged.ids.includes(overlayId);
     const isHidden = dragged?.type === 'mask' && id === `mask-${dragged.id}`;
     return {
-      ...getRectStyle(isMoved ? mapRect(rect, drag.target.rect, drag.rect) : rect),
+      ...getRectStyle(isMoved ? mapRect(rect, drag.target.rect, getDrawnRect(drag)) : rect),
       opacity: isHidden ? 0 : opacity,
     };
   });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { applyOpacity, colors } from '../../../domain/overlay/colors';
-import { getCurrentDrag, getRectStyle, type CanvasTarget, type DragValue } from './canvasDrag';
+import { getCurrentDrag, getDrawnRect, getRectStyle, type CanvasTarget, type DragValue } from './canvasDrag';
 
 const HANDLE_SIZE = 11;
 const BORDER_WIDTH = 1.5;
@@ -20,9 +20,10 @@ type SelectionFrameProps = { target: CanvasTarget; dragValue: DragValue; revisio
 
 export function SelectionFrame({ target, dragValue, revision }: SelectionFrameProps): ReactNode {
   const { rect, selection, paddingRatio = 0 } = target;
-  const positionStyle = useAnimatedStyle(() =>
-    getRectStyle(getCurrentDrag(dragValue, revision)?.rect ?? rect),
-  );
+  const positionStyle = useAnimatedStyle(() => {
+    const drag = getCurrentDrag(dragValue, revision);
+    return getRectStyle(drag ? getDrawnRect(drag) : rect);
+  });
   return (
     <Animated.View testID="selection-frame" style={[styles.position, positionStyle]}>
       <View

@@ -1,6 +1,6 @@
 import type { SharedValue } from 'react-native-reanimated';
 import type { Corner, DragResult, SnapLines } from '../../../domain/edit/dragRect';
-import type { Rect } from '../../../domain/math/geometry';
+import type { Point, Rect } from '../../../domain/math/geometry';
 import type { Selection } from '../useEditor';
 
 /** Something on the canvas that can be selected. It is plain data, which the UI thread copies. */
@@ -19,6 +19,8 @@ export type CanvasTarget = {
 export type CanvasDrag = DragResult & {
   target: CanvasTarget;
   corner: Corner | null;
+  /** Where the target is drawn relative to `rect` while it eases to or from a guide. */
+  snapOffset: Point;
   /** The drag applies to this revision of the project only, so its result stays until the edit is drawn. */
   revision: number;
 };
@@ -29,6 +31,11 @@ export function getCurrentDrag(dragValue: DragValue, revision: number): CanvasDr
   'worklet';
   const drag = dragValue.get();
   return drag?.revision === revision ? drag : null;
+}
+
+export function getDrawnRect({ rect, snapOffset }: CanvasDrag): Rect {
+  'worklet';
+  return { ...rect, x: rect.x + snapOffset.x, y: rect.y + snapOffset.y };
 }
 
 export function getRectStyle({ x, y, width, height }: Rect): {

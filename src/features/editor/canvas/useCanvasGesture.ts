@@ -19,8 +19,9 @@ import { adjustCrop } from '../../../domain/edit/editCrop';
 import type { Point, Rect } from '../../../domain/math/geometry';
 import { useServices } from '../../../services/services';
 import type { Editor } from '../useEditor';
-import { getCurrentDrag, type CanvasTarget, type DragValue } from './canvasDrag';
+import { getCurrentDrag, getDrawnRect, type CanvasTarget, type DragValue } from './canvasDrag';
 import type { CanvasTargets } from './useCanvasTargets';
+import { useSnapEasing } from './useSnapEasing';
 
 const MIN_DRAG_DISTANCE = 4;
 
@@ -71,6 +72,7 @@ export function useCanvasGesture(
   const { device } = useServices();
   const startPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const isCropping = useSharedValue(false);
+  const startSnapEasing = useSnapEasing(dragValue);
   const selectedSource = scene.sources.find(
     ({ camera }) => selection?.type === 'slot' && selection.camera === camera,
   );
@@ -112,7 +114,8 @@ export function useCanvasGesture(
       const target = isOnSelection ? selectedTarget : findTargetAt(targets, point);
       isCropping.set(isOnSelection && isSlotSelected);
       if (!target || target.selection.type === 'slot') return;
-      dragValue.set({ target, corner, revision, rect: target.rect, guideX: null, guideY: null });
+      const snapOffset = { x: 0, y: 0 };
+      dragValue.set({ target, corner, revision, rect: target.rect, snapOffset, guideX: null, guideY: null });
       scheduleOnRN(handleDragStart, target);
     },
     onUpdate: ({ x, y, changeX, changeY }) => {
@@ -128,9 +131,19 @@ export function useCanvasGesture(
             guideY: null,
           }
         : moveRect(rect, offset, limits, snapLines);
-      const hasNewGuideX = result.guideX !== null && result.guideX !== drag.guideX;
-      if (hasNewGuideX || (result.guideY !== null && result.guideY !== drag.guideY)) scheduleOnRN(handleSnap);
-      dragValue.set({ ...drag, ...result });
+      const isGuideXChanged = result.guideX !== drag.guideX;
+      const isGuideYChanged = result.guideY !== drag.guideY;
+      if ((isGuideXChanged && result.guideX !== null) || (isGuideYChanged && result.guideY !== null))
+        scheduleOnRN(handleSnap);
+      const drawnRect = getDrawnRect(drag);
+      const snapOffset =
+        isGuideXChanged || isGuideYChanged
+          ? startSnapEasing({
+              x: isGuideXChanged ? drawnRect.x + changeX - result.rect.x : drag.snapOffset.x,
+              y: isGuideYChanged ? drawnRect.y + changeY - result.rect.y : drag.snapOffset.y,
+            })
+          : drag.snapOffset;
+      dragValue.set({ ...drag, ...result, snapOffset });
     },
     onDeactivate: ({ canceled }) => {
       const drag = getCurrentDrag(dragValue, revision);
