@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../domain/overlay/colors';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { EvidenceScreen } from '../features/evidence/EvidenceScreen';
@@ -20,6 +21,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StorageSettingsScreen } from '../features/settings/StorageSettingsScreen';
 import { SyncSettingsScreen } from '../features/settings/SyncSettingsScreen';
 import { VehicleDataSettingsScreen } from '../features/settings/VehicleDataSettingsScreen';
+import { motion } from '../ui/tokens';
 import { PlayerWithLibrary } from './PlayerWithLibrary';
 import type { RouteParams } from './routes';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -36,16 +38,19 @@ const navigationTheme: Theme = {
   },
 };
 
+const REDUCED_MOTION_OPTIONS = { animation: 'fade', animationDuration: motion.reducedMotionMs } as const;
+
 export function AppNavigator(): ReactNode {
+  const motionOptions = useReducedMotion() ? REDUCED_MOTION_OPTIONS : {};
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...motionOptions }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
         {/* The source tabs replace one import screen with another, which a cross-fade presents as one screen. */}
-        <Stack.Group screenOptions={{ animation: 'fade', animationDuration: 160 }}>
+        <Stack.Group screenOptions={{ animation: 'fade', animationDuration: motion.toggleMs }}>
           <Stack.Screen name="DriveImport" component={DriveImportScreen} />
           <Stack.Screen name="HubImport" component={HubImportScreen} />
           <Stack.Screen name="CloudImport" component={CloudImportScreen} />
@@ -53,7 +58,9 @@ export function AppNavigator(): ReactNode {
         </Stack.Group>
         {/* A swipe from the screen's edge would conflict with scrubbing and dragging. */}
         <Stack.Screen name="Player" component={PlayerWithLibrary} options={{ gestureEnabled: false }} />
-        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+        <Stack.Group
+          screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false, ...motionOptions }}
+        >
           <Stack.Screen name="Recap" component={RecapScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />

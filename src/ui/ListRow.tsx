@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Checkbox } from './Checkbox';
 import type { Icon } from './icon';
 import { spacing } from './tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 type ListRowProps = {
   title: string;
@@ -37,27 +38,36 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactNode {
   const isDestructive = type === 'destructive';
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
+  const valueText = !!value && (
+    <AppText
+      variant="bodyValue"
+      color={colors.textSecondary}
+      numberOfLines={isLargeText ? undefined : 1}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
       {RowIcon && <RowIcon size={20} color={isDestructive ? colors.alert : colors.textSecondary} />}
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.largeText]}>
         <AppText color={isDestructive ? colors.alert : colors.textPrimary}>{title}</AppText>
         {!!subtitle && (
           <AppText variant="footnote" color={colors.textSecondary}>
             {subtitle}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
-      {!!value && (
-        <AppText variant="bodyValue" color={colors.textSecondary} numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
 
   return (
     <AppPressable
@@ -66,7 +76,7 @@ export function ListRow({
       feedback="fade"
       isDisabled={isDisabled}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
       {type === 'link' && <ChevronRight size={18} color={colors.textSecondary} style={styles.chevron} />}
@@ -84,7 +94,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.row,
   },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0, paddingVertical: 4 },
   text: { flex: 1, paddingVertical: 10 },
+  // A wide control then moves below the title, and a switch stays beside it.
+  largeText: { minWidth: '55%' },
   value: { maxWidth: '50%' },
   chevron: { marginLeft: -6, marginRight: -2 },
 });

@@ -11,11 +11,14 @@ type ModalLayerProps = {
   isVisible: boolean;
   /** Called for a tap on the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  /** Barely dims the screen, for a form about what the screen shows. */
+  isBackdropLight?: boolean;
   children: ReactNode;
 };
 
 /** Covers the window with a backdrop and lays `children` out above the keyboard. */
-export function ModalLayer({ isVisible, onClose, children }: ModalLayerProps): ReactNode {
+export function ModalLayer(props: ModalLayerProps): ReactNode {
+  const { isVisible, onClose } = props;
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) setIsMounted(true);
 
@@ -31,11 +34,7 @@ export function ModalLayer({ isVisible, onClose, children }: ModalLayerProps): R
   }, [isVisible]);
 
   if (!isMounted) return null;
-  const content = (
-    <FadingContent isVisible={isVisible} onClose={onClose}>
-      {children}
-    </FadingContent>
-  );
+  const content = <FadingContent {...props} />;
   // iOS refuses to present a view controller (a second modal, a picker, the share sheet) while a modal closes.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
@@ -45,7 +44,7 @@ export function ModalLayer({ isVisible, onClose, children }: ModalLayerProps): R
   );
 }
 
-function FadingContent({ isVisible, onClose, children }: ModalLayerProps): ReactNode {
+function FadingContent({ isVisible, onClose, isBackdropLight, children }: ModalLayerProps): ReactNode {
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(
@@ -61,7 +60,12 @@ function FadingContent({ isVisible, onClose, children }: ModalLayerProps): React
         onAccessibilityEscape={onClose}
         style={[styles.fill, fadeStyle]}
       >
-        <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.backdrop} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.backdrop, isBackdropLight && styles.lightBackdrop]}
+        />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           {children}
         </KeyboardAvoidingView>
@@ -74,5 +78,6 @@ function FadingContent({ isVisible, onClose, children }: ModalLayerProps): React
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: applyOpacity(colors.videoBackground, 0.7) },
+  lightBackdrop: { backgroundColor: applyOpacity(colors.videoBackground, 0.15) },
   content: { flex: 1, pointerEvents: 'box-none' },
 });

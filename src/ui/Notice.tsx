@@ -10,6 +10,7 @@ import type { Icon } from './icon';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
 import { radius, sizes, spacing } from './tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 type NoticeProps = {
   icon: Icon;
@@ -37,12 +38,15 @@ export function Notice({
   isOnSurface = false,
   style,
 }: NoticeProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const noticeStyle = [styles.notice, isOnSurface && styles.noticeOnSurface, style];
   const content = (
     <>
-      <View style={[styles.symbol, isOnSurface && styles.symbolOnSurface]}>
-        <NoticeIcon size={20} color={colors.textPrimary} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.symbol, isOnSurface && styles.symbolOnSurface]}>
+          <NoticeIcon size={20} color={colors.textPrimary} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText>{title}</AppText>
         {!!message && (

@@ -28,6 +28,9 @@ type ScreenProps = {
   children: ReactNode;
 };
 
+/** Keeps a toolbar off the edge of a window that has no bottom inset. */
+const MIN_BOTTOM_PADDING = 4;
+
 export function Screen({
   header,
   footer,
@@ -40,11 +43,13 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const columnStyle = !isFullWidth && styles.readableColumn;
+  // Without a footer, content scrolls under the home indicator, which shows that there is more.
+  const isScrolledToEdge = isScrollable && !footer;
   const insetStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isBottomInsetIgnored ? 0 : insets.bottom,
+    paddingBottom: isBottomInsetIgnored || isScrolledToEdge ? 0 : Math.max(insets.bottom, MIN_BOTTOM_PADDING),
   };
   return (
     <View style={[styles.screen, insetStyle]}>
@@ -54,7 +59,12 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"
-            contentContainerStyle={[styles.scrollContent, columnStyle, contentStyle]}
+            contentContainerStyle={[
+              styles.scrollContent,
+              columnStyle,
+              isScrolledToEdge && { paddingBottom: insets.bottom + spacing.screen },
+              contentStyle,
+            ]}
           >
             {children}
           </ScrollView>

@@ -22,6 +22,7 @@ type SheetProps = {
   footer?: ReactNode;
   /** Shows a narrow sheet at one side of a landscape window, which leaves the rest visible. */
   dockedSide?: 'left' | 'right';
+  isBackdropLight?: boolean;
   children: ReactNode;
 };
 
@@ -32,7 +33,7 @@ const DISMISS_VELOCITY = 800;
 
 export function Sheet(props: SheetProps): ReactNode {
   return (
-    <ModalLayer isVisible={props.isVisible} onClose={props.onClose}>
+    <ModalLayer isVisible={props.isVisible} onClose={props.onClose} isBackdropLight={props.isBackdropLight}>
       <SheetPanel {...props} />
     </ModalLayer>
   );

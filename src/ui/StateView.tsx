@@ -67,6 +67,7 @@ export function StateView({
                 key={action.label}
                 variant={index === 0 ? 'primary' : 'plain'}
                 isCompact={isCompact}
+                style={styles.action}
                 {...action}
               />
             ))}
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
   },
   compactSymbol: { width: 44, height: 44 },
   text: { gap: 6, paddingHorizontal: spacing.card },
+  action: { paddingHorizontal: 24 },
   actions: { alignSelf: 'center', minWidth: 220, maxWidth: '100%', gap: 4 },
 });

@@ -52,11 +52,20 @@ export function ToolbarItem({
       {...pressableProps}
       accessibilityLabel={accessibilityLabel}
       aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       style={[styles.item, isPrimary && styles.primaryItem]}
     >
       {isActive && <View style={styles.indicator} />}
       <ItemIcon size={22} color={color} />
-      <AppText variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      {/* Seven labels fill a phone's width. As in a system tab bar, they keep their size, and iOS enlarges one on a long press. */}
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </AppText>
     </AppPressable>

@@ -83,7 +83,7 @@ test('a disk that fills up midway is named, and Continue copies the rest', async
     throw new StorageError('diskFull', 'no space is left for destinationUri');
   });
 
-  await expect(getHeading(app, 'This phone is full')).toBeVisible();
+  await expect(getHeading(app, 'This phone is out of storage')).toBeVisible();
   await expectRetryToFinish(app);
 });
 

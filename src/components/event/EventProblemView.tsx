@@ -30,7 +30,9 @@ export function EventProblemView({ eventId, problem, isCompact = false }: EventP
     <StateView
       {...text}
       icon={isCompact ? undefined : icon}
-      actions={isCompact ? actions.slice(0, 1) : actions}
+      actions={
+        isCompact ? actions.slice(0, 1).map((action) => ({ ...action, variant: 'secondary' })) : actions
+      }
       isCompact={isCompact}
     >
       {isDamaged && !isCompact && <RepairNotice eventId={eventId} />}

@@ -38,7 +38,7 @@ const FAILURES: Record<Extract<EventProblem, { status: 'failed' }>['reason'], Pr
   encrypted: {
     icon: Lock,
     title: 'These clips are encrypted',
-    message: "Unlock them in the car's viewer or at dashcam.tesla.com, then import them again.",
+    message: "Decrypt them in the car's viewer or at dashcam.tesla.com, then import them again.",
     canRetry: false,
   },
   diskFull: {

@@ -19,7 +19,7 @@ export function DecryptionSteps({ isOnSurface = false }: { isOnSurface?: boolean
     <ListSection isOnSurface={isOnSurface}>
       <ListRow
         icon={LockOpen}
-        title="Unlock a clip in the car"
+        title="Decrypt a clip in the car"
         subtitle="Tap the padlock in the car's Dashcam viewer."
       />
       <ListRow icon={Globe} title="Decrypt on a computer" subtitle="Open the clips at dashcam.tesla.com." />

@@ -19,6 +19,7 @@ import { AppText } from '../../ui/AppText';
 import { Checkbox } from '../../ui/Checkbox';
 import { IconButton } from '../../ui/IconButton';
 import { radius, sizes, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { Thumbnail } from '../event/Thumbnail';
 import { useScannedEventPreview } from '../library/useScannedEventPreview';
 
@@ -56,6 +57,7 @@ export const ScannedEventRow = memo(function ScannedEventRow({
     useAtomValue(displayFormatAtom),
     useAtomValue(currentLocalMsAtom),
   );
+  const isLargeText = useIsLargeText();
   const isCopied = event.importStatus === 'copied';
   const statusLabel = isQueued && !isCopied ? 'In the download queue' : STATUS_LABELS[event.importStatus];
   const LockedIcon = isCopied ? CheckCheck : Download;
@@ -72,7 +74,7 @@ export const ScannedEventRow = memo(function ScannedEventRow({
       ) : (
         <Checkbox isChecked={isChecked} />
       )}
-      <Thumbnail uri={preview.thumbnailUri} recyclingKey={event.key} />
+      {!isLargeText && <Thumbnail uri={preview.thumbnailUri} recyclingKey={event.key} />}
       <View style={styles.text}>
         <AppText>{title}</AppText>
         <View style={styles.detailRow}>

@@ -53,7 +53,7 @@ function describeProgress(job: ImportJob): JobText {
 
 function describeFailure(errorCode: StorageErrorCode | null, sourceKind: ImportJob['sourceKind']): JobText {
   if (errorCode === 'diskFull')
-    return { title: 'This phone is full', message: 'Free up some space, then continue.' };
+    return { title: 'This phone is out of storage', message: 'Free up some space, then continue.' };
   if (errorCode === 'accessDenied')
     return { title: 'Access was refused', message: 'Choose the source again to continue.' };
   if (errorCode !== 'sourceUnavailable' && errorCode !== 'notFound') {

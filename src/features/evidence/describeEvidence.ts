@@ -24,7 +24,7 @@ export function describeEvidenceFailure({
   }
   if (errorCode === 'sourceUnavailable' || errorCode === 'accessDenied') {
     return {
-      title: "The footage can't be reached",
+      title: "Can't reach the footage",
       message: 'Connect the drive, folder or hub that holds this event, then try again.',
     };
   }

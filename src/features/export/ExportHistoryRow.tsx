@@ -67,7 +67,7 @@ export function ExportHistoryRow({ job }: { job: ExportJob }): ReactNode {
           </Thumbnail>
         )}
         <View style={styles.text}>
-          <AppText numberOfLines={1}>{request.title}</AppText>
+          <AppText numberOfLines={2}>{request.title}</AppText>
           <AppText variant="footnote" color={colors.textSecondary}>
             {dateText}
           </AppText>

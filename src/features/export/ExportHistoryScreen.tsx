@@ -24,7 +24,7 @@ export function ExportHistoryScreen(): ReactNode {
         <StateView
           icon={Clapperboard}
           title="No exports yet"
-          message="Open a clip and tap Export. Finished videos stay here to play and share again."
+          message="Open an event and tap Export. Finished videos stay here to play and share again."
         />
       ) : (
         <FlashList

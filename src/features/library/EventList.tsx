@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EventCard } from '../../components/event/EventCard';
 import type { LibraryRow } from '../../domain/library/libraryRows';
 import { isEventReviewed, isEventStarred } from '../../domain/library/review';
@@ -13,7 +13,8 @@ import {
   libraryTabAtom,
 } from '../../storage/libraryView';
 import { reviewIndexAtom } from '../../storage/reviewState';
-import { MAX_RECYCLED_ROW_COUNT, maxFontScales, spacing } from '../../ui/tokens';
+import { MAX_RECYCLED_ROW_COUNT, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { DayHeader } from './DayHeader';
 import { DeleteReviewedButton } from './DeleteReviewedButton';
@@ -38,7 +39,7 @@ export function EventList({
 }: EventListProps): ReactNode {
   const navigation = useAppNavigation();
   const store = useStore();
-  const isTextLarge = useWindowDimensions().fontScale > maxFontScales.control;
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlashListRef<LibraryRow>>(null);
   const rows = useAtomValue(libraryRowsAtom);
   const reviewIndex = useAtomValue(reviewIndexAtom);
@@ -81,7 +82,7 @@ export function EventList({
     return (
       <EventCard
         entry={row.entry}
-        size={isTextLarge ? 'narrow' : size}
+        size={isLargeText ? 'narrow' : size}
         isRanked={filter.sortOrder === 'impact'}
         isCurrent={currentEventId !== undefined && summary.mergedFrom.includes(currentEventId)}
         isChecked={selectedIds?.has(summary.id)}
@@ -116,7 +117,11 @@ export function EventList({
           <LibraryNotices />
         </View>
       }
-      ListEmptyComponent={<NoEventsView />}
+      ListEmptyComponent={
+        <View style={styles.emptyState}>
+          <NoEventsView />
+        </View>
+      }
       ListFooterComponent={selectedIds ? null : <DeleteReviewedButton />}
     />
   );
@@ -126,6 +131,7 @@ export function EventList({
 const CELL_PADDING = spacing.card / 2;
 
 const styles = StyleSheet.create({
+  emptyState: { paddingTop: spacing.screen * 2 },
   content: { paddingHorizontal: spacing.screen - CELL_PADDING },
   header: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.card },

@@ -28,7 +28,7 @@ const EMPTY_TABS = {
   },
   saved: {
     icon: Bookmark,
-    title: 'No saved clips',
+    title: 'No saved events',
     message: 'Clips that you save in the car show here. Tap Import to add them.',
   },
   sentry: {

@@ -11,7 +11,7 @@ import type { RecapEntry } from '../../domain/recap/recapEntries';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
-import { spacing } from '../../ui/tokens';
+import { maxFontScales, spacing } from '../../ui/tokens';
 
 export function RecapEventHeading({
   entry: { summary, reason, triggerLocalMs },
@@ -33,7 +33,12 @@ export function RecapEventHeading({
             />
           )}
         </View>
-        <AppText variant="footnote" color={colors.textSecondary} numberOfLines={1}>
+        <AppText
+          variant="footnote"
+          color={colors.textSecondary}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.control}
+        >
           {`${formatRelativeDay(triggerLocalMs, currentLocalMs)} · ${formatEventTitle(summary)}`}
         </AppText>
       </View>

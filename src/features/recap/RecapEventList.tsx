@@ -17,6 +17,7 @@ import { AppText } from '../../ui/AppText';
 import { ColorDot } from '../../ui/ColorDot';
 import { IconButton } from '../../ui/IconButton';
 import { MAX_RECYCLED_ROW_COUNT, radius, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import type { RecapSequence } from './useRecapSequence';
 
 type RecapEventListProps = {
@@ -84,6 +85,7 @@ function RecapEventRow({
   onOpen,
 }: RecapEventRowProps): ReactNode {
   const currentLocalMs = useAtomValue(currentLocalMsAtom);
+  const isLargeText = useIsLargeText();
   const time = formatClockTime(triggerLocalMs, useAtomValue(displayFormatAtom));
   const title =
     getDayIndex(triggerLocalMs) === getDayIndex(currentLocalMs)
@@ -98,19 +100,24 @@ function RecapEventRow({
         onPress={onPlay}
         style={styles.summary}
       >
-        <EventThumbnail summary={summary} style={styles.thumbnail} />
+        {!isLargeText && <EventThumbnail summary={summary} style={styles.thumbnail} />}
         <View style={styles.text}>
-          <AppText numberOfLines={1}>{title}</AppText>
+          <AppText numberOfLines={isLargeText ? 2 : 1}>{title}</AppText>
           <View style={styles.detailRow}>
             <ColorDot color={cameraColors[camera]} />
-            <AppText variant="footnote" color={colors.textSecondary} numberOfLines={1} style={styles.text}>
+            <AppText
+              variant="footnote"
+              color={colors.textSecondary}
+              numberOfLines={isLargeText ? 2 : 1}
+              style={styles.text}
+            >
               {detail}
             </AppText>
           </View>
         </View>
       </AppPressable>
       {isPlaying ? (
-        <AppText variant="label" color={colors.accent} style={styles.playing}>
+        <AppText variant="label" color={colors.accent} maxFontSizeMultiplier={1} style={styles.playing}>
           Playing
         </AppText>
       ) : (

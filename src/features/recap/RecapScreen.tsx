@@ -90,7 +90,7 @@ export function RecapScreen(): ReactNode {
   }
 
   return (
-    <Screen header={header} isFullWidth={isSideBySide} contentStyle={isSideBySide && styles.columns}>
+    <Screen header={header} isFullWidth contentStyle={isSideBySide && styles.columns}>
       {currentEntry && (
         <View style={isSideBySide && styles.videoColumn}>
           <RecapStage

@@ -33,8 +33,8 @@ export function RecapVideoControls({ eventId, camera, onSkip, onOpen }: RecapVid
   return (
     <View style={styles.controls}>
       <LinearGradient colors={SHADE_COLORS} style={styles.shade} />
-      <Pressable accessible={false} focusable={false} onPress={() => onSkip(-1)} style={styles.backArea} />
-      <Pressable accessible={false} focusable={false} onPress={() => onSkip(1)} style={styles.skipArea} />
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onSkip(-1)} style={styles.backArea} />
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onSkip(1)} style={styles.skipArea} />
       <Badge label={CAMERA_LABELS[camera]} dotColor={cameraColors[camera]} style={styles.camera} />
       <View style={styles.buttons}>
         <IconButton

@@ -138,6 +138,7 @@ export function AnnotationSheet({
     <Sheet
       isVisible={isVisible}
       dockedSide={dockedSide}
+      isBackdropLight
       title={isListShown ? 'Annotations' : formTitle}
       onClose={() => confirmExit(onClose)}
       footer={isListShown ? <Button label={formTitle} icon={Plus} onPress={toggleList} /> : formButtons}
