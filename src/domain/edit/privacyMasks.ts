@@ -34,13 +34,13 @@ export function getMaskRectAt(keyframes: readonly MaskKeyframe[], eventTimeMs: n
   const next = keyframes[index + 1];
   if (index < 0 || !next) return previous.rect;
   const fraction = (eventTimeMs - previous.eventTimeMs) / (next.eventTimeMs - previous.eventTimeMs);
-  const interpolate = (key: keyof Rect): number =>
+  const interpolateField = (key: keyof Rect): number =>
     previous.rect[key] + (next.rect[key] - previous.rect[key]) * fraction;
   return {
-    x: interpolate('x'),
-    y: interpolate('y'),
-    width: interpolate('width'),
-    height: interpolate('height'),
+    x: interpolateField('x'),
+    y: interpolateField('y'),
+    width: interpolateField('width'),
+    height: interpolateField('height'),
   };
 }
 

@@ -7,8 +7,8 @@ import {
   SEQUENCE_SET,
   writePacketFile,
 } from '../../../test/builders/writePacketFile';
+import { openFullDiskSink } from '../../../test/support/openFullDiskSink';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
-import { StorageError } from '../files/storageError';
 import { concatenateSegments, type Concatenation } from './concatenateSegments';
 import { getVideoTrack, runWithMediaInput } from './mediaInput';
 import { validateSegmentFile } from './segmentFile';
@@ -89,15 +89,10 @@ test('writes no metadata box and no creation time', async () => {
 });
 
 test('reports a full disk with its own error', async () => {
-  const openFullDisk = async () => ({
-    writeBytes: () => Promise.reject(new StorageError('diskFull', 'no space')),
-    close: async () => undefined,
-  });
-
   const concatenation = runConcatenation({
     segments: [await writeSegment('a', 90)],
     frameCount: 90,
-    openOutput: openFullDisk,
+    openOutput: openFullDiskSink,
   });
 
   await expect(concatenation).rejects.toMatchObject({ code: 'diskFull' });

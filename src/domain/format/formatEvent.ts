@@ -1,7 +1,7 @@
 import type { EventKind, EventSummary } from '../recording/eventSummary';
 import { toLocalMs } from '../time/localTimestamp';
 import type { DisplayFormat } from './displayFormat';
-import { formatClockTime, formatRelativeDay } from './formatTime';
+import { formatDayAndTime } from './formatTime';
 
 export const EVENT_KIND_LABELS: Record<EventKind, string> = {
   recent: 'Recent',
@@ -41,6 +41,5 @@ export function formatEventDayAndTime(
   format: DisplayFormat,
   currentLocalMs: number,
 ): string {
-  const localMs = toLocalMs(startLocalTime);
-  return `${formatRelativeDay(localMs, currentLocalMs)}, ${formatClockTime(localMs, format)}`;
+  return formatDayAndTime(toLocalMs(startLocalTime), format, currentLocalMs);
 }

@@ -83,3 +83,8 @@ export function formatRelativeDay(localMs: number, currentLocalMs: number): stri
   const isCurrentYear = new Date(localMs).getUTCFullYear() === new Date(currentLocalMs).getUTCFullYear();
   return isCurrentYear ? formatMonthAndDay(localMs) : formatDate(localMs);
 }
+
+/** Returns "Today, 4:42 PM". */
+export function formatDayAndTime(localMs: number, format: DisplayFormat, currentLocalMs: number): string {
+  return `${formatRelativeDay(localMs, currentLocalMs)}, ${formatClockTime(localMs, format)}`;
+}

@@ -43,7 +43,7 @@ export function isDifferentDirectory(manifest: Manifest, { category, clips }: Li
   return !clips.some((clip) => storedTimestamps.has(clip.segmentTimestamp));
 }
 
-/** Whether `incomingClip` takes the place of `storedClip`, which is the same recording and still has its file. */
+/** Whether `incomingClip` replaces `storedClip`, which is the same recording and still has its file. */
 export function shouldReplaceClip(storedClip: StoredClip, incomingClip: StoredClip): boolean {
   if (isDifferentRecording(storedClip, incomingClip)) return false;
   if (storedClip.probe?.status !== 'ok' && incomingClip.probe?.status === 'ok') return true;

@@ -1,6 +1,6 @@
 import { createSearchMatcher, normalizeSearchText } from './searchText';
 
-const isMatch = (query, place) => createSearchMatcher(query)(normalizeSearchText(place));
+const isMatch = (query, locationText) => createSearchMatcher(query)(normalizeSearchText(locationText));
 
 test.each([
   ['OAKLAND', 'Oakland'],
@@ -17,8 +17,8 @@ test.each([
   ['saint denis', 'Saint-Denis'],
   ['grand ave, oakland', 'Oakland Grand Ave'],
   ['  ', 'Oakland'],
-])('finds "%s" in "%s"', (query, place) => {
-  expect(isMatch(query, place)).toBe(true);
+])('finds "%s" in "%s"', (query, locationText) => {
+  expect(isMatch(query, locationText)).toBe(true);
 });
 
 test.each([
@@ -26,6 +26,6 @@ test.each([
   ['o*d', 'Oakland'],
   ['[a-z]', 'Oakland'],
   ['oakland', ''],
-])('does not find "%s" in "%s"', (query, place) => {
-  expect(isMatch(query, place)).toBe(false);
+])('does not find "%s" in "%s"', (query, locationText) => {
+  expect(isMatch(query, locationText)).toBe(false);
 });

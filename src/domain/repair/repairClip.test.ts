@@ -1,47 +1,20 @@
 import * as fc from 'fast-check';
-import { buildClip, type ClipOptions } from '../../../test/builders/buildClip';
-import { buildDamagedClip, encodeSample, readSamples } from '../../../test/builders/buildDamagedClip';
+import { buildClip } from '../../../test/builders/buildClip';
+import { buildDamagedClip, encodeSample } from '../../../test/builders/buildDamagedClip';
 import { createMemoryByteSource } from '../../../test/memoryByteSource';
-import { StorageError } from '../files/storageError';
-import { createSilentTransfer } from '../files/transfer';
+import { openFullDiskSink } from '../../../test/support/openFullDiskSink';
+import {
+  CLIP_OPTIONS,
+  createNeighborFormat,
+  createSamples,
+  repairBytes,
+} from '../../../test/support/repairFixture';
 import { probeClip } from '../mp4/probeClip';
 import { readMovie } from '../mp4/readMovie';
 import { readClipTelemetry } from '../telemetry/readClipTelemetry';
-import { readNeighborFormat } from './readNeighborFormat';
-import { repairClip, type ClipRepair } from './repairClip';
 
 const PROPERTY_OPTIONS = { seed: 20260202, numRuns: 300 };
-const CLIP_OPTIONS: ClipOptions = {
-  durationMs: 1250,
-  hasInBandParameterSets: true,
-  telemetry: (eventTimeMs) => ({ speedKph: eventTimeMs < 500 ? 72 : 36 }),
-};
 const HEADER_BYTES = buildDamagedClip([]).length;
-
-const createSamples = (options: ClipOptions = {}) => readSamples(buildClip({ ...CLIP_OPTIONS, ...options }));
-
-function createNeighborFormat(options: ClipOptions = {}) {
-  const clip = buildClip({ isFrameRateVariable: false, ...options });
-  return readNeighborFormat(async () => createMemoryByteSource(clip), options.frameRate ?? 36);
-}
-
-async function repairBytes(bytes: Uint8Array, overrides: Partial<ClipRepair> = {}) {
-  const writes: { offset: number; data: Uint8Array }[] = [];
-  const result = await repairClip({
-    ...createSilentTransfer(),
-    source: createMemoryByteSource(bytes),
-    neighborFormat: null,
-    openOutput: async () => ({
-      writeBytes: async (offset, data) => void writes.push({ offset, data: data.slice() }),
-      close: async () => undefined,
-    }),
-    ...overrides,
-  });
-  const output = Buffer.alloc(Math.max(0, ...writes.map(({ offset, data }) => offset + data.length)));
-  for (const { offset, data } of writes) output.set(data, offset);
-  const samples = result.status === 'repaired' ? await readSamples(output) : [];
-  return { result, samples, source: createMemoryByteSource(output) };
-}
 
 function listCompleteSamples(samples: Buffer[], fileBytes: number) {
   let endOffset = HEADER_BYTES;
@@ -57,10 +30,6 @@ function expectSamples(actualSamples: Buffer[], expectedSamples: Buffer[]) {
 /** Appends two slices whose `first_mb_in_slice` is above 0. */
 function addSlices(sample: Buffer) {
   return Buffer.concat([sample, encodeSample([0x41, 0x40, 7, 7, 0x80], [0x41, 0x00, 0x81, 7, 0x80])]);
-}
-
-async function readFrameTimesMs({ source }: Awaited<ReturnType<typeof repairBytes>>) {
-  return (await readMovie(source)).presentation.clipTimesMs.map(Math.round);
 }
 
 describe('a clip that is cut at any byte', () => {
@@ -198,50 +167,8 @@ describe('parameter sets', () => {
   });
 });
 
-describe('timing', () => {
-  const telemetry = () => ({});
-
-  async function createClipWithDroppedFrames(droppedCount: number) {
-    const samples = await createSamples({ durationMs: 3000 });
-    return buildDamagedClip([...samples.slice(0, 2), ...samples.slice(2 + droppedCount, 4 + droppedCount)]);
-  }
-
-  test('is 36 frames a second without a neighbor', async () => {
-    const repair = await repairBytes(await createClipWithDroppedFrames(0));
-
-    expect(await readFrameTimesMs(repair)).toEqual([0, 28, 56, 83]);
-  });
-
-  test("follows the neighbor's frame rate", async () => {
-    const neighborFormat = await createNeighborFormat({ frameRate: 25 });
-
-    const repair = await repairBytes(await createClipWithDroppedFrames(0), { neighborFormat });
-
-    expect(await readFrameTimesMs(repair)).toEqual([0, 40, 80, 120]);
-  });
-
-  test.each([
-    [49, [0, 40, 2040, 2080]],
-    [50, [0, 40, 80, 120]],
-  ])(
-    'treats a counter jump as dropped frames up to 2 s (%i dropped)',
-    async (droppedCount, expectedTimesMs) => {
-      const neighborFormat = await createNeighborFormat({ frameRate: 25, telemetry });
-
-      const repair = await repairBytes(await createClipWithDroppedFrames(droppedCount), { neighborFormat });
-
-      expect(await readFrameTimesMs(repair)).toEqual(expectedTimesMs);
-    },
-  );
-});
-
 test('rejects with the error of a failed write', async () => {
-  const openOutput = async () => ({
-    writeBytes: () => Promise.reject(new StorageError('diskFull', 'no space')),
-    close: async () => undefined,
-  });
-
-  const repair = repairBytes(buildDamagedClip(await createSamples()), { openOutput });
+  const repair = repairBytes(buildDamagedClip(await createSamples()), { openOutput: openFullDiskSink });
 
   await expect(repair).rejects.toMatchObject({ code: 'diskFull' });
 });

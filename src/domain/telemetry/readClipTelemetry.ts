@@ -1,5 +1,5 @@
 import { readBytes, type ByteRange, type ByteSource } from '../files/byteSource';
-import { StorageError } from '../files/storageError';
+import { throwIfCancelled } from '../files/transfer';
 import { MalformedMp4Error } from '../mp4/boxes';
 import { readMovie, type Movie, type NalFormat } from '../mp4/readMovie';
 import { MAX_SEI_BYTES, parseTelemetrySei } from './parseSei';
@@ -73,7 +73,7 @@ async function readFrames(reader: ClipReader, frameIndexes: number[]): Promise<T
   const { source, nalFormat, startEventTimeMs, signal } = reader;
   const { offsets, sizes } = reader.movie.samples;
   const { sampleIndexes, clipTimesMs } = reader.movie.presentation;
-  if (signal?.aborted) throw new StorageError('cancelled', 'signal aborted the telemetry read');
+  if (signal) throwIfCancelled(signal);
   const heads = await source.readRanges(
     frameIndexes.map((frameIndex) => {
       const sampleIndex = sampleIndexes[frameIndex] as number;

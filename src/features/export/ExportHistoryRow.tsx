@@ -7,7 +7,7 @@ import { describeJobStatus } from '../../components/export/describeJob';
 import type { ExportJob } from '../../domain/export/exportJob';
 import { RESOLUTION_LABELS } from '../../domain/export/exportQuality';
 import { formatByteSize } from '../../domain/format/formatMeasurement';
-import { formatClockTime, formatDuration, formatRelativeDay } from '../../domain/format/formatTime';
+import { formatDayAndTime, formatDuration } from '../../domain/format/formatTime';
 import { colors } from '../../domain/overlay/colors';
 import { convertEpochToLocalMs } from '../../domain/time/localTimestamp';
 import { useAppNavigation } from '../../navigation/routes';
@@ -40,7 +40,7 @@ export function ExportHistoryRow({ job }: { job: ExportJob }): ReactNode {
   const currentLocalMs = useAtomValue(currentLocalMsAtom);
   const { state, request } = job;
   const localMs = convertEpochToLocalMs(job.createdAt);
-  const dateText = `${formatRelativeDay(localMs, currentLocalMs)}, ${formatClockTime(localMs, format)}`;
+  const dateText = formatDayAndTime(localMs, format, currentLocalMs);
   const statusText =
     state.status === 'done'
       ? `${RESOLUTION_LABELS[job.quality.resolution]} · ${formatByteSize(state.sizeBytes)}`

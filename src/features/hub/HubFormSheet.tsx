@@ -22,14 +22,14 @@ const LITERAL_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, return
 export function HubFormSheet({ target, title, onConnected, onClose }: HubFormSheetProps): ReactNode {
   const form = useHubForm(target, onConnected);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
-  const { fields, setField, submit } = form;
+  const { fields, setField, submitForm } = form;
 
   return (
     <Sheet
       isVisible
       title={title}
       onClose={() => (form.isChanged ? setIsDiscardVisible(true) : onClose())}
-      footer={<Button label="Connect" isLoading={form.isConnecting} onPress={submit} />}
+      footer={<Button label="Connect" isLoading={form.isConnecting} onPress={submitForm} />}
     >
       <TextField
         {...LITERAL_INPUT_PROPS}
@@ -41,7 +41,7 @@ export function HubFormSheet({ target, title, onConnected, onClose }: HubFormShe
         value={fields.address}
         error={form.addressError}
         onChangeText={(text) => setField('address', text)}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {target.hubId !== undefined && (
         <TextField
@@ -73,7 +73,7 @@ export function HubFormSheet({ target, title, onConnected, onClose }: HubFormShe
             value={fields.password}
             error={form.passwordError}
             onChangeText={(text) => setField('password', text)}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
         </>
       )}

@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '../../domain/format/displayFormat';
-import { formatClockTime, formatRelativeDay } from '../../domain/format/formatTime';
+import { formatDayAndTime } from '../../domain/format/formatTime';
 import { convertEpochToLocalMs } from '../../domain/time/localTimestamp';
 import type { HubConnectionFailure } from '../../storage/hub/manageHubs';
 
@@ -13,5 +13,5 @@ export const CONNECTION_FAILURE_TEXTS: Record<HubConnectionFailure, string> = {
 
 export function formatLastSeen(lastSeenAt: number, format: DisplayFormat, currentLocalMs: number): string {
   const localMs = convertEpochToLocalMs(lastSeenAt);
-  return `Last seen: ${formatRelativeDay(localMs, currentLocalMs)}, ${formatClockTime(localMs, format)}`;
+  return `Last seen: ${formatDayAndTime(localMs, format, currentLocalMs)}`;
 }

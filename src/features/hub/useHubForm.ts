@@ -18,7 +18,7 @@ export type HubForm = {
   isPasswordRequested: boolean;
   isChanged: boolean;
   isConnecting: boolean;
-  submit: () => void;
+  submitForm: () => void;
 };
 
 const INVALID_ADDRESS_TEXT = 'Enter a name like teslausb.local, or an address like 192.168.1.20.';
@@ -41,7 +41,7 @@ export function useHubForm(target: HubFormTarget, onConnected: (hubId: string) =
   const [isChanged, setIsChanged] = useState(false);
   const [isConnecting, setIsConnecting] = useState(false);
 
-  async function connect(url: string): Promise<void> {
+  async function connectToUrl(url: string): Promise<void> {
     const { username, password } = fields;
     const credentials = username || password ? { username: username.trim(), password } : undefined;
     const connection = await connectHub({ url, hubId: target.hubId, name: fields.name.trim(), credentials });
@@ -50,12 +50,12 @@ export function useHubForm(target: HubFormTarget, onConnected: (hubId: string) =
     if (isPasswordFailure(connection.status)) setIsPasswordRequested(true);
   }
 
-  function submit(): void {
+  function submitForm(): void {
     const url = parseHubAddress(fields.address);
     setFailure(url ? undefined : 'invalidAddress');
     if (!url || isConnecting) return;
     setIsConnecting(true);
-    void runAction(() => connect(url), "Couldn't save this hub. Try again.").then(() =>
+    void runAction(() => connectToUrl(url), "Couldn't save this hub. Try again.").then(() =>
       setIsConnecting(false),
     );
   }
@@ -74,6 +74,6 @@ export function useHubForm(target: HubFormTarget, onConnected: (hubId: string) =
     isPasswordRequested,
     isChanged,
     isConnecting,
-    submit,
+    submitForm,
   };
 }

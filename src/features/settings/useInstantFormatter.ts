@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { formatClockTime, formatRelativeDay } from '../../domain/format/formatTime';
+import { formatDayAndTime } from '../../domain/format/formatTime';
 import { convertEpochToLocalMs } from '../../domain/time/localTimestamp';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { displayFormatAtom } from '../../storage/settings';
@@ -10,6 +10,6 @@ export function useInstantFormatter(): (epochMs: number) => string {
   const currentLocalMs = useAtomValue(currentLocalMsAtom);
   return (epochMs) => {
     const localMs = convertEpochToLocalMs(epochMs);
-    return `${formatRelativeDay(localMs, currentLocalMs)}, ${formatClockTime(localMs, format)}`;
+    return formatDayAndTime(localMs, format, currentLocalMs);
   };
 }

@@ -32,7 +32,7 @@ const PROBING_END_FRACTION = 0.05;
 const COPYING_END_FRACTION = 0.15;
 const RENDERING_END_FRACTION = 0.97;
 
-function interpolate(startFraction: number, endFraction: number, phaseFraction: number): number {
+function interpolateProgress(startFraction: number, endFraction: number, phaseFraction: number): number {
   return startFraction + (endFraction - startFraction) * phaseFraction;
 }
 
@@ -86,13 +86,14 @@ export const renderExportAtom = atom(null, async (get, set, options: RenderOptio
   const getClipUri = await copyLinkedClips(store, linkedClips, {
     directory,
     signal,
-    onProgress: (fraction) => onProgress(interpolate(PROBING_END_FRACTION, COPYING_END_FRACTION, fraction)),
+    onProgress: (fraction) =>
+      onProgress(interpolateProgress(PROBING_END_FRACTION, COPYING_END_FRACTION, fraction)),
   });
 
   const fontUris = await videoExporter.getFontUris();
   const getSegmentPath = (startFrameIndex: number): string => `${directory}/segment-${startFrameIndex}.mp4`;
   const getFraction = (frameIndex: number): number =>
-    interpolate(
+    interpolateProgress(
       linkedClips.length > 0 ? COPYING_END_FRACTION : 0,
       RENDERING_END_FRACTION,
       frameIndex / totalFrameCount,
@@ -137,7 +138,7 @@ export const renderExportAtom = atom(null, async (get, set, options: RenderOptio
           : null,
       openOutput: () => files.openByteSink(partialPath),
       signal,
-      onProgress: (fraction) => onProgress(interpolate(RENDERING_END_FRACTION, 1, fraction)),
+      onProgress: (fraction) => onProgress(interpolateProgress(RENDERING_END_FRACTION, 1, fraction)),
     });
   } catch (error) {
     await files.deletePath(partialPath);

@@ -22,7 +22,7 @@ function detachClip(sourceEventId: string, clip: StoredClip): StoredClip {
 }
 
 /**
- * Runs after `copiedEvent` was copied into the event of `summary`. A link whose file has vanished, is
+ * Runs after `copiedEvent` was copied into the event of `summary`. A link whose file is missing, is
  * encrypted or cannot be read would otherwise keep the whole event from opening without `source`.
  */
 export async function detachLostLinks(

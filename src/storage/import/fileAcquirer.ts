@@ -26,7 +26,7 @@ export type ImportOptions = {
   onBytes: (byteCount: number, isTransferred: boolean) => void;
 };
 
-/** Each function resolves to null for a file that has vanished or cannot be read while its source can. */
+/** Each function resolves to null for a file that is missing or cannot be read while its source can. */
 export type FileAcquirer = {
   resolveSize(file: ListedFile): Promise<SourceFile | null>;
   /** Resolves to the staged path. */

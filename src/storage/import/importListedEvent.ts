@@ -16,7 +16,7 @@ import { importSourceEvent, type ClipCounts } from './importSourceEvent';
 export type SkippedEvent = {
   key: string;
   startLocalTime: LocalTimestamp;
-  /** `empty`: every clip has 0 bytes. `unreadable`: the files have vanished or the source cannot read them. */
+  /** `empty`: every clip has 0 bytes. `unreadable`: the files are missing or the source cannot read them. */
   reason: 'damaged' | 'empty' | 'encrypted' | 'unreadable';
   /** Set if the damaged clips were kept: the id of an element of `unplayableSummariesAtom`. */
   repairableEventId: string | null;

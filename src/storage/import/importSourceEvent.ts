@@ -23,7 +23,7 @@ const ZERO_COUNTS: ClipCounts = { damagedClipCount: 0, encryptedClipCount: 0, un
 
 type Sidecars = Pick<Manifest, 'info' | 'eventJsonPath' | 'thumbnailPath'>;
 
-/** Returns the listed clips as links, without those that have vanished. */
+/** Returns the listed clips as links, without those that are missing. */
 async function linkClips(
   acquirer: FileAcquirer,
   rootId: string,
@@ -134,6 +134,6 @@ export async function importSourceEvent(
   const origin = { kind: source.kind, name: getSourceName(store.get, source.rootId) };
   const addition = { id, kind, origin, clips, ...sidecars, isIncremental: stored !== null };
   await commitSourceEvent(store, addition, precedingSourceId);
-  const vanishedCount = listed.clips.length - linkedClips.length;
-  return { id, counts: { ...counts, unreadableClipCount: counts.unreadableClipCount + vanishedCount } };
+  const missingCount = listed.clips.length - linkedClips.length;
+  return { id, counts: { ...counts, unreadableClipCount: counts.unreadableClipCount + missingCount } };
 }

@@ -26,8 +26,8 @@ async function createSignedInApp() {
   const clock = { monotonicMs: 0, getEpochMs: () => 0, getMonotonicMs: () => clock.monotonicMs };
   const { store, services } = createTestStore({ vehicleData, clock });
   await signInToVehicleData(store);
-  const refresh = () => store.set(refreshEventVehicleDataAtom, EVENT.timeline);
-  return { store, services, vehicleData, clock, refresh };
+  const refreshVehicleData = () => store.set(refreshEventVehicleDataAtom, EVENT.timeline);
+  return { store, services, vehicleData, clock, refreshVehicleData };
 }
 
 test('sends nothing before the user signs in', async () => {
@@ -40,9 +40,9 @@ test('sends nothing before the user signs in', async () => {
 });
 
 test("requests the event's time in the car's zone, with 10 minutes on each side", async () => {
-  const { vehicleData, refresh } = await createSignedInApp();
+  const { vehicleData, refreshVehicleData } = await createSignedInApp();
 
-  await refresh();
+  await refreshVehicleData();
 
   expect(vehicleData.listSnapshots).toHaveBeenCalledWith({
     startEpochMs: Date.parse('2026-09-14T23:32:00Z'),
@@ -57,8 +57,8 @@ test.each([
 ])(
   'after a relaunch, %s gives the status %s and keeps the cached snapshots',
   async (errorCode, expectedStatus) => {
-    const { services, vehicleData, refresh } = await createSignedInApp();
-    await refresh();
+    const { services, vehicleData, refreshVehicleData } = await createSignedInApp();
+    await refreshVehicleData();
     const store = createAppStore(services);
     vehicleData.failRequests(errorCode);
 
@@ -92,27 +92,27 @@ describe('after the trial', () => {
 });
 
 test('sends no request until Retry-After has passed', async () => {
-  const { store, vehicleData, clock, refresh } = await createSignedInApp();
+  const { store, vehicleData, clock, refreshVehicleData } = await createSignedInApp();
   vehicleData.failRequests('rate_limited', 90_000);
-  expect(await refresh()).toBe(90_000);
+  expect(await refreshVehicleData()).toBe(90_000);
   vehicleData.stopFailingRequests();
 
   clock.monotonicMs = 89_999;
-  expect(await refresh()).toBe(1);
+  expect(await refreshVehicleData()).toBe(1);
   expect(vehicleData.listSnapshots).toHaveBeenCalledTimes(1);
 
   clock.monotonicMs = 90_000;
-  expect(await refresh()).toBeNull();
+  expect(await refreshVehicleData()).toBeNull();
   expect(store.get(stateAtom).status).toBe('ready');
 });
 
 test('signing out removes the cache, and a response that arrives afterwards is dropped', async () => {
-  const { store, vehicleData, refresh } = await createSignedInApp();
-  await refresh();
+  const { store, vehicleData, refreshVehicleData } = await createSignedInApp();
+  await refreshVehicleData();
   const { snapshots } = store.get(stateAtom);
   vehicleData.listSnapshots.mockImplementationOnce(() => store.set(signOutAtom).then(() => snapshots));
 
-  await refresh();
+  await refreshVehicleData();
 
   expect(store.get(stateAtom)).toEqual({ status: 'signedOut', snapshots: [] });
 });
@@ -121,10 +121,10 @@ test.each([
   ['owner@example.com', 8],
   ['other@example.com', 0],
 ])('after a 401, signing in as %s leaves %d cached snapshots', async (email, expectedCount) => {
-  const { store, vehicleData, refresh } = await createSignedInApp();
-  await refresh();
+  const { store, vehicleData, refreshVehicleData } = await createSignedInApp();
+  await refreshVehicleData();
   vehicleData.failRequests('sign_in_required');
-  await refresh();
+  await refreshVehicleData();
   vehicleData.stopFailingRequests();
 
   await signInToVehicleData(store, email);

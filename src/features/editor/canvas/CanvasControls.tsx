@@ -8,9 +8,10 @@ import { adjustCrop } from '../../../domain/edit/editCrop';
 import type { Point, Size } from '../../../domain/math/geometry';
 import { colors } from '../../../domain/overlay/colors';
 import { isProAtom } from '../../../storage/pro/entitlement';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import { isProOverlayType } from '../overlayCatalog';
 import type { Editor } from '../useEditor';
-import { getRectStyle, type CanvasTarget, type DragValue } from './canvasDrag';
+import { type CanvasTarget, type DragValue } from './canvasDrag';
 import { SelectionFrame } from './SelectionFrame';
 import { SnapGuides } from './SnapGuides';
 import { selectTarget, useCanvasGesture } from './useCanvasGesture';
@@ -95,7 +96,7 @@ export function CanvasControls({
               onAccessibilityAction={({ nativeEvent }) =>
                 runAccessibilityAction(target, nativeEvent.actionName)
               }
-              style={[styles.target, getRectStyle(target.rect)]}
+              style={getRectStyle(target.rect)}
             >
               {isLocked(target) && (
                 <View style={styles.proBadge}>
@@ -115,7 +116,6 @@ export function CanvasControls({
 }
 
 const styles = StyleSheet.create({
-  target: { position: 'absolute' },
   proBadge: {
     position: 'absolute',
     right: 2,

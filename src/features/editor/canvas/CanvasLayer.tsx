@@ -5,7 +5,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { DrawingView } from '../../../components/overlay/DrawingView';
 import { mapRect, scaleRect } from '../../../domain/math/rect';
 import type { AnimatedLayer } from '../../../domain/overlay/layer';
-import { getCurrentDrag, getDrawnRect, getRectStyle, type DragValue } from './canvasDrag';
+import { getRectStyle } from '../../../ui/getRectStyle';
+import { getCurrentDrag, getDrawnRect, type DragValue } from './canvasDrag';
 
 type CanvasLayerProps = {
   layer: AnimatedLayer;

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { applyOpacity, colors } from '../../../domain/overlay/colors';
-import { getCurrentDrag, getDrawnRect, getRectStyle, type CanvasTarget, type DragValue } from './canvasDrag';
+import { getRectStyle } from '../../../ui/getRectStyle';
+import { getCurrentDrag, getDrawnRect, type CanvasTarget, type DragValue } from './canvasDrag';
 
 const HANDLE_SIZE = 11;
 const BORDER_WIDTH = 1.5;

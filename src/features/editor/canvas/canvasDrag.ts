@@ -37,13 +37,3 @@ export function getDrawnRect({ rect, snapOffset }: CanvasDrag): Rect {
   'worklet';
   return { ...rect, x: rect.x + snapOffset.x, y: rect.y + snapOffset.y };
 }
-
-export function getRectStyle({ x, y, width, height }: Rect): {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-} {
-  'worklet';
-  return { left: x, top: y, width, height };
-}

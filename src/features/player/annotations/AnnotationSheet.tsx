@@ -43,7 +43,7 @@ type Draft = AnnotationSelection & {
   initialForm: AnnotationForm;
   form: AnnotationForm;
   areErrorsShown: boolean;
-  /** The list takes the place of the fields, so that the sheet stays below the video. */
+  /** The list replaces the fields, so that the sheet stays below the video. */
   isListShown: boolean;
 };
 

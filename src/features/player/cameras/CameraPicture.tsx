@@ -7,8 +7,8 @@ import type { Rect } from '../../../domain/math/geometry';
 import { getRectCenter } from '../../../domain/math/rect';
 import { NO_ZOOM } from '../../../domain/playback/pictureZoom';
 import type { Camera } from '../../../domain/recording/camera';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import { motion } from '../../../ui/tokens';
-import { getRectStyle } from '../layout/rectSplits';
 import type { PictureZoom } from './usePictureZoom';
 
 type CameraPictureProps = {

@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Rect } from '../../../domain/math/geometry';
 import { panZoom, scaleZoom } from '../../../domain/playback/pictureZoom';
 import { CAMERA_LABELS, type Camera } from '../../../domain/recording/camera';
-import { getRectStyle } from '../layout/rectSplits';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import type { PictureZoom } from './usePictureZoom';
 
 type MainGestureAreaProps = {

@@ -1,4 +1,3 @@
-import type { ViewStyle } from 'react-native';
 import type { Rect } from '../../../domain/math/geometry';
 
 /** Each function returns the part that it takes, then the rest beyond `gap`. */
@@ -40,8 +39,4 @@ export function splitIntoGrid(rect: Rect, cellCount: number, columnCount: number
     width,
     height,
   }));
-}
-
-export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {
-  return { position: 'absolute', left: x, top: y, width, height };
 }

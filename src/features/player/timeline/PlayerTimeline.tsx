@@ -17,10 +17,10 @@ import { findCutIndexAt, type DirectorCut } from '../../../domain/edit/directorC
 import type { Rect } from '../../../domain/math/geometry';
 import { convertXToTime } from '../../../domain/playback/timeScale';
 import type { OpenedEvent } from '../../../storage/library/openedEvent';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import { DirectorTrack } from '../director/DirectorTrack';
 import type { Director } from '../director/useDirector';
 import { HEIGHTS } from '../layout/playerLayout';
-import { getRectStyle } from '../layout/rectSplits';
 import { BandStrip, BAND_STRIP_HEIGHT } from './BandStrip';
 import { MARKER_LANE_HEIGHT, MarkerLane } from './MarkerLane';
 import { TimelineSlider } from './TimelineSlider';
