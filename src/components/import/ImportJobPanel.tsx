@@ -1,5 +1,5 @@
 import { useSetAtom } from 'jotai';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../../domain/overlay/colors';
 import {
@@ -18,6 +18,8 @@ import { useWindowClass } from '../../ui/useWindowClass';
 import { describeImportJob, getImportFraction, hasImportProblems } from './describeImportJob';
 import { ImportProblemList } from './ImportProblemList';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 type ImportJobPanelProps = {
   job: ImportJob;
   /** For a sheet, which shows the job's title as its own. */
@@ -31,7 +33,6 @@ export function ImportJobPanel({
   isTitleHidden = false,
   onShowLibrary,
 }: ImportJobPanelProps): ReactNode {
-  const cancelImport = useSetAtom(cancelImportAtom);
   const retryImport = useSetAtom(retryImportAtom);
   const dismissImport = useSetAtom(dismissImportAtom);
   const runAction = useRunAction();
@@ -65,7 +66,7 @@ export function ImportJobPanel({
           <ImportProblemList job={job} />
         </ScrollView>
       )}
-      {isRunning && <Button variant="onSheet" label="Cancel" onPress={() => cancelImport()} />}
+      {isRunning && <CancelButton />}
       {job.status === 'completed' && <Button label="Go to library" onPress={onShowLibrary} />}
       {(job.status === 'failed' || job.status === 'cancelled') && (
         <ButtonRow>
@@ -78,6 +79,17 @@ export function ImportJobPanel({
       )}
     </>
   );
+}
+
+/** It replaces the button that started the import, so the second tap of a double tap would land on it. */
+function CancelButton(): ReactNode {
+  const cancelImport = useSetAtom(cancelImportAtom);
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Button variant="onSheet" label="Cancel" isDisabled={!isEnabled} onPress={() => cancelImport()} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ export function describeDeletion(events: readonly EventSummary[]): string {
       `This removes ${formatByteSize(copiedBytes)} of footage from this phone and can't be undone.`,
     linkedCount > 0 && `${formatCount(linkedCount, 'event')} that you haven't copied will leave the library.`,
     'Nothing is deleted from your drive, hub, cloud or Photos.',
+    'Your annotations and edits come back if you import the footage again.',
   ]
     .filter(Boolean)
     .join(' ');
