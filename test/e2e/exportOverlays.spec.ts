@@ -26,6 +26,11 @@ test('draws every overlay where the editor shows it', async ({ launch, driveDire
   const app = await launch({ viewport: 'tablet', deviceScaleFactor: 2, ownedSource: 'purchase' });
   const { page } = app;
   await importDrive(app, writeDrive(driveDirectory, [DRIVE_EVENT]));
+  await getButton(app, 'Settings').click();
+  await getButton(app, /^Assist version/).click();
+  await page.getByRole('textbox', { name: 'Software version' }).fill('14.2');
+  await getButton(app, 'Done').click();
+  await getButton(app, 'Back').click();
   await openEvent(app);
   await pausePlayback(app);
   await seekTo(app, 0, 2000);
@@ -33,7 +38,7 @@ test('draws every overlay where the editor shows it', async ({ launch, driveDire
   await page.getByRole('textbox', { name: 'Name' }).fill('Near miss');
   await getButton(app, 'Save').click();
   await getButton(app, 'Edit').click();
-  for (const name of ['Minimap', 'Center screen', 'Vehicle data'])
+  for (const name of ['Minimap', 'Center screen', 'Vehicle data', 'Assist version'])
     await page.getByRole('switch', { name }).click();
   await getButton(app, 'Add a handle or text').click();
   await page.getByRole('textbox', { name: 'Text' }).fill('@handle');
@@ -45,7 +50,7 @@ test('draws every overlay where the editor shows it', async ({ launch, driveDire
   const frame = await (await exportVideo(app)).readFrame(0);
 
   const types =
-    'gear pedals signals speed steering gforce assist minimap timestamp annotation infotainment vehicleData';
+    'gear pedals signals speed steering gforce assist versionBadge minimap timestamp annotation infotainment vehicleData';
   expect(preview.layers.map(({ id }) => id.split('-')[2])).toEqual(expect.arrayContaining(types.split(' ')));
   expect(listDifferingLayers(preview, frame)).toEqual([]);
 });

@@ -31,6 +31,13 @@ const PORTRAIT_WATERMARK_CLEARANCE = 34;
 /** Inside the safe area of vertical video apps, and above the dashboard of the interior. */
 const PORTRAIT_LIMITS = { top: 60, bottom: 440, interiorBottom: 384 };
 
+/** The top of the safe area is the horizon of a grid's first row, so the cluster lies on the road below it. */
+const PORTRAIT_GRID_TOPS: Partial<Record<LayoutId, number>> = {
+  [LAYOUT.threeAcross]: 138,
+  [LAYOUT.fourGrid]: 161,
+  [LAYOUT.sixGrid]: 119,
+};
+
 export type Anchor = `${'top' | 'bottom'}${'Left' | 'Center' | 'Right'}`;
 
 /** `watermark` is the app's; the user's own is anchored like a handle. Other types are at `topCenter`. */
@@ -123,5 +130,7 @@ export function getAnchorPositions(style: ProjectStyle, hasVehicleData: boolean)
     bottomCenter - stackHeight,
     layoutId === LAYOUT.frontOverThree ? aboveSlot : Infinity,
   );
-  return { ...createPositions(PORTRAIT_LIMITS.top, bottom), bottomCenter };
+  // Vehicle data raises the lower stacks, which then need the room below the first row.
+  const top = (!hasVehicleData && PORTRAIT_GRID_TOPS[layoutId]) || PORTRAIT_LIMITS.top;
+  return { ...createPositions(top, bottom), bottomCenter };
 }
