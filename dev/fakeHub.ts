@@ -21,7 +21,7 @@ export type FakeHubOptions = {
 export type FileFault = 'drop' | 'stall' | 'notFound' | 'serverError' | 'oversize';
 
 /** Assign these at any time. */
-export type FakeHubFaults = {
+type FakeHubFaults = {
   /** Closes every connection without a response. */
   isOffline?: boolean;
   listingText?: string;

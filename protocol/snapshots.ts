@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_SNAPSHOTS_PER_UPLOAD = 1_000;
+const MAX_SNAPSHOTS_PER_UPLOAD = 1_000;
 export const MAX_ASSIST_VERSION_LENGTH = 40;
 export const MAX_SNAPSHOT_RANGE_MS = 6 * 3_600_000;
 
@@ -17,7 +17,7 @@ const createMeasurementSchema = (minimum: number, maximum: number): z.ZodType<nu
   z.number().min(minimum).max(maximum).nullish();
 
 // Unknown keys are refused, so that a misspelled field is reported instead of being dropped.
-export const snapshotSchema = z.strictObject({
+const snapshotSchema = z.strictObject({
   at: instantSchema.describe('ISO 8601 with a UTC offset. It is stored to the second.'),
   batteryPct: createMeasurementSchema(0, 100),
   rangeKm: createMeasurementSchema(0, 5_000),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_RECORD_NAME_LENGTH = 40;
-export const MAX_RECORD_TEXT_LENGTH = 32_000;
+const MAX_RECORD_TEXT_LENGTH = 32_000;
 
 const MAX_OVERLAY_COUNT = 100;
 

@@ -1,4 +1,4 @@
-export type TaskText = { title: string; subtitle: string };
+type TaskText = { title: string; subtitle: string };
 
 export type TaskStopReason = 'cancelled' | 'expired';
 

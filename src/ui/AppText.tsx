@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors } from '../domain/overlay/colors';
 import { maxFontScales, typography } from './tokens';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;

@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../domain/overlay/colors';
 import { AppText } from './AppText';
 import { radius, spacing } from './tokens';
@@ -10,19 +10,12 @@ type ListSectionProps = {
   /** Uses the raised surface color, for a section on a sheet. */
   isOnSurface?: boolean;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** A card of rows with separators. */
-export function ListSection({
-  title,
-  footer,
-  isOnSurface = false,
-  children,
-  style,
-}: ListSectionProps): ReactNode {
+export function ListSection({ title, footer, isOnSurface = false, children }: ListSectionProps): ReactNode {
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       {title && (
         <AppText role="heading" variant="label" color={colors.textSecondary} style={styles.caption}>
           {title}

@@ -4,7 +4,7 @@ import { ListRow } from './ListRow';
 import { ListSection } from './ListSection';
 import { Sheet } from './Sheet';
 
-export type SheetOption<Value> = {
+type SheetOption<Value> = {
   value: Value;
   label: string;
   description?: string;

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import type { Icon } from './icon';
 import { maxFontScales, sizes, spacing } from './tokens';
 
-export type SegmentOption<Value> = { value: Value; label: string; icon?: Icon; isDisabled?: boolean };
+type SegmentOption<Value> = { value: Value; label: string; icon?: Icon; isDisabled?: boolean };
 
 type SegmentedControlProps<Value> = {
   accessibilityLabel: string;

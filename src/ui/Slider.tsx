@@ -14,7 +14,6 @@ type SliderProps = {
   onChange: (value: number) => void;
   /** Called once, when the drag ends. */
   onCommit?: (value: number) => void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -22,7 +21,6 @@ export function Slider({
   accessibilityLabel,
   onChange,
   onCommit,
-  isDisabled,
   style,
   ...rangeProps
 }: SliderProps): ReactNode {
@@ -30,7 +28,6 @@ export function Slider({
     <PlatformSlider
       {...rangeProps}
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       tapToSeek
       thumbSize={24}
       thumbTintColor={colors.textPrimary}

@@ -41,11 +41,7 @@ const FRAME_JITTER_MS = [0, 2, -1, 3, 0, -3, 1, -2, 2, 0, -1];
 const FILLER_NAL_HEADER = 0x0c;
 
 /** Returns the clip time of every frame, in whole milliseconds. */
-export function listFrameTimesMs({
-  durationMs = 2000,
-  frameRate = 36,
-  isFrameRateVariable = true,
-}: ClipOptions) {
+function listFrameTimesMs({ durationMs = 2000, frameRate = 36, isFrameRateVariable = true }: ClipOptions) {
   return Array.from({ length: Math.max(1, Math.round((durationMs * frameRate) / 1000)) }, (_, index) => {
     const jitterMs = isFrameRateVariable ? FRAME_JITTER_MS[index % FRAME_JITTER_MS.length]! : 0;
     return Math.round((index * 1000) / frameRate) + jitterMs;

@@ -8,7 +8,7 @@ import { buildClip, type ClipOptions, type TelemetryScript } from './buildClip';
 import { CAMERA_FILL_COLORS } from './clip/pictureLayout';
 
 /** `lateStartMs` shortens the clip at its start, so that it still ends with its segment. */
-export type ClipOverrides = ClipOptions & { lateStartMs?: number };
+type ClipOverrides = ClipOptions & { lateStartMs?: number };
 
 export type EventOptions = {
   kind?: 'sentry' | 'saved' | 'recent';

@@ -11,7 +11,7 @@ import type { ByteSink } from '../../src/domain/files/byteSource';
 
 export const SEQUENCE_SET = [0x67, 0x42, 0xc0, 0x1f, 0xda, 0x01, 0x40, 0x16, 0xe4];
 export const PICTURE_SET = [0x68, 0xce, 0x0f, 0xc8];
-export const AUDIO_PACKET_SECONDS = 1024 / 48_000;
+const AUDIO_PACKET_SECONDS = 1024 / 48_000;
 
 type PacketFileOptions = {
   /** One frame each. The file's structure is valid, but a frame holds this text in place of a picture. */

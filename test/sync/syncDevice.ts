@@ -11,7 +11,7 @@ import { isSyncEnabledAtom } from '../../src/storage/sync/syncState';
 import { buildTimeline } from '../builders/buildTimeline';
 import { createTestServices } from '../testServices';
 
-export type NetworkFault = 'none' | 'offline' | 'pullResponseLost' | 'pushResponseLost';
+type NetworkFault = 'none' | 'offline' | 'pullResponseLost' | 'pushResponseLost';
 
 const TIMELINE = buildTimeline();
 

@@ -2,7 +2,7 @@ import { colors } from '../../../src/domain/overlay/colors';
 import { FONT_FAMILIES } from '../../../src/domain/overlay/drawCommand';
 import type { BackgroundTask, TaskStopReason } from '../../../src/services/backgroundTask';
 
-export type BackgroundTaskCall =
+type BackgroundTaskCall =
   | { name: 'startTask'; title: string; subtitle: string }
   | { name: 'updateProgress'; progressFraction: number; subtitle: string }
   | { name: 'finishTask'; isSuccess: boolean; title: string };

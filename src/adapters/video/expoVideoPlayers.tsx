@@ -9,7 +9,7 @@ import type {
   VideoPlayerViewProps,
 } from '../../services/videoPlayers';
 
-export type ExpoVideoPlayer = VideoPlayer & { expoPlayer: ExpoPlayer };
+type ExpoVideoPlayer = VideoPlayer & { expoPlayer: ExpoPlayer };
 
 const TIME_UPDATE_INTERVAL_S = 0.08;
 

@@ -1,6 +1,6 @@
 import { atom, useAtomValue, type Atom } from 'jotai';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { drawAssistPill, formatAssistVersion } from '../../domain/overlay/widgets/drawLabels';
 import { ASSIST_STATE_LABELS } from '../../domain/overlay/widgets/telemetryWidgets';
 import { getPillWidth, PILL } from '../../domain/overlay/widgetSizes';
@@ -20,17 +20,10 @@ type AssistBadgeProps = {
   track: TelemetryTrack;
   snapshots: readonly VehicleDataSnapshot[];
   eventTimeAtom: Atom<number>;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Names the active assist state and the software version. Renders nothing if neither is known. */
-export function AssistBadge({
-  timeline,
-  track,
-  snapshots,
-  eventTimeAtom,
-  style,
-}: AssistBadgeProps): ReactNode {
+export function AssistBadge({ timeline, track, snapshots, eventTimeAtom }: AssistBadgeProps): ReactNode {
   const textAtom = useMemo(
     () =>
       atom((get) => {
@@ -46,7 +39,7 @@ export function AssistBadge({
   if (!text) return null;
   const width = Math.min(getPillWidth(text, true), MAX_WIDTH);
   return (
-    <View accessible role="img" aria-label={text} style={[styles.badge, { width: width * SCALE }, style]}>
+    <View accessible role="img" aria-label={text} style={[styles.badge, { width: width * SCALE }]}>
       <DrawCommandView commands={drawAssistPill(width, text)} width={width} height={PILL.height} />
     </View>
   );

@@ -19,7 +19,6 @@ import { usePlaybackShortcuts } from './usePlaybackShortcuts';
 type FilePlayerProps = {
   /** Container path of an MP4 file. */
   path: string;
-  shouldAutoplay?: boolean;
   /** Defaults to filling the parent. */
   style?: StyleProp<ViewStyle>;
 };
@@ -44,7 +43,7 @@ async function readFileTimeline(files: ContainerFiles, path: string): Promise<Ev
 }
 
 /** Plays one video file with its own controls. */
-export function FilePlayer({ path, shouldAutoplay = true, style = styles.fill }: FilePlayerProps): ReactNode {
+export function FilePlayer({ path, style = styles.fill }: FilePlayerProps): ReactNode {
   const { files } = useServices();
   const [result, setResult] = useState<{ path: string; timeline: EventTimeline | null } | null>(null);
   useEffect(() => {
@@ -57,7 +56,7 @@ export function FilePlayer({ path, shouldAutoplay = true, style = styles.fill }:
   return (
     <View style={style}>
       {result.timeline ? (
-        <LoadedFilePlayer timeline={result.timeline} shouldAutoplay={shouldAutoplay} />
+        <LoadedFilePlayer timeline={result.timeline} />
       ) : (
         <StateView
           icon={VideoOff}
@@ -70,16 +69,16 @@ export function FilePlayer({ path, shouldAutoplay = true, style = styles.fill }:
   );
 }
 
-function LoadedFilePlayer(options: { timeline: EventTimeline; shouldAutoplay: boolean }): ReactNode {
-  const playback = usePlayback(options);
+function LoadedFilePlayer({ timeline }: { timeline: EventTimeline }): ReactNode {
+  const playback = usePlayback({ timeline, shouldAutoplay: true });
   usePlaybackShortcuts(playback);
   return (
     <>
       <CameraView playback={playback} camera="front" isPrimary fit="contain" style={styles.video} />
       <View style={styles.controls}>
         <PlayButton playback={playback} size={sizes.touchTarget} />
-        <SeekBar playback={playback} durationMs={options.timeline.durationMs} />
-        <Timecode playback={playback} durationMs={options.timeline.durationMs} />
+        <SeekBar playback={playback} durationMs={timeline.durationMs} />
+        <Timecode playback={playback} durationMs={timeline.durationMs} />
       </View>
     </>
   );

@@ -25,7 +25,7 @@ const END_TOLERANCE_MS = 500;
 const TIME_FORMAT_ERROR = 'Use a time like 0:05.';
 
 /** Returns "0:05", or "0:05.25" between whole seconds. */
-export function formatTimeInput(timeMs: number): string {
+function formatTimeInput(timeMs: number): string {
   return formatTimecode(timeMs) + formatHundredths(timeMs).replace('.00', '');
 }
 

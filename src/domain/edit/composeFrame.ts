@@ -19,7 +19,7 @@ import { createCameraLabelLayers, createInsetBorderLayers, createNoVideoLayers }
 /** The sources and layers of a range of event time without a cut or a segment boundary. */
 export type Scene = { sources: FrameSource[]; layers: AnimatedLayer[] };
 
-export type FrameLayer = Omit<AnimatedLayer, 'getCommands'> & { commands: DrawCommand[] };
+type FrameLayer = Omit<AnimatedLayer, 'getCommands'> & { commands: DrawCommand[] };
 
 /** `sources` are drawn in order over black, then `layers` in order. */
 export type ComposedFrame = { sources: FrameSource[]; layers: FrameLayer[] };

@@ -7,7 +7,7 @@ import { SNAP_DISTANCE } from './dragRect';
 import type { Project } from './project';
 import { resolveSpeedRanges, resolveTrimRange, type TimelineSpeedRange } from './projectTimes';
 
-export const MIN_RANGE_DURATION_MS = 500;
+const MIN_RANGE_DURATION_MS = 500;
 
 const DEFAULT_SPEED = 8;
 const DEFAULT_SPEED_RANGE_DURATION_MS = 10_000;

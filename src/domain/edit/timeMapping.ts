@@ -2,8 +2,8 @@ import { clamp } from '../math/clamp';
 import { findLastIndexAtOrBefore } from '../math/findLastIndexAtOrBefore';
 import type { TimeRange } from '../time/timeRange';
 
-export const MIN_SPEED = 0.25;
-export const MAX_SPEED = 32;
+const MIN_SPEED = 0.25;
+const MAX_SPEED = 32;
 
 /** `speed` is event time per output time: above 1 is hyperlapse, below 1 is slow motion. */
 export type SpeedRange = TimeRange & { speed: number };

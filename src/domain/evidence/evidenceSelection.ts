@@ -5,7 +5,7 @@ import { doRangesOverlap, type TimeRange } from '../time/timeRange';
 
 export type EvidenceSelection = { range: TimeRange; cameras: readonly Camera[]; hasViewingCopy: boolean };
 
-export const DEFAULT_RANGE_MS = 60_000;
+const DEFAULT_RANGE_MS = 60_000;
 
 /** Returns one minute around `eventTimeMs`, moved as far as it takes to lie inside the event. */
 export function getRangeAround({ durationMs }: EventTimeline, eventTimeMs: number): TimeRange {

@@ -8,7 +8,7 @@ import { findSegmentAt, type TimelineClip } from '../recording/eventTimeline';
 import type { EncoderConfig, PlanLayer, PlanSource, SegmentPlan } from './segmentPlan';
 import { splitOutput, type OutputSegment, type ResolvedPart } from './splitOutput';
 
-export type PlanFiles = {
+type PlanFiles = {
   outputUri: string;
   fontUris: string[];
   getClipUri: (location: FileLocation) => string;

@@ -1,13 +1,5 @@
-export const STORAGE_ERROR_CODES = [
-  'diskFull',
-  'sourceUnavailable',
-  'accessDenied',
-  'notFound',
-  'cancelled',
-  'inputOutput',
-] as const;
-
-export type StorageErrorCode = (typeof STORAGE_ERROR_CODES)[number];
+export type StorageErrorCode =
+  'diskFull' | 'sourceUnavailable' | 'accessDenied' | 'notFound' | 'cancelled' | 'inputOutput';
 
 /** The only error type that file services reject with. Screens choose their text by `code`. */
 export class StorageError extends Error {

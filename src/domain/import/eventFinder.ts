@@ -20,7 +20,7 @@ import {
 } from './listedSegments';
 import type { ListedDirectory, ListedEvent, ListedFile } from './listing';
 
-export type Findings = {
+type Findings = {
   events: ListedEvent[];
   encryptedClipCount: number;
   /** Event directories that hold no clip. */

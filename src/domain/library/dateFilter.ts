@@ -2,7 +2,7 @@ import { formatDate, formatMonthAndDay } from '../format/formatTime';
 import type { TimeRange } from '../time/timeRange';
 import { DAY_MS } from '../time/timeUnits';
 
-export const DATE_PRESETS = {
+const DATE_PRESETS = {
   lastDay: { label: 'Last 24 hours', durationMs: DAY_MS },
   lastWeek: { label: 'Last 7 days', durationMs: 7 * DAY_MS },
   lastMonth: { label: 'Last 30 days', durationMs: 30 * DAY_MS },

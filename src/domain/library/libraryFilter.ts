@@ -7,7 +7,7 @@ import { createSearchMatcher } from './searchText';
 
 export const REVIEW_FILTER_LABELS = { all: 'All', unreviewed: 'To review', starred: 'Starred' } as const;
 
-export type ReviewFilter = keyof typeof REVIEW_FILTER_LABELS;
+type ReviewFilter = keyof typeof REVIEW_FILTER_LABELS;
 
 export type SortOrder = 'newest' | 'oldest' | 'impact';
 

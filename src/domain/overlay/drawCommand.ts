@@ -20,7 +20,7 @@ export type LinearGradient = {
 };
 
 /** Caps and joins are round. `matrix` scales `width`. */
-export type Stroke = { color: Color; width: number };
+type Stroke = { color: Color; width: number };
 
 /** Filled by the even-odd rule, then stroked. */
 export type PathCommand = {

@@ -2,7 +2,7 @@ import { createDataView } from '../mp4/boxes';
 import { NAL_LENGTH_BYTES, type NalKind, type NalSyntax } from './nalSyntax';
 
 /** `bytes` start at the NAL header. */
-export type NalUnit = { kind: NalKind; bytes: Uint8Array };
+type NalUnit = { kind: NalKind; bytes: Uint8Array };
 
 export type Frame = {
   /** The frame's NAL units with their length fields, as an MP4 sample holds them. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export type PanelName = 'map' | 'analysis';
+type PanelName = 'map' | 'analysis';
 
 export type PlayerPanels = {
   areOverlaysShown: boolean;

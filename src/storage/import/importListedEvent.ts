@@ -13,7 +13,7 @@ import { detachLostLinks } from './detachLostLinks';
 import type { ImportOptions } from './fileAcquirer';
 import { importSourceEvent, type ClipCounts } from './importSourceEvent';
 
-export type SkippedEvent = {
+type SkippedEvent = {
   key: string;
   startLocalTime: LocalTimestamp;
   /** `empty`: every clip has 0 bytes. `unreadable`: the files are missing or the source cannot read them. */

@@ -11,7 +11,7 @@ export type Rgb = readonly [red: number, green: number, blue: number];
 
 export const CELL_PIXELS = 16;
 export const CODE_CELL_COUNT = 7;
-export const DATA_CELL_COUNT = 5;
+const DATA_CELL_COUNT = 5;
 
 /** 1.53:1, as current cars record. The code stays visible in a centered crop from 1:2 to 3:1. */
 export const PICTURE_SIZE = { width: 368, height: 240 };

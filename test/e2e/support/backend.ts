@@ -11,7 +11,7 @@ import { getButton } from './player';
 /** `clock.offsetMs` moves the server's clock. */
 type BackendFixture = DevelopmentBackend & { clock: { offsetMs: number } };
 
-export const OWNER_EMAIL = 'owner@example.com';
+const OWNER_EMAIL = 'owner@example.com';
 
 /** Adds the real server, on a database of its own, with a mail sink. */
 export const test = baseTest.extend<{ backend: BackendFixture }>({

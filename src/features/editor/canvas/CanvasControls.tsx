@@ -11,7 +11,7 @@ import { isProAtom } from '../../../storage/pro/entitlement';
 import { getRectStyle } from '../../../ui/getRectStyle';
 import { isProOverlayType } from '../overlayCatalog';
 import type { Editor } from '../useEditor';
-import { type CanvasTarget, type DragValue } from './canvasDrag';
+import type { CanvasTarget, DragValue } from './canvasDrag';
 import { SelectionFrame } from './SelectionFrame';
 import { SnapGuides } from './SnapGuides';
 import { selectTarget, useCanvasGesture } from './useCanvasGesture';

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import type { ComponentRef, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Playback } from '../../../components/playback/playback';
 import { useEventTelemetry } from '../../../components/telemetry/useEventTelemetry';
 import type { OpenedEvent } from '../../../storage/library/openedEvent';
@@ -17,7 +17,7 @@ import { GForceCard } from './GForceCard';
 import { SmoothnessCard } from './SmoothnessCard';
 import { SpeedCard } from './SpeedCard';
 
-type AnalysisPanelProps = { event: OpenedEvent; playback: Playback; style?: StyleProp<ViewStyle> };
+type AnalysisPanelProps = { event: OpenedEvent; playback: Playback };
 
 /** Below this, a figure and its dial do not fit side by side in half of the panel. */
 const MIN_SIDE_BY_SIDE_WIDTH = 360;
@@ -27,13 +27,13 @@ function flashScrollIndicators(scrollView: ComponentRef<typeof ScrollView> | nul
   scrollView?.flashScrollIndicators();
 }
 
-export function AnalysisPanel({ event, playback, style }: AnalysisPanelProps): ReactNode {
+export function AnalysisPanel({ event, playback }: AnalysisPanelProps): ReactNode {
   const { status, track, analysis, isComplete } = useEventTelemetry(event.timeline);
   const [{ width }, onLayout] = useLayoutSize();
   const isStacked = width < MIN_SIDE_BY_SIDE_WIDTH;
 
   return (
-    <View testID="analysis-panel" style={[styles.panel, style]} onLayout={onLayout}>
+    <View testID="analysis-panel" style={styles.panel} onLayout={onLayout}>
       {analysis ? (
         <ScrollView
           ref={flashScrollIndicators}

@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Playback } from '../../../components/playback/playback';
 import { useEventTelemetry } from '../../../components/telemetry/useEventTelemetry';
 import { buildRoute } from '../../../domain/route/route';
@@ -22,9 +22,9 @@ import { MapHeader } from './MapHeader';
 import { PlainMap } from './PlainMap';
 import { SatelliteRouteMap } from './SatelliteRouteMap';
 
-type MapPanelProps = { event: OpenedEvent; playback: Playback; style?: StyleProp<ViewStyle> };
+type MapPanelProps = { event: OpenedEvent; playback: Playback };
 
-export function MapPanel({ event: { summary, timeline }, playback, style }: MapPanelProps): ReactNode {
+export function MapPanel({ event: { summary, timeline }, playback }: MapPanelProps): ReactNode {
   const { status, track, analysis, isComplete } = useEventTelemetry(timeline);
   const { lat, lon } = summary;
   const content = useMemo((): MapContent => {
@@ -36,7 +36,7 @@ export function MapPanel({ event: { summary, timeline }, playback, style }: MapP
   const isLoading = status === 'loading' && !(summary.kind === 'sentry' && content.eventPosition);
 
   return (
-    <Card testID="map-panel" style={[styles.panel, style]}>
+    <Card testID="map-panel" style={styles.panel}>
       {isLoading ? (
         <StateView isCompact isLoading title="Reading the route" />
       ) : content.route.length > 0 || content.eventPosition ? (
