@@ -7,13 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../domain/overlay/colors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { maxFontScales, sizes } from './tokens';
+import { sizes } from './tokens';
 
 const LEADING_BUTTONS = {
   back: { icon: ChevronLeft, accessibilityLabel: 'Back' },
   close: { icon: X, accessibilityLabel: 'Close' },
   minimize: { icon: ChevronDown, accessibilityLabel: 'Minimize' },
 } as const;
+
+/** The title and the subtitle then still fit the bar's 48 points. */
+const MAX_FONT_SCALE = 1.2;
 
 type NavigationBarProps = {
   title: string;
@@ -44,7 +47,7 @@ export function NavigationBar({
           role="heading"
           variant="headline"
           numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.control}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           isCentered
         >
           {title}
@@ -54,7 +57,7 @@ export function NavigationBar({
             variant="footnote"
             color={colors.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.control}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             isCentered
           >
             {subtitle}

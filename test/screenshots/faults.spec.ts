@@ -37,15 +37,18 @@ test('a failed save', async ({ launch }) => {
 
 test('a screen that throws', async ({ launch }) => {
   const app = await launch(SCREENSHOT_LAUNCH_OPTIONS);
-  await importDrive(app, SAMPLE_DRIVE_DIRECTORY);
-  await expect(app.page.getByRole('alert')).toBeHidden();
-  // Settings formats the size of the library while it renders.
-  await app.page.evaluate(() => {
-    Number.prototype.toFixed = () => {
-      throw new RangeError('injected rendering error');
-    };
-  });
+  app.faults.capacity = { availableBytes: 42.6e9, totalBytes: 128e9 };
   await getButton(app, 'Settings').click();
+  // The storage screen formats the free space while it renders.
+  await app.page.evaluate(() => {
+    Number.prototype.toFixed = new Proxy(Number.prototype.toFixed, {
+      apply(toFixed, value, parameters) {
+        if (value === 42.6) throw new RangeError('injected rendering error');
+        return Reflect.apply(toFixed, value, parameters);
+      },
+    });
+  });
+  await getButton(app, /^Storage/).click();
   await expect(getButton(app, 'Copy details')).toBeVisible();
   // React logs the error that it caught.
   await app.page.clearConsoleMessages();
@@ -76,12 +79,12 @@ test('a slow cloud folder', async ({ launch }) => {
     Promise.withResolvers<undefined>(),
   ];
   app.faults.beforeCopy = (sourcePath) =>
-    (sourcePath.includes('16-42-30') ? firstMinute : secondMinute).promise;
+    (sourcePath.includes('16-42-00') ? firstMinute : secondMinute).promise;
   await openEvent(app, { tab: 'Saved', name: 'Honk' });
   await captureScreen(app, 'event-opening', ['phone']);
   firstMinute.resolve(undefined);
   await pausePlayback(app);
-  await seekTo(app, 5_000, 50_000);
+  await seekTo(app, 45_000, 50_000);
   await expect(app.page.getByText(/^Downloading this minute/)).toBeVisible();
   await captureScreen(app, 'player-downloading', ['phone', 'landscape']);
   secondMinute.resolve(undefined);

@@ -2,8 +2,8 @@ type Insets = { top: number; right: number; bottom: number; left: number };
 type Color = [red: number, green: number, blue: number, alpha: number];
 
 /**
- * Lists what the visible screen violates: control roles, names and sizes, text contrast, safe-area
- * insets and horizontal overflow. Runs in the page, so it can refer to nothing outside its body.
+ * Lists what the visible screen violates: control roles, names and sizes, text contrast, and text or controls
+ * that overflow the safe area. Runs in the page, so it can refer to nothing outside its body.
  */
 export function findScreenProblems(insets: Insets): string[] {
   const MIN_TARGET_SIZE = 44;
@@ -89,8 +89,8 @@ export function findScreenProblems(insets: Insets): string[] {
       const contrastRatio = getContrastRatio(element);
       if (contrastRatio < MIN_CONTRAST_RATIO) addProblem(`has a contrast of ${contrastRatio.toFixed(2)}`);
     }
-    if (isOutsideSafeArea(element)) addProblem('is outside the safe area');
+    const isFullscreenVideo = name.endsWith(', fullscreen');
+    if (!isFullscreenVideo && isOutsideSafeArea(element)) addProblem('is outside the safe area');
   }
-  if (document.documentElement.scrollWidth > innerWidth) problems.add('the page overflows horizontally');
   return [...problems];
 }

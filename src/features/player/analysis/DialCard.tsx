@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../domain/overlay/colors';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
-import { spacing } from '../../../ui/tokens';
+import { maxFontScales, spacing } from '../../../ui/tokens';
 
 export const DIAL_SIZE = 72;
 
@@ -22,12 +22,19 @@ export function DialCard({ title, value, caption, isStacked, children }: DialCar
   return (
     <Card style={[styles.card, isStacked && styles.stackedCard]}>
       <View style={isStacked ? styles.header : styles.text}>
-        <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.control}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText
           variant={isStacked ? 'title' : 'titleLarge'}
           isTabular
+          maxFontSizeMultiplier={1}
           numberOfLines={1}
           adjustsFontSizeToFit
         >
