@@ -50,11 +50,13 @@ function CurrentToast(): ReactNode {
         entering={FadeIn.duration(motion.toggleMs)}
         style={[styles.toast, !action && styles.passive]}
       >
-        {isError ? (
-          <CircleAlert size={20} color={colors.textPrimary} />
-        ) : (
-          <CircleCheck size={20} color={colors.accent} />
-        )}
+        <View>
+          {isError ? (
+            <CircleAlert size={20} color={colors.textPrimary} />
+          ) : (
+            <CircleCheck size={20} color={colors.accent} />
+          )}
+        </View>
         <AppText style={styles.message}>{message}</AppText>
         {action && (
           <Button

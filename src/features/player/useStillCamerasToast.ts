@@ -12,6 +12,7 @@ export function useStillCamerasToast(playback: Playback): void {
       if (!store.get(hasStillCamerasAtom)) return;
       store.set(toastAtom, {
         message: "This device can't play every camera at once, so some show stills.",
+        isError: true,
         action: { label: 'Try all', onPress: playback.retry },
       });
     });

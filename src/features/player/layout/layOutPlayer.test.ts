@@ -4,7 +4,7 @@ import { expandRect, intersectRects } from '../../../domain/math/rect';
 import { CAMERAS, type Camera } from '../../../domain/recording/camera';
 import { getAdjacentCamera, getCarCameras } from './cameraSlots';
 import { layOutPlayer } from './layOutPlayer';
-import type { PlayerLayoutInput } from './playerLayout';
+import { getLayoutClass, type PlayerLayoutInput } from './playerLayout';
 
 const FOUR_CAMERAS: Camera[] = ['front', 'back', 'leftRepeater', 'rightRepeater'];
 
@@ -113,4 +113,12 @@ test('keeps all parts on screen, apart and large enough at every size and in eve
     expect(Math.min(main.width, main.height)).toBeGreaterThan(130);
   });
   fc.assert(property, { seed: 1, numRuns: 1_000 });
+});
+
+test.each([
+  [779, 639, 'landscape'],
+  [779, 640, 'portrait'],
+  [780, 560, 'wide'],
+])('a %i by %i area has the %s layout', (width, height, expectedClass) => {
+  expect(getLayoutClass({ width, height })).toBe(expectedClass);
 });

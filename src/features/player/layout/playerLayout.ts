@@ -71,10 +71,13 @@ export const TILE_SHAPE = { flattest: 0.45, preferred: 0.6, tallest: 0.8 } as co
 const MIN_TILE_ROW_HEIGHT = 52;
 const MIN_WIDE_SIZE: Size = { width: 780, height: 560 };
 const MIN_LANDSCAPE_WIDTH = 560;
+const MIN_SINGLE_COLUMN_HEIGHT = 640;
 
 export function getLayoutClass({ width, height }: Size): LayoutClass {
   if (width < height * 0.9 || width < MIN_LANDSCAPE_WIDTH) return 'portrait';
-  return width >= MIN_WIDE_SIZE.width && height >= MIN_WIDE_SIZE.height ? 'wide' : 'landscape';
+  if (width >= MIN_WIDE_SIZE.width && height >= MIN_WIDE_SIZE.height) return 'wide';
+  // Two panes would leave most of a nearly square window empty.
+  return height >= MIN_SINGLE_COLUMN_HEIGHT ? 'portrait' : 'landscape';
 }
 
 export function getSafeArea({ size, insets }: PlayerLayoutInput): Rect {
