@@ -4,7 +4,7 @@ import { openEditor } from '../e2e/support/editor';
 import { expect, test } from '../e2e/support/fixtures';
 import { getEventCards, importDrive, openEvent, scanDrive } from '../e2e/support/importDrive';
 import type { App } from '../e2e/support/launchApp';
-import { getButton, pausePlayback, seekTo } from '../e2e/support/player';
+import { getButton, getTimelinePoint, pausePlayback } from '../e2e/support/player';
 import { captureScreen, SCREENSHOT_LAUNCH_OPTIONS } from './support/screenshots';
 
 /** The preview keeps its records in `localStorage`. The fault ends at the next launch. */
@@ -84,7 +84,8 @@ test('a slow cloud folder', async ({ launch }) => {
   await captureScreen(app, 'event-opening', ['phone']);
   firstMinute.resolve(undefined);
   await pausePlayback(app);
-  await seekTo(app, 45_000, 50_000);
+  const { x, y } = await getTimelinePoint(app, 0.9);
+  await app.page.mouse.click(x, y);
   await expect(app.page.getByText(/^Downloading this minute/)).toBeVisible();
   await captureScreen(app, 'player-downloading', ['phone', 'landscape']);
   secondMinute.resolve(undefined);
