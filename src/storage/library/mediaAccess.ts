@@ -8,6 +8,7 @@ import {
 } from '../../domain/files/fileLocation';
 import { getParentPath } from '../../domain/files/filePath';
 import { createSilentTransfer } from '../../domain/files/transfer';
+import { addReadAhead } from '../../domain/files/readAhead';
 import { probeClip, type ClipProbe } from '../../domain/mp4/probeClip';
 import type { ContainerFiles } from '../../services/containerFiles';
 import { getServices } from '../../services/services';
@@ -48,8 +49,11 @@ export async function readFromUri<Result>(
   }
 }
 
+/** One block holds the leading box headers of a car's clip, and a second one its `moov`. */
+const PROBE_BLOCK_BYTES = 32 << 10;
+
 export function probeUri(files: ContainerFiles, uri: string): Promise<ClipProbe> {
-  return readFromUri(files, uri, probeClip);
+  return readFromUri(files, uri, (source) => probeClip(addReadAhead(source, PROBE_BLOCK_BYTES)));
 }
 
 export const resolveMediaAtom = atom(

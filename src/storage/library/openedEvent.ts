@@ -44,6 +44,9 @@ export type OpenedEventState = UnavailableState | { status: 'ready'; event: Open
 
 type AccessState = UnavailableState | { status: 'accessible' };
 
+/** An hour's drive reports progress for each of its 360 clips, and each new state renders the screen. */
+const MIN_PROGRESS_STEP = 0.02;
+
 const getAccessStateAtom: (eventId: string) => PrimitiveAtom<AccessState> = atomFamily(() =>
   atom<AccessState>({ status: 'loading', progressFraction: null }),
 );
@@ -135,7 +138,13 @@ export const openEventAtom = atom(
   ): Promise<OpenedEventState> => {
     const accessStateAtom = getAccessStateAtom(eventId);
     const reportProgress = (progressFraction: number | null): void => {
-      if (get(accessStateAtom).status !== 'accessible')
+      const state = get(accessStateAtom);
+      const shownFraction = state.status === 'loading' ? state.progressFraction : null;
+      const isSmallStep =
+        progressFraction !== null &&
+        shownFraction !== null &&
+        Math.abs(progressFraction - shownFraction) < MIN_PROGRESS_STEP;
+      if (state.status !== 'accessible' && !isSmallStep)
         set(accessStateAtom, { status: 'loading', progressFraction });
     };
     reportProgress(null);
