@@ -4,7 +4,7 @@ import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal'
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Scan from 'lucide-react-native/icons/scan';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addMask, removeMask } from '../../domain/edit/editMasks';
 import { proposeSpeedRange, putSpeedRange, removeSpeedRange } from '../../domain/edit/editRanges';
@@ -25,6 +25,7 @@ import { toastAtom } from '../../ui/toast';
 import { sizes, spacing } from '../../ui/tokens';
 import { findSelectedMask, findSelectedSpeedRange } from './editableRange';
 import { OverlayList } from './panels/OverlayList';
+import { isDragStep } from './isDragStep';
 import type { Editor, Tool } from './useEditor';
 
 export const ACTION_COLUMN_WIDTH = 68;
@@ -40,7 +41,7 @@ type EditorActionsProps = {
 };
 
 /** Add and Remove act on overlays, speed ranges or masks, as the tool says. */
-export function EditorActions({
+export const EditorActions = memo(function EditorActions({
   editor,
   isAtSides,
   areGuidesShown,
@@ -143,7 +144,7 @@ export function EditorActions({
       />
     </View>
   );
-}
+}, isDragStep);
 
 function ActionButton({
   icon: ActionIcon,

@@ -5,11 +5,12 @@ import Layers from 'lucide-react-native/icons/layers';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Icon } from '../../ui/icon';
 import { Toolbar, ToolbarItem } from '../../ui/Toolbar';
+import { isDragStep } from './isDragStep';
 import type { Editor, Tool } from './useEditor';
 
 export const TOOLS: Record<Tool, { label: string; icon: Icon }> = {
@@ -21,7 +22,7 @@ export const TOOLS: Record<Tool, { label: string; icon: Icon }> = {
   templates: { label: 'Templates', icon: Bookmark },
 };
 
-export function EditorToolbar({ editor }: { editor: Editor }): ReactNode {
+export const EditorToolbar = memo(function EditorToolbar({ editor }: { editor: Editor }): ReactNode {
   const navigation = useAppNavigation();
 
   async function openExport(): Promise<void> {
@@ -43,7 +44,7 @@ export function EditorToolbar({ editor }: { editor: Editor }): ReactNode {
       <ToolbarItem icon={Share} label="Export" isPrimary onPress={() => void openExport()} />
     </Toolbar>
   );
-}
+}, isDragStep);
 
 const styles = StyleSheet.create({
   toolbar: { width: '96%', minWidth: 354, maxWidth: 560, alignSelf: 'center' },
