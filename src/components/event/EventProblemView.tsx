@@ -1,7 +1,7 @@
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { reconnectEventAtom } from '../../storage/import/startImport';
-import { openEventAtom } from '../../storage/library/openedEvent';
+import { openEventForScreenAtom } from '../../storage/library/screenSignal';
 import type { ButtonProps } from '../../ui/Button';
 import { StateView } from '../../ui/StateView';
 import { RepairNotice } from '../repair/RepairNotice';
@@ -10,7 +10,7 @@ import { describeEventProblem, type EventProblem } from './describeEventProblem'
 type EventProblemViewProps = { eventId: string; problem: EventProblem; isCompact?: boolean };
 
 export function EventProblemView({ eventId, problem, isCompact = false }: EventProblemViewProps): ReactNode {
-  const openEvent = useSetAtom(openEventAtom);
+  const openEvent = useSetAtom(openEventForScreenAtom);
   const reconnectEvent = useSetAtom(reconnectEventAtom);
   const { canRetry, icon, ...text } = describeEventProblem(problem);
 

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../../domain/overlay/colors';
 import { getEventId } from '../../domain/recording/timelineIds';
 import { openEventAtom } from '../../storage/library/openedEvent';
+import { getScreenSignalAtom } from '../../storage/library/screenSignal';
 import { getSegmentFetchAtom, prepareSegmentsAtom } from '../../storage/library/segmentPreparation';
 import { AppText } from '../../ui/AppText';
 import { StateView } from '../../ui/StateView';
@@ -39,9 +40,11 @@ function FailureNotice({ playback, text }: { playback: Playback; text: typeof SO
   const eventId = getEventId(playback.getTimeline());
 
   async function reconnectSource(): Promise<void> {
-    await store.set(openEventAtom, eventId);
+    const signal = store.get(getScreenSignalAtom(eventId));
+    await store.set(openEventAtom, eventId, signal);
+    if (signal.aborted) return;
     playback.retry();
-    await store.set(prepareSegmentsAtom, eventId, playback.getEventTimeMs(), new AbortController().signal);
+    await store.set(prepareSegmentsAtom, eventId, playback.getEventTimeMs(), signal);
   }
 
   return (

@@ -12,7 +12,7 @@ import { isCameraMirrored } from '../../domain/playback/mirroring';
 import { planRecapClip, type RecapClip, type RecapView } from '../../domain/recap/recapClip';
 import { CAMERA_LABELS } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
-import { openEventAtom } from '../../storage/library/openedEvent';
+import { openEventForScreenAtom } from '../../storage/library/screenSignal';
 import { settingsAtom } from '../../storage/settings';
 import { StateView } from '../../ui/StateView';
 import { RecapVideoControls, VIDEO_LABELS_HEIGHT } from './RecapVideoControls';
@@ -54,7 +54,7 @@ export function RecapSlide({
   }, [isCurrent, progressValue]);
 
   // The source may have been connected since this slide was preloaded.
-  const openEvent = useSetAtom(openEventAtom);
+  const openEvent = useSetAtom(openEventForScreenAtom);
   const reopenIfAbsent = useEffectEvent(() => state.status === 'sourceAbsent' && openEvent(eventId));
   useEffect(() => void (isCurrent && reopenIfAbsent()), [isCurrent]);
 

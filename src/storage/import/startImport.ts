@@ -9,6 +9,7 @@ import { IMPORT_STAGING_DIRECTORY } from '../library/containerPaths';
 import { getEventSummaryAtom } from '../library/eventSummaries';
 import { readEventManifests } from '../library/manifests';
 import { openEventAtom, type OpenedEventState } from '../library/openedEvent';
+import { getScreenSignalAtom } from '../library/screenSignal';
 import { getSource } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
 import type { ImportOptions } from './fileAcquirer';
@@ -105,6 +106,7 @@ export const copyLinkedEventsAtom = atom(null, (get, set, eventIds: readonly str
 /** Lets the user pick the drive or cloud directory again, moves broken links to it, and opens the event. */
 export const reconnectEventAtom = atom(null, async (get, set, eventId: string): Promise<OpenedEventState> => {
   const storageKind = get(getEventSummaryAtom(eventId))?.storageKind;
+  const signal = get(getScreenSignalAtom(eventId));
   if (storageKind === 'drive' || storageKind === 'cloud') await set(pickDirectoryAtom, storageKind);
-  return set(openEventAtom, eventId);
+  return set(openEventAtom, eventId, signal);
 });

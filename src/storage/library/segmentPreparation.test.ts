@@ -15,6 +15,7 @@ import { createSilentTransfer } from '../../domain/files/transfer';
 import { getCurrentEventAtom, listLinkedClips, prepareEventClips } from './eventAccess';
 import { resolveMediaAtom } from './mediaAccess';
 import { openEventAtom, requireOpenedEventAtom } from './openedEvent';
+import { getScreenSignalAtom, openEventForScreenAtom } from './screenSignal';
 import { getSegmentFetchAtom, prepareSegmentsAtom } from './segmentPreparation';
 
 const { signal } = new AbortController();
@@ -54,6 +55,22 @@ test('an aborted opening fetches nothing and can be repeated', async () => {
   ]);
   expect((await store.set(openEventAtom, id)).status).toBe('ready');
 });
+
+test.each([
+  [1, 'ready', 1],
+  [2, 'loading', 0],
+])(
+  'after %d of 2 screens close, an opening is %s with %d fetched clips',
+  async (closedCount, ...expected) => {
+    const { store, id, countReadClips } = await linkCloudEvent();
+    const unsubscribeFunctions = [1, 2].map(() => store.sub(getScreenSignalAtom(id), jest.fn()));
+
+    const opening = store.set(openEventForScreenAtom, id);
+    unsubscribeFunctions.slice(0, closedCount).forEach((unsubscribe) => unsubscribe());
+
+    expect([(await opening).status, countReadClips()]).toEqual(expected);
+  },
+);
 
 test('fetches the watched segment and the next, with progress', async () => {
   const { store, id, listStatuses } = await linkCloudEvent();
