@@ -1,6 +1,5 @@
 import { CONTAINER_ROOT_ID } from '../../domain/files/fileLocation';
 import { getFileName } from '../../domain/files/filePath';
-import { hasStorageErrorCode } from '../../domain/files/storageError';
 import { throwIfCancelled } from '../../domain/files/transfer';
 import type { ListedFile } from '../../domain/import/listing';
 import type { ImportMode } from '../../domain/import/reimportRules';
@@ -8,7 +7,7 @@ import type { StoredClip } from '../../domain/recording/manifest';
 import type { ContainerFiles } from '../../services/containerFiles';
 import { probeUri } from '../library/mediaAccess';
 import { copySourceFile, type SourceFile } from '../sources/copySourceFile';
-import type { FootageSource } from '../sources/footageSource';
+import { isSingleFileError, type FootageSource } from '../sources/footageSource';
 
 export type ImportOptions = {
   mode: ImportMode;
@@ -44,8 +43,7 @@ export function createFileAcquirer(
 
   async function skipUnlessSourceFailed(error: unknown): Promise<null> {
     throwIfCancelled(signal);
-    const isBadSector = source.kind === 'drive' && hasStorageErrorCode(error, 'inputOutput');
-    if (!isBadSector && !hasStorageErrorCode(error, 'notFound')) throw error;
+    if (!isSingleFileError(source, error)) throw error;
     await source.connect();
     return null;
   }

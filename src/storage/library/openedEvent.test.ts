@@ -15,6 +15,7 @@ import {
   recordFileReads,
 } from '../../../test/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
+import { StorageError } from '../../domain/files/storageError';
 import { copyLinkedEventsAtom, reconnectEventAtom } from '../import/startImport';
 import { getOpenedEventStateAtom, openEventAtom, requireOpenedEventAtom } from './openedEvent';
 import { attachRepairedClipAtom } from './repairedClips';
@@ -110,6 +111,23 @@ test.each([
 
     expect(await store.set(openEventAtom, EVENT_ID)).toEqual({ status: 'failed', reason });
     expect(describeLibrary(store)).toEqual([]);
+  },
+);
+
+test.each(['inputOutput', 'accessDenied'] as const)(
+  'plays the rest of a linked event if reading one clip fails with %s',
+  async (errorCode) => {
+    const services = createLibraryServices();
+    const store = await launchLibrary(services);
+    await importDrive(store, createDrive({}), 'link');
+    jest
+      .spyOn(services.files, 'openByteSource')
+      .mockRejectedValueOnce(new StorageError(errorCode, 'read failed'));
+
+    const { timeline } = await store.set(requireOpenedEventAtom, EVENT_ID);
+
+    const statuses = Object.values(timeline.segments[0].clips).map((clip) => clip.status);
+    expect(statuses.sort()).toEqual(['damaged', 'ok']);
   },
 );
 

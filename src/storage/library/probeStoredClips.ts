@@ -1,9 +1,9 @@
 import { sumBy } from '../../domain/collections/sumBy';
 import type { FileLocation } from '../../domain/files/fileLocation';
-import { hasStorageErrorCode } from '../../domain/files/storageError';
 import { throwIfCancelled } from '../../domain/files/transfer';
 import type { ClipProbe } from '../../domain/mp4/probeClip';
 import { getServices } from '../../services/services';
+import { isSingleFileError } from '../sources/footageSource';
 import { getSource } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
 import { summaryIndexAtom } from './eventSummaries';
@@ -38,7 +38,7 @@ function saveProbes(store: StoreAccess, eventId: string, probesByKey: Map<string
 
 /**
  * Makes linked clips readable, which downloads those in a cloud directory or on a hub, and stores the missing
- * probes. Resolves to the location keys of the clips that have vanished from their source.
+ * probes. Resolves to the location keys of the clips that have vanished or that their drive cannot read.
  */
 export async function prepareLinkedClips(
   store: StoreAccess,
@@ -63,8 +63,9 @@ export async function prepareLinkedClips(
       });
       if (!isProbed) probesByKey.set(getLocationKey(location), await probeUri(files, uri));
     } catch (error) {
-      if (!hasStorageErrorCode(error, 'notFound')) throw error;
-      await getSource(store, location.rootId).connect();
+      const source = getSource(store, location.rootId);
+      if (!isSingleFileError(source, error)) throw error;
+      await source.connect();
       absentKeys.push(getLocationKey(location));
     }
     finishedBytes += sizeBytes;

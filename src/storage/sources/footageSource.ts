@@ -1,4 +1,5 @@
 import type { TransferOptions } from '../../domain/files/fileLocation';
+import { hasStorageErrorCode } from '../../domain/files/storageError';
 import type { ListedDirectory } from '../../domain/import/listing';
 import type { SourceKind } from '../../domain/recording/eventSummary';
 
@@ -22,4 +23,11 @@ export interface FootageSource {
   copyFile(filePath: string, destinationPath: string, options: TransferOptions): Promise<void>;
   /** Returns a uri that can be read in place. Null for a source where reading one byte downloads the file. */
   readonly getLocalUri: ((filePath: string) => Promise<string>) | null;
+}
+
+/** Whether `error` concerns one file, such as one on a bad sector, provided that `source` still connects. */
+export function isSingleFileError(source: FootageSource, error: unknown): boolean {
+  const isUnreadable =
+    hasStorageErrorCode(error, 'inputOutput') || hasStorageErrorCode(error, 'accessDenied');
+  return hasStorageErrorCode(error, 'notFound') || (source.kind === 'drive' && isUnreadable);
 }
