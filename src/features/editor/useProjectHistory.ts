@@ -1,4 +1,4 @@
-import { atom, useAtomValue, useStore } from 'jotai';
+import { atom, useAtomValue, useStore, type PrimitiveAtom } from 'jotai';
 import { useState } from 'react';
 import {
   createHistory,
@@ -9,6 +9,7 @@ import {
 } from '../../domain/edit/editHistory';
 import type { Project } from '../../domain/edit/project';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
+import { getSourceEventIds } from '../../domain/recording/timelineIds';
 import { getProject, saveProjectAtom } from '../../storage/edit/projects';
 import { useRunAction } from '../../ui/toast';
 
@@ -37,13 +38,30 @@ export type ProjectHistory = {
 
 type HistoryState = { history: EditHistory<Project>; draft: Project | null; revision: number };
 
+type LoadedHistory = { sourceEventsKey: string; stateAtom: PrimitiveAtom<HistoryState> };
+
+/**
+ * The state is an atom, because gesture callbacks arrive between renders and must build on each other. It
+ * is loaded again when an import merges in another source event, whose edits the next save would drop.
+ */
+function useHistoryAtom(timeline: EventTimeline): PrimitiveAtom<HistoryState> {
+  const store = useStore();
+  const sourceEventsKey = getSourceEventIds(timeline).join();
+
+  function loadHistory(): LoadedHistory {
+    const history = createHistory(getProject(store.get, timeline));
+    return { sourceEventsKey, stateAtom: atom<HistoryState>({ history, draft: null, revision: 0 }) };
+  }
+
+  const [loadedHistory, setLoadedHistory] = useState(loadHistory);
+  if (loadedHistory.sourceEventsKey !== sourceEventsKey) setLoadedHistory(loadHistory());
+  return loadedHistory.stateAtom;
+}
+
 export function useProjectHistory(timeline: EventTimeline): ProjectHistory {
   const store = useStore();
   const runAction = useRunAction();
-  // An atom, because gesture callbacks arrive between renders and must build on each other.
-  const [stateAtom] = useState(() =>
-    atom<HistoryState>({ history: createHistory(getProject(store.get, timeline)), draft: null, revision: 0 }),
-  );
+  const stateAtom = useHistoryAtom(timeline);
   const { history, draft, revision } = useAtomValue(stateAtom);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
 
