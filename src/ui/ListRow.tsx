@@ -92,9 +92,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardPadding,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.row,
+    columnGap: spacing.row,
   },
-  wrappingRow: { flexWrap: 'wrap', rowGap: 0, paddingVertical: 4 },
+  wrappingRow: { flexWrap: 'wrap', paddingVertical: 4 },
   text: { flex: 1, paddingVertical: 10 },
   // A wide control then moves below the title, and a switch stays beside it.
   largeText: { minWidth: '55%' },

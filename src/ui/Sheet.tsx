@@ -46,6 +46,7 @@ function SheetPanel({
   headerAccessory,
   footer,
   dockedSide,
+  isBackdropLight,
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -86,6 +87,7 @@ function SheetPanel({
           styles.panel,
           isCentered ? styles.centeredPanel : { paddingBottom: Math.max(insets.bottom, spacing.screen) },
           dockedSide && styles.dockedPanel,
+          isBackdropLight && styles.outlinedPanel,
           offsetStyle,
         ]}
       >
@@ -133,6 +135,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   dockedPanel: { maxWidth: 340 },
+  outlinedPanel: { outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.track },
   centeredPanel: { borderRadius: radius.sheet, paddingBottom: spacing.screen },
   handle: {
     alignSelf: 'center',

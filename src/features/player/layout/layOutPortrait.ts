@@ -17,13 +17,15 @@ import { insetSides, splitBottom, splitTop } from './rectSplits';
 
 const MAX_MAIN_FRACTION_WITH_PANEL = 0.55;
 const MIN_PANEL_HEIGHT = 170;
+/** In a wider window the tiles flatten further, so that they never outgrow the main video. */
+const MAX_PHONE_WIDTH = 440;
 
 type StageHeights = { main: number; grid: number; row: number };
 
 /** Where `stage` is too low, the tiles flatten, then the optional row goes, and last the main video shrinks. */
 function shareStageHeight(stage: Rect, aspectRatio: number, grid: TileGrid, rowHeight: number): StageHeights {
   if (grid.cameras.length === 0) return { main: stage.height - rowHeight, grid: 0, row: rowHeight };
-  const minGridHeight = getGridHeight(grid, stage.width, TILE_SHAPE.flattest);
+  const minGridHeight = getGridHeight(grid, Math.min(stage.width, MAX_PHONE_WIDTH), TILE_SHAPE.flattest);
   const main = Math.min(stage.width / aspectRatio, stage.height - minGridHeight);
   const row = stage.height - main - rowHeight >= minGridHeight ? rowHeight : 0;
   const maxGridHeight = getGridHeight(grid, stage.width, TILE_SHAPE.tallest);
