@@ -13,3 +13,7 @@ export type TransferOptions = {
   signal: AbortSignal;
   onProgress: (transferredBytes: number) => void;
 };
+
+export function getLocationKey({ rootId, filePath }: FileLocation): string {
+  return `${rootId}/${filePath}`;
+}

@@ -1,9 +1,10 @@
+import { getLocationKey } from '../files/fileLocation';
 import { clamp } from '../math/clamp';
 import type { Camera } from '../recording/camera';
 import { findSegmentAt, type EventTimeline, type PlayableClip } from '../recording/eventTimeline';
 
 export function getClipKey({ location }: PlayableClip): string {
-  return `${location.rootId}/${location.filePath}`;
+  return getLocationKey(location);
 }
 
 /**

@@ -1,11 +1,10 @@
-import { CONTAINER_ROOT_ID, type FileLocation } from '../../domain/files/fileLocation';
+import { getLocationKey, CONTAINER_ROOT_ID, type FileLocation } from '../../domain/files/fileLocation';
 import { getFileName } from '../../domain/files/filePath';
 import { StorageError } from '../../domain/files/storageError';
 import { getStorageErrorCode } from '../../domain/files/transfer';
 import type { TimelineClip } from '../../domain/recording/eventTimeline';
 import { getServices } from '../../services/services';
 import { copyToContainerAtom } from '../library/mediaAccess';
-import { getLocationKey } from '../library/probeStoredClips';
 import type { StoreAccess } from '../storeAccess';
 
 type CopyOptions = { directory: string; signal: AbortSignal; onProgress: (progressFraction: number) => void };

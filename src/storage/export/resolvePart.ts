@@ -5,6 +5,7 @@ import type { ExportPart } from '../../domain/export/exportRequest';
 import { listClipsToProbe } from '../../domain/export/listClipsToProbe';
 import { selectSourceEvents } from '../../domain/export/selectSourceEvents';
 import type { ResolvedPart } from '../../domain/export/splitOutput';
+import { getLocationKey } from '../../domain/files/fileLocation';
 import { needsTelemetry } from '../../domain/overlay/widgets/createWidgetParts';
 import { readEventData } from '../edit/eventData';
 import {
@@ -15,7 +16,7 @@ import {
 } from '../library/eventAccess';
 import { getEventSummaryAtom } from '../library/eventSummaries';
 import { requireOpenedEventAtom } from '../library/openedEvent';
-import { getLocationKey, type PreparationOptions } from '../library/probeStoredClips';
+import { type PreparationOptions } from '../library/probeStoredClips';
 import type { StoreAccess } from '../storeAccess';
 import { loadEventTrackAtom } from '../telemetry/eventTelemetry';
 import { loadEventSnapshotsAtom } from '../vehicleData/eventVehicleData';

@@ -70,7 +70,11 @@ export const linkScannedEventAtom = atom(
 );
 
 /** Describes the linked clips of `manifest` as the listings that they came from, one per source. */
-function listLinkedClips({ id, kind, clips }: Manifest): { rootId: string; listed: ListedSourceEvent }[] {
+function groupLinkedClipsByRoot({
+  id,
+  kind,
+  clips,
+}: Manifest): { rootId: string; listed: ListedSourceEvent }[] {
   const linkedClips = clips.filter((clip) => !isClipCopied(clip));
   return [...groupBy(linkedClips, (clip) => clip.location.rootId)].map(([rootId, rootClips]) => ({
     rootId,
@@ -94,7 +98,7 @@ function listLinkedClips({ id, kind, clips }: Manifest): { rootId: string; liste
 export const copyLinkedEventsAtom = atom(null, (get, set, eventIds: readonly string[]) => {
   const events = eventIds.flatMap((eventId) => {
     const summary = get(getEventSummaryAtom(eventId));
-    const listings = summary ? readEventManifests(get, summary).flatMap(listLinkedClips) : [];
+    const listings = summary ? readEventManifests(get, summary).flatMap(groupLinkedClipsByRoot) : [];
     return [...groupBy(listings, ({ rootId }) => rootId)].map(([rootId, rootListings]) => ({
       rootId,
       listedEvent: rootListings.map(({ listed }) => listed),

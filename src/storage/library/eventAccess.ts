@@ -1,6 +1,6 @@
 import { atom, type Atom, type PrimitiveAtom } from 'jotai';
 import { atomFamily } from 'jotai-family';
-import { CONTAINER_ROOT_ID } from '../../domain/files/fileLocation';
+import { getLocationKey, CONTAINER_ROOT_ID } from '../../domain/files/fileLocation';
 import { createTimeline } from '../../domain/recording/createTimeline';
 import type { EventSummary } from '../../domain/recording/eventSummary';
 import type { EventTimeline, TimelineSegment } from '../../domain/recording/eventTimeline';
@@ -8,12 +8,7 @@ import { getPlayedFile, type StoredClip } from '../../domain/recording/manifest'
 import type { StoreAccess } from '../storeAccess';
 import { getEventSummaryAtom } from './eventSummaries';
 import { readEventManifests } from './manifests';
-import {
-  getLocationKey,
-  prepareLinkedClips,
-  type LinkedClip,
-  type PreparationOptions,
-} from './probeStoredClips';
+import { prepareLinkedClips, type LinkedClip, type PreparationOptions } from './probeStoredClips';
 
 export type OpenedEvent = { summary: EventSummary; timeline: EventTimeline };
 

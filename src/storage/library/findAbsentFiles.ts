@@ -1,9 +1,8 @@
-import { CONTAINER_ROOT_ID, type FileLocation } from '../../domain/files/fileLocation';
+import { getLocationKey, CONTAINER_ROOT_ID, type FileLocation } from '../../domain/files/fileLocation';
 import { getPlayedFile, isClipCopied, type StoredClip } from '../../domain/recording/manifest';
 import { getServices } from '../../services/services';
 import { getSource } from '../sources/getSource';
 import type { StoreAccess } from '../storeAccess';
-import { getLocationKey } from './probeStoredClips';
 
 /** A restored phone has the records but not the files, which are excluded from backups. */
 export async function hasContainerCopy({ get }: StoreAccess, clip: StoredClip): Promise<boolean> {

@@ -24,7 +24,7 @@ import type { LinkedClip, PreparationOptions } from './probeStoredClips';
 
 export type { OpenedEvent };
 
-export type OpenFailureReason =
+type OpenFailureReason =
   | 'notFound'
   | 'corruptRecord'
   /** The records were restored from a backup, which holds no footage. */

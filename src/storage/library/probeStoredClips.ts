@@ -1,5 +1,5 @@
 import { sumBy } from '../../domain/collections/sumBy';
-import type { FileLocation } from '../../domain/files/fileLocation';
+import { getLocationKey, type FileLocation } from '../../domain/files/fileLocation';
 import { throwIfCancelled } from '../../domain/files/transfer';
 import type { ClipProbe } from '../../domain/mp4/probeClip';
 import { getServices } from '../../services/services';
@@ -15,10 +15,6 @@ import { refreshSummary } from './updateSummaries';
 export type PreparationOptions = { signal: AbortSignal; onProgress: (progressFraction: number) => void };
 
 export type LinkedClip = { location: FileLocation; sizeBytes: number; isProbed: boolean };
-
-export function getLocationKey({ rootId, filePath }: FileLocation): string {
-  return `${rootId}/${filePath}`;
-}
 
 function saveProbes(store: StoreAccess, eventId: string, probesByKey: Map<string, ClipProbe>): Promise<void> {
   return runWithLibraryLock(store, async () => {
@@ -38,7 +34,7 @@ function saveProbes(store: StoreAccess, eventId: string, probesByKey: Map<string
 
 /**
  * Makes linked clips readable, which downloads those in a cloud directory or on a hub, and stores the missing
- * probes. Resolves to the location keys of the clips that have vanished or that their drive cannot read.
+ * probes. Resolves to the location keys of the clips that are missing or that their drive cannot read.
  */
 export async function prepareLinkedClips(
   store: StoreAccess,
