@@ -28,7 +28,7 @@ const createComponentProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   testMatch: ['**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/setUpComponentTests.ts'],
+  setupFilesAfterEnv: ['<rootDir>/dev/node20Polyfills.js', '<rootDir>/test/setUpComponentTests.ts'],
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
@@ -44,6 +44,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFiles: ['<rootDir>/dev/node20Polyfills.js'],
       testMatch: ['<rootDir>/{src,protocol,server,modules,dev,test}/**/*.test.ts'],
       modulePathIgnorePatterns: ['<rootDir>/build/'],
       transform: { '\\.m?[jt]sx?$': '@swc/jest' },

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findChromium';
+import './dev/node20Polyfills.js';
 
 export default defineConfig({
   globalSetup: './test/e2e/support/buildPreviewOnce.ts',

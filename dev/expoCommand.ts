@@ -16,7 +16,8 @@ export function spawnExpo(
   commandArguments: string[],
   environment: Record<string, string> = {},
 ): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
+  const nodeOptions = ['--require', require.resolve('./node20Polyfills.js')];
+  return spawn(process.execPath, [...nodeOptions, require.resolve('expo/bin/cli'), ...commandArguments], {
     stdio: 'inherit',
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
   });

@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Hermes lacks. Groups and their items keep the order of `items`. */
+/** Groups and their items keep the order of `items`. */
 export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

@@ -1,4 +1,4 @@
-import { globSync } from 'node:fs';
+import { globSync } from 'tinyglobby';
 import type { App } from './launchApp';
 
 /** Returns the paths of the clips that are copied into the library. */

@@ -1,4 +1,5 @@
-import { globSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import { globSync } from 'tinyglobby';
 import { expect } from '@playwright/test';
 import { readZip } from '../../support/readZip';
 import type { App } from './launchApp';
