@@ -164,7 +164,7 @@ function ActionButton({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.card },
+  row: { flexDirection: 'row', justifyContent: 'center' },
   sides: {
     position: 'absolute',
     inset: 0,
