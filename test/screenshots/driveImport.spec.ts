@@ -3,7 +3,7 @@ import { SAMPLE_DRIVE_DIRECTORY } from '../../dev/paths';
 import { StorageError } from '../../src/domain/files/storageError';
 import { writeDrive } from '../builders/writeDrive';
 import { expect, test } from '../e2e/support/fixtures';
-import { scanDrive } from '../e2e/support/importDrive';
+import { IMPORT_TIMEOUT_MS, scanDrive } from '../e2e/support/importDrive';
 import { captureScreen, SCREENSHOT_LAUNCH_OPTIONS } from './support/screenshots';
 
 const CAPACITY = { availableBytes: 42.6e9, totalBytes: 128e9 };
@@ -69,6 +69,8 @@ test('drive with encrypted and damaged clips', async ({ launch, driveDirectory }
   await page.getByRole('button', { name: 'Scan again' }).click();
   await captureScreen(app, 'import-drive-encrypted', ['phone']);
   await page.getByRole('button', { name: 'Copy to phone' }).click();
-  await expect(page.getByRole('button', { name: 'Go to library' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Go to library' })).toBeVisible({
+    timeout: IMPORT_TIMEOUT_MS,
+  });
   await captureScreen(app, 'import-summary', ['phone', 'landscape']);
 });

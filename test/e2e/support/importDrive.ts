@@ -3,7 +3,7 @@ import type { App } from './launchApp';
 
 export type LibraryTab = 'Recent' | 'Saved' | 'Sentry' | 'Imported';
 
-const IMPORT_TIMEOUT_MS = 120_000;
+export const IMPORT_TIMEOUT_MS = 120_000;
 
 /** From the library, empty or not, picks `directory` as the drive. */
 export async function scanDrive(app: App, directory: string) {
