@@ -1,6 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import path from 'node:path';
-import { createDrive } from '../../test/libraryFixture';
+import { createDrive } from '../../test/support/libraryFixture';
 
 const NODE_ARGUMENTS = ['--import', 'tsx', path.join(__dirname, 'inspectDrive.ts')];
 

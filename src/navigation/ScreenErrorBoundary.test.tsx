@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { renderScreen } from '../../test/support/renderScreen';
-import { createTestStore } from '../../test/testServices';
+import { createTestStore } from '../../test/support/testServices';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 async function renderThrowingScreen() {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderScreen } from '../../test/support/renderScreen';
-import { createTestStore } from '../../test/testServices';
+import { createTestStore } from '../../test/support/testServices';
 import { StorageError } from '../domain/files/storageError';
 import { Button } from './Button';
 import { MenuSheet } from './MenuSheet';

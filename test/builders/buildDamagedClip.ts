@@ -1,5 +1,5 @@
 import { readMovie } from '../../src/domain/mp4/readMovie';
-import { createMemoryByteSource } from '../memoryByteSource';
+import { createMemoryByteSource } from '../support/memoryByteSource';
 import { buildBox, encodeUint32 } from './clip/writeMp4';
 
 /** Returns the bytes of every frame of a readable clip. */

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { StorageError } from '../../src/domain/files/storageError';
 import { writeDrive, writeEvent } from '../builders/writeDrive';
-import { readClips } from '../directoryContent';
+import { readClips } from '../support/directoryContent';
 import { expect, test } from './support/fixtures';
 import { openEvent } from './support/importDrive';
 import type { App } from './support/launchApp';

@@ -1,5 +1,5 @@
 import { writeDrive } from '../builders/writeDrive';
-import { readClips } from '../directoryContent';
+import { readClips } from '../support/directoryContent';
 import { expect } from './support/fixtures';
 import { downloadAllEvents, openDiscoveredHub, submitAddress, submitPassword, test } from './support/hub';
 import { getEventCards, openEvent } from './support/importDrive';

@@ -1,5 +1,5 @@
 import { buildClip } from '../builders/buildClip';
-import { readClips } from '../directoryContent';
+import { readClips } from '../support/directoryContent';
 import { exportVideo } from './support/exportedVideo';
 import { expect, test } from './support/fixtures';
 import { openEvent } from './support/importDrive';

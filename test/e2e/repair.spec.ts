@@ -2,7 +2,7 @@ import { readFileSync, statSync, truncateSync } from 'node:fs';
 import { readClipTelemetry } from '../../src/domain/telemetry/readClipTelemetry';
 import { readPictureCode } from '../builders/readPictureCode';
 import { FOUR_CAMERAS, writeEvent } from '../builders/writeDrive';
-import { createMemoryByteSource } from '../memoryByteSource';
+import { createMemoryByteSource } from '../support/memoryByteSource';
 import { verifyChecksums } from '../support/readZip';
 import { holdWrites, listTemporaryFiles, openEvidence, shareEvidence } from './support/evidence';
 import { openExportedVideo } from './support/exportedVideo';

@@ -11,9 +11,9 @@ import { FOUR_CAMERAS, writeDrive, type EventOptions } from '../builders/writeDr
 import { readPacketFile } from '../builders/writePacketFile';
 import { createFakeDevice } from '../fakeDevice';
 import { createFakeBackgroundTask, createFakeVideoExporter, type FakeFrame } from '../fakeVideoExporter';
-import { importDrive } from '../importDrive';
-import { createTestServices } from '../testServices';
+import { importDrive } from './importDrive';
 import { createTemporaryDirectory } from './temporaryDirectory';
+import { createTestServices } from './testServices';
 
 export const QUALITY = { resolution: '720p', frameRate: 30 } as const;
 

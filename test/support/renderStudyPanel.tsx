@@ -5,13 +5,13 @@ import { makeMutable } from 'react-native-reanimated';
 import type { Playback } from '../../src/components/playback/playback';
 import type { Services } from '../../src/services/services';
 import { requireOpenedEventAtom, type OpenedEvent } from '../../src/storage/library/openedEvent';
-import { settingsAtom } from '../../src/storage/settings';
+import { settingsAtom } from '../../src/storage/preferences/settings';
 import { getEventTelemetryAtom } from '../../src/storage/telemetry/eventTelemetry';
 import { writeDrive, type EventOptions } from '../builders/writeDrive';
-import { importDrive } from '../importDrive';
-import { createTestStore } from '../testServices';
+import { importDrive } from './importDrive';
 import { renderScreen } from './renderScreen';
 import { createTemporaryDirectory } from './temporaryDirectory';
+import { createTestStore } from './testServices';
 
 type PanelComponent = (props: { event: OpenedEvent; playback: Playback }) => ReactNode;
 

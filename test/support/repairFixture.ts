@@ -3,7 +3,7 @@ import { readNeighborFormat } from '../../src/domain/repair/readNeighborFormat';
 import { repairClip, type ClipRepair } from '../../src/domain/repair/repairClip';
 import { buildClip, type ClipOptions } from '../builders/buildClip';
 import { readSamples } from '../builders/buildDamagedClip';
-import { createMemoryByteSource } from '../memoryByteSource';
+import { createMemoryByteSource } from './memoryByteSource';
 
 export const CLIP_OPTIONS: ClipOptions = {
   durationMs: 1250,

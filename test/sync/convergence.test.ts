@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { setUpTestBackend } from '../../server/test/testBackend';
-import { setAnnotationDeletedAtom } from '../../src/storage/annotations';
+import { setAnnotationDeletedAtom } from '../../src/storage/edit/annotations';
 import { unsentRecordCountAtom } from '../../src/storage/sync/trackedVersions';
 import { createLinkedDevices, syncDevices } from './syncDevice';
 

@@ -11,7 +11,7 @@ import {
   signInAtom,
   vehicleDataSessionAtom,
 } from '../../src/storage/vehicleData/vehicleDataSession';
-import { createTestStore } from '../testServices';
+import { createTestStore } from '../support/testServices';
 
 const server = setUpTestBackend();
 

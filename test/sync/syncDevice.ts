@@ -3,13 +3,13 @@ import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
 import type { TestBackend } from '../../server/test/testBackend';
 import { createHttpBackend } from '../../src/adapters/backend/httpBackend';
 import { BackendError } from '../../src/services/backendError';
-import { annotationRecords, saveAnnotationAtom } from '../../src/storage/annotations';
 import { createAppStore } from '../../src/storage/appStore';
+import { annotationRecords, saveAnnotationAtom } from '../../src/storage/edit/annotations';
 import { createPairingCodeAtom, redeemPairingCodeAtom } from '../../src/storage/sync/linkedDevices';
 import { runSyncAtom } from '../../src/storage/sync/runSync';
 import { isSyncEnabledAtom } from '../../src/storage/sync/syncState';
 import { buildTimeline } from '../builders/buildTimeline';
-import { createTestServices } from '../testServices';
+import { createTestServices } from '../support/testServices';
 
 type NetworkFault = 'none' | 'offline' | 'pullResponseLost' | 'pushResponseLost';
 

@@ -1,10 +1,10 @@
 import { setUpTestBackend } from '../../server/test/testBackend';
 import { createDefaultProject } from '../../src/domain/edit/createProject';
 import { HOUR_MS } from '../../src/domain/time/timeUnits';
-import { annotationRecords, setAnnotationDeletedAtom } from '../../src/storage/annotations';
+import { annotationRecords, setAnnotationDeletedAtom } from '../../src/storage/edit/annotations';
+import { createTemplateAtom, savedTemplatesAtom } from '../../src/storage/edit/templates';
 import { refreshLinkedDevicesAtom } from '../../src/storage/sync/linkedDevices';
 import { syncStatusAtom } from '../../src/storage/sync/syncStatus';
-import { createTemplateAtom, savedTemplatesAtom } from '../../src/storage/templates';
 import { buildTimeline } from '../builders/buildTimeline';
 import { createLinkedDevices, createSyncDevice, linkDevices, syncDevices } from './syncDevice';
 

@@ -1,5 +1,5 @@
-import { createDrive } from '../../../test/libraryFixture';
 import { startTestHub } from '../../../test/support/hubFixture';
+import { createDrive } from '../../../test/support/libraryFixture';
 import { sendHubRequest } from './sendHubRequest';
 
 const driveDirectory = createDrive({});

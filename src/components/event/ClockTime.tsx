@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { getClockTimeParts } from '../../domain/format/formatTime';
 import { colors } from '../../domain/overlay/colors';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppText } from '../../ui/AppText';
 import { maxFontScales } from '../../ui/tokens';
 

@@ -10,7 +10,7 @@ import type { ReviewState } from '../../domain/library/review';
 import { colors } from '../../domain/overlay/colors';
 import { CAMERA_LABELS } from '../../domain/recording/camera';
 import { currentLocalMsAtom } from '../../storage/currentTime';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { ColorDot } from '../../ui/ColorDot';

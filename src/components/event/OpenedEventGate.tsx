@@ -4,7 +4,7 @@ import { formatEventDayAndTime, formatEventTitle } from '../../domain/format/for
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { getEventSummaryAtom } from '../../storage/library/eventSummaries';
 import type { OpenedEvent, OpenedEventState } from '../../storage/library/openedEvent';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';

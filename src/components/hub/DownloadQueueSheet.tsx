@@ -15,7 +15,7 @@ import {
   type DownloadQueue,
 } from '../../storage/hub/downloadQueue';
 import type { QueuedDownload } from '../../storage/hub/downloadRecords';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import type { ImportJob } from '../../storage/import/importJob';
 import { combineOutcomes } from '../../storage/import/importListedEvent';
 import { ImportJobPanel } from './ImportJobPanel';

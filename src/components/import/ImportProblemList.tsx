@@ -8,7 +8,7 @@ import { formatEventDayAndTime } from '../../domain/format/formatEvent';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import type { ImportOutcome } from '../../storage/import/importListedEvent';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/tokens';
 import { RepairNotice } from '../repair/RepairNotice';

@@ -13,7 +13,7 @@ import { colors } from '../../domain/overlay/colors';
 import { describeReason } from '../../domain/recording/reason';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import type { ScannedEvent } from '../../storage/import/scan';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Checkbox } from '../../ui/Checkbox';

@@ -3,7 +3,7 @@ import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useCallback, useEffect } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { dismissImportAtom, importJobAtom } from '../../storage/import/importJob';
-import { revealEventsAtom } from '../../storage/libraryView';
+import { revealEventsAtom } from '../../storage/library/libraryView';
 import { toastAtom } from '../../ui/toast';
 import { describeImportJob, hasImportProblems } from './describeImportJob';
 

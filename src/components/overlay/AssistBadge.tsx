@@ -8,7 +8,7 @@ import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { findSampleAt, type TelemetryTrack } from '../../domain/telemetry/telemetrySample';
 import { findSnapshotAt } from '../../domain/vehicleData/eventSnapshots';
 import type { VehicleDataSnapshot } from '../../domain/vehicleData/vehicleDataSnapshot';
-import { settingsAtom } from '../../storage/settings';
+import { settingsAtom } from '../../storage/preferences/settings';
 import { DrawCommandView } from './DrawCommandView';
 
 /** Gives the pill's text the size of a badge's. */

@@ -2,8 +2,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { atom, Provider } from 'jotai';
 import { Profiler } from 'react';
 import { buildTrack } from '../../../test/builders/buildTelemetry';
-import { createTestStore } from '../../../test/testServices';
-import { settingsAtom } from '../../storage/settings';
+import { createTestStore } from '../../../test/support/testServices';
+import { settingsAtom } from '../../storage/preferences/settings';
 import { TelemetryCluster } from './TelemetryCluster';
 
 const track = buildTrack(2_000, (timeMs) => ({ speedKph: timeMs < 1_000 ? 30 : 42, steeringDeg: -24 }));

@@ -14,7 +14,7 @@ import {
 } from '../../domain/overlay/widgets/telemetryWidgets';
 import { CLUSTER_PADDING, layOutCluster, type ClusterVariant } from '../../domain/overlay/widgetSizes';
 import type { TelemetryTrack } from '../../domain/telemetry/telemetrySample';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { radius } from '../../ui/tokens';
 import { DrawingView } from './DrawingView';
 import { getFractionalStyle } from './getFractionalStyle';

@@ -1,9 +1,9 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 import { writeDrive } from '../../../test/builders/writeDrive';
-import { importDrive } from '../../../test/importDrive';
+import { importDrive } from '../../../test/support/importDrive';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { requireOpenedEventAtom } from '../../storage/library/openedEvent';
 import { useEventTelemetry } from './useEventTelemetry';

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 import { buildTimeline } from '../../../test/builders/buildTimeline';
 import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVehicleData';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { useEventVehicleData } from './useEventVehicleData';
 
 const EVENT = { timeline: buildTimeline() };

@@ -36,14 +36,12 @@ export function createOverlayItem(
 }
 
 export function createHandleItems(texts: readonly string[], orientation: Orientation): OverlayItem[] {
-  return texts
-    .slice(0, MAX_DEFAULT_HANDLE_COUNT)
-    .map((text, index) =>
-      createOverlayItem('handle', orientation, {
-        id: `handle-${index}`,
-        text: text.slice(0, MAX_OVERLAY_TEXT_LENGTH),
-      }),
-    );
+  return texts.slice(0, MAX_DEFAULT_HANDLE_COUNT).map((text, index) =>
+    createOverlayItem('handle', orientation, {
+      id: `handle-${index}`,
+      text: text.slice(0, MAX_OVERLAY_TEXT_LENGTH),
+    }),
+  );
 }
 
 /** Returns the app's watermark at its default size and position in `style`. */

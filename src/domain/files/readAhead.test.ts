@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createMemoryByteSource } from '../../../test/memoryByteSource';
+import { createMemoryByteSource } from '../../../test/support/memoryByteSource';
 import { readBytes } from './byteSource';
 import { addReadAhead } from './readAhead';
 

@@ -3,7 +3,7 @@ import { buildClip, type ClipOptions } from '../../../test/builders/buildClip';
 import { buildBox, encodeUint32 } from '../../../test/builders/clip/writeMp4';
 import { createCorruptedClipArbitrary } from '../../../test/builders/corruptClip';
 import { fragmentClip } from '../../../test/builders/fragmentClip';
-import { createMemoryByteSource } from '../../../test/memoryByteSource';
+import { createMemoryByteSource } from '../../../test/support/memoryByteSource';
 import { StorageError } from '../files/storageError';
 import { clipProbeSchema, probeClip } from './probeClip';
 

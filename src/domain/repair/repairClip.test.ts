@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { buildClip } from '../../../test/builders/buildClip';
 import { buildDamagedClip, encodeSample } from '../../../test/builders/buildDamagedClip';
-import { createMemoryByteSource } from '../../../test/memoryByteSource';
+import { createMemoryByteSource } from '../../../test/support/memoryByteSource';
 import { openFullDiskSink } from '../../../test/support/openFullDiskSink';
 import {
   CLIP_OPTIONS,

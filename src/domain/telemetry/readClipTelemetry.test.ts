@@ -7,7 +7,7 @@ import { PICTURE_SIZE } from '../../../test/builders/clip/pictureLayout';
 import { encodeUint32, writeMp4 } from '../../../test/builders/clip/writeMp4';
 import { createCorruptedClipArbitrary } from '../../../test/builders/corruptClip';
 import { fragmentClip } from '../../../test/builders/fragmentClip';
-import { createMemoryByteSource } from '../../../test/memoryByteSource';
+import { createMemoryByteSource } from '../../../test/support/memoryByteSource';
 import { readClipTelemetry } from './readClipTelemetry';
 
 /** Each sample records, in `az`, the time in seconds of the frame that it was written into. */

@@ -1,6 +1,6 @@
 import { buildClip, type ClipOptions } from '../../../test/builders/buildClip';
 import { buildTimeline } from '../../../test/builders/buildTimeline';
-import { createMemoryByteSource } from '../../../test/memoryByteSource';
+import { createMemoryByteSource } from '../../../test/support/memoryByteSource';
 import type { EventTimeline } from '../recording/eventTimeline';
 import { readEventTelemetry } from './readEventTelemetry';
 import { splitAtGaps } from './telemetrySample';

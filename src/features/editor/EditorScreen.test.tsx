@@ -6,10 +6,10 @@ import { createExportFixture } from '../../../test/support/exportFixture';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { resolveMasks } from '../../domain/edit/projectTimes';
 import { getProject } from '../../storage/edit/projects';
+import { savedTemplatesAtom } from '../../storage/edit/templates';
+import { settingsAtom } from '../../storage/preferences/settings';
 import { entitlementAtom } from '../../storage/pro/entitlement';
-import { settingsAtom } from '../../storage/settings';
 import { loadEventTrackAtom } from '../../storage/telemetry/eventTelemetry';
-import { savedTemplatesAtom } from '../../storage/templates';
 import { EditorScreen } from './EditorScreen';
 
 type EditorOptions = { isPro?: boolean; event?: EventOptions; defaultHandles?: string[] };

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 import { buildEventData, composeReferenceFrame } from '../../../test/builders/buildEventData';
 import { buildTimeline } from '../../../test/builders/buildTimeline';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { addMask } from '../../domain/edit/editMasks';
 import { setLayout } from '../../domain/edit/editStyle';
 import { LAYOUT } from '../../domain/edit/layout';

@@ -15,7 +15,7 @@ import {
 import { formatEventClock, formatRangeEndClock } from '../../domain/evidence/summary/summaryData';
 import { formatByteSize, formatCount } from '../../domain/format/formatMeasurement';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { Switch } from '../../ui/Switch';

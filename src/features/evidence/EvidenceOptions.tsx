@@ -8,7 +8,7 @@ import { formatEventDayAndTime, formatEventTitle } from '../../domain/format/for
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { readEventManifests } from '../../storage/library/manifests';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';

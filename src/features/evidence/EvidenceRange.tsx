@@ -17,7 +17,7 @@ import { convertTimeToX } from '../../domain/playback/timeScale';
 import { CAMERA_LABELS } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import type { TimeRange } from '../../domain/time/timeRange';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { radius, sizes, spacing } from '../../ui/tokens';

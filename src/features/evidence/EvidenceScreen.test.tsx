@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeVideoPlayers } from '../../../test/fakeVideoPlayers';
-import { importDrive } from '../../../test/importDrive';
-import { createDrive } from '../../../test/libraryFixture';
+import { importDrive } from '../../../test/support/importDrive';
+import { createDrive } from '../../../test/support/libraryFixture';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { StorageError } from '../../domain/files/storageError';
 import { EvidenceScreen } from './EvidenceScreen';
 

@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { getJobProgressAtom } from '../../storage/export/exportJobs';
 import { getPosterUriAtom } from '../../storage/export/exportPoster';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';

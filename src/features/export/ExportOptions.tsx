@@ -11,8 +11,8 @@ import {
 import { getRequestOrientation, type ExportRequest } from '../../domain/export/exportRequest';
 import { useAppNavigation } from '../../navigation/routes';
 import { startExportAtom } from '../../storage/export/exportActions';
+import { settingsAtom } from '../../storage/preferences/settings';
 import { isProAtom } from '../../storage/pro/entitlement';
-import { settingsAtom } from '../../storage/settings';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationBar } from '../../ui/NavigationBar';

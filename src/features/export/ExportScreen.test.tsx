@@ -6,8 +6,8 @@ import { toStoredRange } from '../../domain/recording/storedTime';
 import { saveProjectAtom } from '../../storage/edit/projects';
 import { pendingExportRequestAtom } from '../../storage/export/exportActions';
 import { exportJobsAtom } from '../../storage/export/exportJobs';
+import { settingsAtom } from '../../storage/preferences/settings';
 import { entitlementAtom } from '../../storage/pro/entitlement';
-import { settingsAtom } from '../../storage/settings';
 import { ExportScreen } from './ExportScreen';
 
 type Fixture = Awaited<ReturnType<typeof createExportFixture>>;

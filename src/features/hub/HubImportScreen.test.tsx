@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { pressButton } from '../../../test/support/pressControl';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import type { HubNetwork } from '../../services/hubNetwork';
 import type { PhotoLibrary } from '../../services/photoLibrary';
 import { hubRecords } from '../../storage/hub/savedHubs';

@@ -15,7 +15,7 @@ import { currentLocalMsAtom } from '../../storage/currentTime';
 import { discoverHubsAtom, hubDiscoveryAtom } from '../../storage/hub/hubDiscovery';
 import { connectHubAtom, scanHubAtom } from '../../storage/hub/manageHubs';
 import { savedHubsAtom } from '../../storage/hub/savedHubs';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';
 import { StateView } from '../../ui/StateView';

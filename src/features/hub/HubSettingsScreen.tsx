@@ -11,7 +11,7 @@ import { currentLocalMsAtom } from '../../storage/currentTime';
 import { removeHubAtom, scanHubAtom } from '../../storage/hub/manageHubs';
 import { savedHubsAtom, type SavedHub } from '../../storage/hub/savedHubs';
 import { clearScanAtom } from '../../storage/import/scan';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';

@@ -2,7 +2,7 @@ import { useAtom } from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { libraryFilterAtom } from '../../storage/libraryView';
+import { libraryFilterAtom } from '../../storage/library/libraryView';
 import { Chip } from '../../ui/Chip';
 import { spacing } from '../../ui/tokens';
 import { listActiveFilters } from './activeFilters';

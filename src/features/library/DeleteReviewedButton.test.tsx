@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createExportFixture, QUALITY, waitForJob } from '../../../test/support/exportFixture';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { startExportAtom } from '../../storage/export/exportActions';
-import { setReviewStateAtom } from '../../storage/reviewState';
+import { setReviewStateAtom } from '../../storage/library/reviewState';
 import { DeleteReviewedButton } from './DeleteReviewedButton';
 
 test.each([

@@ -3,8 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../domain/format/formatMeasurement';
 import { partitionReviewedEvents } from '../../domain/library/review';
-import { visibleEntriesAtom } from '../../storage/libraryView';
-import { reviewIndexAtom } from '../../storage/reviewState';
+import { visibleEntriesAtom } from '../../storage/library/libraryView';
+import { reviewIndexAtom } from '../../storage/library/reviewState';
 import { Button } from '../../ui/Button';
 import { useDeleteEvents } from './useDeleteEvents';
 

@@ -11,8 +11,8 @@ import {
   libraryQueryAtom,
   libraryRowsAtom,
   libraryTabAtom,
-} from '../../storage/libraryView';
-import { reviewIndexAtom } from '../../storage/reviewState';
+} from '../../storage/library/libraryView';
+import { reviewIndexAtom } from '../../storage/library/reviewState';
 import { MAX_RECYCLED_ROW_COUNT, spacing } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/useIsLargeText';
 import { ActiveFilterChips } from './ActiveFilterChips';

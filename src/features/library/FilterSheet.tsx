@@ -16,7 +16,7 @@ import {
   libraryFilterAtom,
   libraryTabAtom,
   visibleEntriesAtom,
-} from '../../storage/libraryView';
+} from '../../storage/library/libraryView';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Chip } from '../../ui/Chip';

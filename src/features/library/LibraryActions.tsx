@@ -3,7 +3,7 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
-import { libraryEntriesAtom } from '../../storage/libraryView';
+import { libraryEntriesAtom } from '../../storage/library/libraryView';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { isSelectingAtom } from './librarySelection';

@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 import { buildEventSummary } from '../../../test/builders/buildEventSummary';
 import { buildLargeLibrary } from '../../../test/builders/buildLargeLibrary';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { summaryRecords } from '../../storage/library/eventSummaries';
 import { LibraryScreen } from './LibraryScreen';
 

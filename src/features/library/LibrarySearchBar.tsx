@@ -2,7 +2,7 @@ import { useAtom, useAtomValue } from 'jotai';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { libraryFilterAtom, libraryQueryAtom } from '../../storage/libraryView';
+import { libraryFilterAtom, libraryQueryAtom } from '../../storage/library/libraryView';
 import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { spacing } from '../../ui/tokens';

@@ -5,7 +5,7 @@ import { EVENT_KIND_LABELS } from '../../domain/format/formatEvent';
 import { formatCount, formatInteger } from '../../domain/format/formatMeasurement';
 import { colors } from '../../domain/overlay/colors';
 import { EVENT_KINDS } from '../../domain/recording/eventSummary';
-import { libraryTabAtom, matchingEntriesAtom } from '../../storage/libraryView';
+import { libraryTabAtom, matchingEntriesAtom } from '../../storage/library/libraryView';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { maxFontScales, radius } from '../../ui/tokens';

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatInteger } from '../../domain/format/formatMeasurement';
 import { useAppNavigation } from '../../navigation/routes';
 import { exportJobsAtom } from '../../storage/export/exportJobs';
-import { visibleEntriesAtom } from '../../storage/libraryView';
+import { visibleEntriesAtom } from '../../storage/library/libraryView';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';

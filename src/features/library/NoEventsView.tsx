@@ -16,7 +16,7 @@ import {
   libraryTabAtom,
   matchingEntriesAtom,
   resetLibraryFilterAtom,
-} from '../../storage/libraryView';
+} from '../../storage/library/libraryView';
 import type { ButtonProps } from '../../ui/Button';
 import { StateView } from '../../ui/StateView';
 

@@ -17,7 +17,7 @@ import { canMergeEvents, canSplitEvent } from '../../domain/recording/mergeRules
 import { importJobAtom } from '../../storage/import/importJob';
 import { copyLinkedEventsAtom } from '../../storage/import/startImport';
 import { mergeEventsAtom, splitEventAtom } from '../../storage/library/editLibrary';
-import { reviewIndexAtom, setReviewStateAtom } from '../../storage/reviewState';
+import { reviewIndexAtom, setReviewStateAtom } from '../../storage/library/reviewState';
 import { AppText } from '../../ui/AppText';
 import { toastAtom, useRunAction } from '../../ui/toast';
 import { radius, sizes, spacing } from '../../ui/tokens';

@@ -1,5 +1,5 @@
 import { atom } from 'jotai';
-import { visibleEntriesAtom } from '../../storage/libraryView';
+import { visibleEntriesAtom } from '../../storage/library/libraryView';
 
 /** Null while the library is not selecting. */
 export const selectedEventIdsAtom = atom<ReadonlySet<string> | null>(null);

@@ -5,7 +5,7 @@ import { usePlayback } from '../../components/playback/usePlayback';
 import { colors } from '../../domain/overlay/colors';
 import { getOpeningTimeMs } from '../../domain/playback/openingPosition';
 import type { OpenedEvent } from '../../storage/library/openedEvent';
-import { setReviewStateAtom } from '../../storage/reviewState';
+import { setReviewStateAtom } from '../../storage/library/reviewState';
 import { useRunAction } from '../../ui/toast';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { PlayerView } from './PlayerView';

@@ -2,13 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { writeDrive, type EventOptions } from '../../../test/builders/writeDrive';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createFakeVideoPlayers } from '../../../test/fakeVideoPlayers';
-import { importDrive } from '../../../test/importDrive';
+import { importDrive } from '../../../test/support/importDrive';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { StorageError } from '../../domain/files/storageError';
 import type { PhotoPermission } from '../../services/photoLibrary';
-import { getReviewStateAtom } from '../../storage/reviewState';
+import { getReviewStateAtom } from '../../storage/library/reviewState';
 import { PlayerScreen } from './PlayerScreen';
 
 const DRIVE: EventOptions = {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFaultyBilling } from '../../../test/fakeBilling';
 import { pressButton } from '../../../test/support/pressControl';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { ProScreen } from './ProScreen';
 
 async function renderProScreen(faults = {}, ownedSource?: 'legacy') {

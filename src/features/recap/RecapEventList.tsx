@@ -11,7 +11,7 @@ import { cameraColors, colors } from '../../domain/overlay/colors';
 import type { RecapEntry } from '../../domain/recap/recapEntries';
 import { CAMERA_LABELS, type Camera } from '../../domain/recording/camera';
 import { currentLocalMsAtom } from '../../storage/currentTime';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { ColorDot } from '../../ui/ColorDot';

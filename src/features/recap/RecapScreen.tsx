@@ -16,7 +16,7 @@ import {
 } from '../../domain/recap/recapEntries';
 import { useAppNavigation } from '../../navigation/routes';
 import { currentLocalMsAtom } from '../../storage/currentTime';
-import { libraryEntriesAtom } from '../../storage/libraryView';
+import { libraryEntriesAtom } from '../../storage/library/libraryView';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
 import { StateView } from '../../ui/StateView';

@@ -13,7 +13,7 @@ import { planRecapClip, type RecapClip, type RecapView } from '../../domain/reca
 import { CAMERA_LABELS } from '../../domain/recording/camera';
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { openEventForScreenAtom } from '../../storage/library/screenSignal';
-import { settingsAtom } from '../../storage/settings';
+import { settingsAtom } from '../../storage/preferences/settings';
 import { StateView } from '../../ui/StateView';
 import { RecapVideoControls, VIDEO_LABELS_HEIGHT } from './RecapVideoControls';
 

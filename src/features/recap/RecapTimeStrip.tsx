@@ -5,7 +5,7 @@ import type { DateFilter } from '../../domain/library/dateFilter';
 import { colors } from '../../domain/overlay/colors';
 import type { RecapEntry } from '../../domain/recap/recapEntries';
 import { formatSpanLabels, getRecapSpan } from '../../domain/recap/recapScale';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { AppText } from '../../ui/AppText';
 import { ColorDot } from '../../ui/ColorDot';
 import { spacing } from '../../ui/tokens';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { applyOpacity, cameraColors, colors } from '../../domain/overlay/colors';
 import { CAMERA_LABELS, type Camera } from '../../domain/recording/camera';
-import { getReviewStateAtom, setReviewStateAtom } from '../../storage/reviewState';
+import { getReviewStateAtom, setReviewStateAtom } from '../../storage/library/reviewState';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';
 import { useRunAction } from '../../ui/toast';

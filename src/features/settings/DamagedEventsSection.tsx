@@ -8,7 +8,7 @@ import { formatByteSize, formatCount } from '../../domain/format/formatMeasureme
 import { currentLocalMsAtom } from '../../storage/currentTime';
 import { deleteEventsAtom } from '../../storage/library/editLibrary';
 import { unplayableSummariesAtom } from '../../storage/library/eventSummaries';
-import { displayFormatAtom } from '../../storage/settings';
+import { displayFormatAtom } from '../../storage/preferences/settings';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ListRow } from '../../ui/ListRow';
 import { ListSection } from '../../ui/ListSection';

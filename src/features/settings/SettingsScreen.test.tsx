@@ -3,8 +3,8 @@ import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore
 import { createFaultyBilling } from '../../../test/fakeBilling';
 import { pressButton, pressControl } from '../../../test/support/pressControl';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
-import { settingsAtom } from '../../storage/settings';
+import { createTestStore } from '../../../test/support/testServices';
+import { settingsAtom } from '../../storage/preferences/settings';
 import { SettingsScreen } from './SettingsScreen';
 
 async function renderSettings(overrides = {}) {

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../../test/support/pressControl';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { BackendError } from '../../services/backendError';
 import { isSyncEnabledAtom } from '../../storage/sync/syncState';
 import { SyncSettingsScreen } from './SyncSettingsScreen';

@@ -3,7 +3,7 @@ import { createFakeDevice } from '../../../test/fakeDevice';
 import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVehicleData';
 import { pressButton } from '../../../test/support/pressControl';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { VehicleDataSettingsScreen } from './VehicleDataSettingsScreen';
 
 async function renderVehicleData({

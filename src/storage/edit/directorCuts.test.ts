@@ -1,7 +1,7 @@
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
 import { buildTimeline } from '../../../test/builders/buildTimeline';
 import storedTexts from '../../../test/fixtures/storedFormats/directorCuts.v1.json';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { createAppStore } from '../appStore';
 import { getDirectorCutsAtom, saveDirectorCutsAtom } from './directorCuts';
 

@@ -1,8 +1,8 @@
 import type { Getter } from 'jotai';
 import type { EventData } from '../../domain/edit/eventData';
-import { getAnnotationsAtom } from '../annotations';
 import type { OpenedEvent } from '../library/openedEvent';
-import { displayFormatAtom, settingsAtom } from '../settings';
+import { displayFormatAtom, settingsAtom } from '../preferences/settings';
+import { getAnnotationsAtom } from './annotations';
 import { getDirectorCutsAtom } from './directorCuts';
 
 /** Adds the stored cuts, annotations and settings to what the caller has loaded. */

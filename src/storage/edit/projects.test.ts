@@ -2,7 +2,7 @@ import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore
 import { buildEventData, composeReferenceFrame } from '../../../test/builders/buildEventData';
 import { buildTimeline } from '../../../test/builders/buildTimeline';
 import storedTexts from '../../../test/fixtures/storedFormats/project.v1.json';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { addMask, removeMask, setMaskKeyframe, setMaskRange } from '../../domain/edit/editMasks';
 import { putSpeedRange } from '../../domain/edit/editRanges';
 import { setLayout } from '../../domain/edit/editStyle';
@@ -19,7 +19,7 @@ import {
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import type { TimeRange } from '../../domain/time/timeRange';
 import { createAppStore, type AppStore } from '../appStore';
-import { settingsAtom } from '../settings';
+import { settingsAtom } from '../preferences/settings';
 import { getProject, saveProjectAtom } from './projects';
 
 const firstTimeline = buildTimeline({ sourceEventId: 'first' });

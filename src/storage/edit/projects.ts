@@ -5,8 +5,8 @@ import { combineSavedProjects, createSavedProject, savedProjectSchema } from '..
 import type { EventTimeline } from '../../domain/recording/eventTimeline';
 import { getSourceEventIds } from '../../domain/recording/timelineIds';
 import { getServices } from '../../services/services';
+import { settingsAtom } from '../preferences/settings';
 import { createRecordCollection } from '../records/recordCollection';
-import { settingsAtom } from '../settings';
 
 const projectCollection = createRecordCollection({ name: 'project', schema: savedProjectSchema });
 

@@ -4,20 +4,20 @@ import { createPreviewArchiver } from '../../../dev/preview/files/previewArchive
 import { buildClip } from '../../../test/builders/buildClip';
 import type { EventOptions } from '../../../test/builders/writeDrive';
 import { readPacketFile } from '../../../test/builders/writePacketFile';
-import { listFiles } from '../../../test/directoryContent';
 import { createFakeVideoExporter } from '../../../test/fakeVideoExporter';
-import { importDrive } from '../../../test/importDrive';
+import { listFiles } from '../../../test/support/directoryContent';
+import { listClipRequests, scanHub, startTestHub } from '../../../test/support/hubFixture';
+import { importDrive } from '../../../test/support/importDrive';
+import { injectWriteFault } from '../../../test/support/injectWriteFault';
+import { runForEachStep, type Fault } from '../../../test/support/libraryFaults';
 import {
   createDrive,
   createLibraryServices,
   getContainerDirectory,
   launchLibrary,
   listContainerFiles,
-} from '../../../test/libraryFixture';
-import { createMemoryByteSource } from '../../../test/memoryByteSource';
-import { listClipRequests, scanHub, startTestHub } from '../../../test/support/hubFixture';
-import { injectWriteFault } from '../../../test/support/injectWriteFault';
-import { runForEachStep, type Fault } from '../../../test/support/libraryFaults';
+} from '../../../test/support/libraryFixture';
+import { createMemoryByteSource } from '../../../test/support/memoryByteSource';
 import { readZip, verifyChecksums } from '../../../test/support/readZip';
 import type { EvidenceSelection } from '../../domain/evidence/evidenceSelection';
 import type { Services } from '../../services/services';

@@ -1,3 +1,4 @@
+import { listSegmentsInRange } from '../../domain/evidence/evidenceSelection';
 import { GENERATED_FILE_NAMES } from '../../domain/evidence/planEvidence';
 import { renderSummary } from '../../domain/evidence/summary/renderSummary';
 import {
@@ -13,13 +14,12 @@ import { convertEpochToLocalMs } from '../../domain/time/localTimestamp';
 import { doRangesOverlap, isTimeInRange } from '../../domain/time/timeRange';
 import type { ContainerFiles } from '../../services/containerFiles';
 import { getServices } from '../../services/services';
-import { getAnnotationsAtom } from '../annotations';
+import { getAnnotationsAtom } from '../edit/annotations';
 import { readFromUri } from '../library/mediaAccess';
 import { extractTemporaryFrame } from '../library/stills';
-import { displayFormatAtom } from '../settings';
+import { displayFormatAtom } from '../preferences/settings';
 import type { StoreAccess } from '../storeAccess';
 import { loadEventTrackAtom } from '../telemetry/eventTelemetry';
-import { listSegmentsInRange } from '../../domain/evidence/evidenceSelection';
 
 type DocumentInput = Omit<
   SummaryData,

@@ -10,7 +10,7 @@ import {
   readJobFrames,
   waitForJob,
 } from '../../../test/support/exportFixture';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { createSingleCameraProject } from '../../domain/edit/createProject';
 import { entitlementAtom } from '../pro/entitlement';
 import { describeExportAtom } from './describeExport';

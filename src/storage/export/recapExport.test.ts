@@ -1,7 +1,7 @@
 import { writeDrive } from '../../../test/builders/writeDrive';
-import { importDrive } from '../../../test/importDrive';
+import { importDrive } from '../../../test/support/importDrive';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { DEFAULT_RECAP_VIEW } from '../../domain/recap/recapClip';
 import { collectRecapPartsAtom } from './recapExport';
 

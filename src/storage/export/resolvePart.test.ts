@@ -1,6 +1,6 @@
 import { FOUR_CAMERAS, writeDrive } from '../../../test/builders/writeDrive';
-import { importDrive } from '../../../test/importDrive';
 import { createExportFixture, QUALITY, readJobFrames, waitForJob } from '../../../test/support/exportFixture';
+import { importDrive } from '../../../test/support/importDrive';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { mergeEventsAtom, splitEventAtom } from '../library/editLibrary';
 import { resumeExportAtom, startExportAtom } from './exportActions';

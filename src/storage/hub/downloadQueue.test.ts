@@ -1,10 +1,12 @@
 import type { FileFault } from '../../../dev/fakeHub';
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
-import { readClips } from '../../../test/directoryContent';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import hubFixture from '../../../test/fixtures/storedFormats/hub.v1.json';
 import downloadFixture from '../../../test/fixtures/storedFormats/hubDownload.v1.json';
 import pausedFixture from '../../../test/fixtures/storedFormats/hubDownloadsPaused.v1.json';
+import { readClips } from '../../../test/support/directoryContent';
+import { listClipRequests, scanHub, startTestHub } from '../../../test/support/hubFixture';
+import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
 import {
   createDrive,
   createLibraryServices,
@@ -13,9 +15,7 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-} from '../../../test/libraryFixture';
-import { listClipRequests, scanHub, startTestHub } from '../../../test/support/hubFixture';
-import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
+} from '../../../test/support/libraryFixture';
 import type { HubProtocolName } from '../../domain/hub/hubProtocols';
 import { createAppStore } from '../appStore';
 import {

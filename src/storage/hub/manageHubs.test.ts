@@ -1,8 +1,8 @@
 import { FAKE_HUB_USERNAME } from '../../../dev/fakeHub';
 import { createLoopbackHubNetwork } from '../../../dev/hub/loopbackHubNetwork';
-import { importDrive } from '../../../test/importDrive';
-import { createDrive, createLibraryServices, launchLibrary } from '../../../test/libraryFixture';
 import { listClipRequests, scanHub, startTestHub } from '../../../test/support/hubFixture';
+import { importDrive } from '../../../test/support/importDrive';
+import { createDrive, createLibraryServices, launchLibrary } from '../../../test/support/libraryFixture';
 import { getScanAtom, rescanAtom } from '../import/scan';
 import { loadScanPreviewAtom } from '../import/scanPreviews';
 import { linkScannedEventAtom } from '../import/startImport';

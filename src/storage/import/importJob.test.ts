@@ -1,7 +1,8 @@
 import { renameSync } from 'node:fs';
 import path from 'node:path';
-import { readClips } from '../../../test/directoryContent';
-import { importDrive, scanDirectory } from '../../../test/importDrive';
+import { readClips } from '../../../test/support/directoryContent';
+import { importDrive, scanDirectory } from '../../../test/support/importDrive';
+import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
 import {
   createDrive,
   createLibraryServices,
@@ -10,8 +11,7 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-} from '../../../test/libraryFixture';
-import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
+} from '../../../test/support/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { StorageError } from '../../domain/files/storageError';
 import { createAppStore } from '../appStore';

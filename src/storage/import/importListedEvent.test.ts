@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { importDrive } from '../../../test/importDrive';
-import { readClips } from '../../../test/directoryContent';
+import { readClips } from '../../../test/support/directoryContent';
+import { importDrive } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -10,7 +10,7 @@ import {
   listContainerFiles,
   listReferencedFiles,
   recordFileReads,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import { splitEventAtom } from '../library/editLibrary';
 import { eventSummariesAtom, unplayableSummariesAtom } from '../library/eventSummaries';
 import { requireOpenedEventAtom } from '../library/openedEvent';

@@ -7,7 +7,7 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import type { PhotoLibrary } from '../../services/photoLibrary';
 import { eventSummariesAtom } from '../library/eventSummaries';

@@ -3,14 +3,14 @@ import path from 'node:path';
 import { createNodeExternalStorage } from '../../../dev/node/nodeExternalStorage';
 import { buildEncryptedFile } from '../../../test/builders/buildClip';
 import { writeEvent } from '../../../test/builders/writeDrive';
-import { importDrive, scanDirectory } from '../../../test/importDrive';
+import { importDrive, scanDirectory } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
   launchLibrary,
   recordFileReads,
   TWO_CAMERAS,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { StorageError } from '../../domain/files/storageError';
 import { deleteEventsAtom } from '../library/editLibrary';

@@ -1,13 +1,13 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
-import { importDrive } from '../../../test/importDrive';
+import { importDrive } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
   describeLibrary,
   launchLibrary,
   listContainerFiles,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import { deleteEventsAtom } from '../library/editLibrary';
 import { openEventAtom, requireOpenedEventAtom } from '../library/openedEvent';
 import { importJobAtom } from './importJob';

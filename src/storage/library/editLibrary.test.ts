@@ -1,5 +1,6 @@
-import { listFiles } from '../../../test/directoryContent';
-import { importDrive } from '../../../test/importDrive';
+import { listFiles } from '../../../test/support/directoryContent';
+import { importDrive } from '../../../test/support/importDrive';
+import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
 import {
   createDrive,
   createLibraryServices,
@@ -7,8 +8,7 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-} from '../../../test/libraryFixture';
-import { injectFault, runForEachStep } from '../../../test/support/libraryFaults';
+} from '../../../test/support/libraryFixture';
 import { createAppStore, type AppStore } from '../appStore';
 import { deleteEventsAtom, mergeEventsAtom, splitEventAtom } from './editLibrary';
 import { getEventSummaryAtom, summaryRecords } from './eventSummaries';

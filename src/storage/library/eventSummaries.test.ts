@@ -1,5 +1,5 @@
 import { buildEventSummary } from '../../../test/builders/buildEventSummary';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import {
   eventSummariesAtom,
   getEventSummaryAtom,

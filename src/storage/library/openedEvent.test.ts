@@ -2,8 +2,8 @@ import { renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { createNodeExternalStorage } from '../../../dev/node/nodeExternalStorage';
 import { buildClip } from '../../../test/builders/buildClip';
-import { readClips } from '../../../test/directoryContent';
-import { importDrive, scanDirectory } from '../../../test/importDrive';
+import { readClips } from '../../../test/support/directoryContent';
+import { importDrive, scanDirectory } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -13,7 +13,7 @@ import {
   listContainerFiles,
   listReferencedFiles,
   recordFileReads,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { StorageError } from '../../domain/files/storageError';
 import { copyLinkedEventsAtom, reconnectEventAtom } from '../import/startImport';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { importDrive } from '../../../test/importDrive';
-import { readClips } from '../../../test/directoryContent';
+import { readClips } from '../../../test/support/directoryContent';
+import { importDrive } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -9,7 +9,7 @@ import {
   listContainerFiles,
   listReferencedFiles,
   recordFileReads,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import { StorageError } from '../../domain/files/storageError';
 import { createSilentTransfer } from '../../domain/files/transfer';
 import { getCurrentEventAtom, listLinkedClips, prepareEventClips } from './eventAccess';

@@ -3,7 +3,7 @@ import directoryRootFixture from '../../../test/fixtures/storedFormats/directory
 import manifestFixture from '../../../test/fixtures/storedFormats/eventManifest.v1.json';
 import summaryFixture from '../../../test/fixtures/storedFormats/eventSummary.v1.json';
 import pendingChangeFixture from '../../../test/fixtures/storedFormats/pendingChange.v1.json';
-import { importDrive } from '../../../test/importDrive';
+import { importDrive } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -12,7 +12,7 @@ import {
   listContainerFiles,
   listReferencedFiles,
   recordFileReads,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import { getLatestRootIdAtom } from '../import/scan';
 import { getCurrentEventAtom } from './eventAccess';
 import { summaryRecords } from './eventSummaries';

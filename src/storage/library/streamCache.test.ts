@@ -1,4 +1,4 @@
-import { createLibraryServices, launchLibrary } from '../../../test/libraryFixture';
+import { createLibraryServices, launchLibrary } from '../../../test/support/libraryFixture';
 import { createSilentTransfer } from '../../domain/files/transfer';
 import type { FootageSource } from '../sources/footageSource';
 import { fetchToCache, findCachedPath, MAX_STREAM_CACHE_BYTES } from './streamCache';

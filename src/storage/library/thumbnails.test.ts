@@ -1,11 +1,11 @@
 import path from 'node:path';
-import { importDrive } from '../../../test/importDrive';
+import { importDrive } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
   launchLibrary,
   listContainerFiles,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 import type { FrameRequest } from '../../services/frameExtractor';
 import { deleteEventsAtom } from './editLibrary';
 import { requireOpenedEventAtom } from './openedEvent';

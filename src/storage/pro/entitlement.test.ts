@@ -1,6 +1,6 @@
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
 import storedEntitlement from '../../../test/fixtures/storedFormats/entitlement.v1.json';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { entitlementAtom, isProAtom } from './entitlement';
 
 test('opens an entitlement stored in version 1', () => {

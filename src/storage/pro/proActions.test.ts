@@ -1,6 +1,6 @@
 import { createFaultyBilling } from '../../../test/fakeBilling';
 import { createFakeDevice } from '../../../test/fakeDevice';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { createAppStore } from '../appStore';
 import { entitlementAtom, isProAtom } from './entitlement';
 import { purchaseProAtom, refreshEntitlementAtom, restorePurchaseAtom } from './proActions';

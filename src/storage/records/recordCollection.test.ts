@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { createAppStore } from '../appStore';
 import { createRecordCollection } from './recordCollection';
 

@@ -1,8 +1,10 @@
 import { renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { EventOptions } from '../../../test/builders/writeDrive';
-import { listFiles, readClips } from '../../../test/directoryContent';
-import { importDrive } from '../../../test/importDrive';
+import { listFiles, readClips } from '../../../test/support/directoryContent';
+import { importDrive } from '../../../test/support/importDrive';
+import { injectWriteFault } from '../../../test/support/injectWriteFault';
+import { runForEachStep, type Fault } from '../../../test/support/libraryFaults';
 import {
   createDrive,
   createLibraryServices,
@@ -11,9 +13,7 @@ import {
   launchLibrary,
   listContainerFiles,
   listReferencedFiles,
-} from '../../../test/libraryFixture';
-import { injectWriteFault } from '../../../test/support/injectWriteFault';
-import { runForEachStep, type Fault } from '../../../test/support/libraryFaults';
+} from '../../../test/support/libraryFixture';
 import { createAppStore, type AppStore } from '../appStore';
 import { getCurrentEventAtom } from '../library/eventAccess';
 import { openEventAtom } from '../library/openedEvent';

@@ -1,5 +1,5 @@
 import { createNodeExternalStorage } from '../../../dev/node/nodeExternalStorage';
-import { importDrive, scanDirectory } from '../../../test/importDrive';
+import { importDrive, scanDirectory } from '../../../test/support/importDrive';
 import {
   createDrive,
   createLibraryServices,
@@ -7,7 +7,7 @@ import {
   listContainerFiles,
   listReferencedFiles,
   recordFileReads,
-} from '../../../test/libraryFixture';
+} from '../../../test/support/libraryFixture';
 
 function createServicesWithoutSizes() {
   const nodeStorage = createNodeExternalStorage(() => null);

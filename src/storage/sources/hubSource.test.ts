@@ -1,4 +1,4 @@
-import { createLibraryServices, launchLibrary } from '../../../test/libraryFixture';
+import { createLibraryServices, launchLibrary } from '../../../test/support/libraryFixture';
 import { StorageError } from '../../domain/files/storageError';
 import { createSilentTransfer } from '../../domain/files/transfer';
 import type { HubNetwork } from '../../services/hubNetwork';

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { getRecordKey, serializeRecord } from '../../../protocol/syncRecord';
 import { annotationSchema } from '../../domain/edit/annotation';
 import { templateSchema } from '../../domain/edit/template';
-import { annotationRecords } from '../annotations';
-import { templateCollection } from '../templates';
+import { annotationRecords } from '../edit/annotations';
+import { templateCollection } from '../edit/templates';
 
 /** A record as this version of the app stores it, with the `kind` that it has in the protocol. */
 export const localRecordSchema = z.discriminatedUnion('kind', [

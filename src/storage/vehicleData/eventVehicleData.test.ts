@@ -3,7 +3,7 @@ import { buildTimeline } from '../../../test/builders/buildTimeline';
 import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVehicleData';
 import storedSession from '../../../test/fixtures/storedFormats/vehicleDataSession.v1.json';
 import storedSnapshots from '../../../test/fixtures/storedFormats/vehicleDataSnapshots.v1.json';
-import { createTestStore } from '../../../test/testServices';
+import { createTestStore } from '../../../test/support/testServices';
 import { createAppStore } from '../appStore';
 import {
   getEventVehicleDataAtom,

@@ -1,7 +1,7 @@
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createTestVehicleData, signInToVehicleData } from '../../../test/fakeVehicleData';
+import { createTestStore } from '../../../test/support/testServices';
 import { waitUntil } from '../../../test/support/waitUntil';
-import { createTestStore } from '../../../test/testServices';
 import { createAppStore } from '../appStore';
 import { startSignOutRetry } from './startSignOutRetry';
 import { signedInEmailAtom, signOutAtom, vehicleDataSessionAtom } from './vehicleDataSession';

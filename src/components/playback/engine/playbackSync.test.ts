@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { buildTimeline } from '../../../../test/builders/buildTimeline';
-import { SimulatedPlayback } from '../../../../test/simulatedPlayback';
+import { SimulatedPlayback } from '../../../../test/support/simulatedPlayback';
 import { CAMERAS } from '../../../domain/recording/camera';
 import type { EventTimeline } from '../../../domain/recording/eventTimeline';
 

@@ -1,5 +1,5 @@
 import { buildTimeline } from '../../../../test/builders/buildTimeline';
-import { SimulatedPlayback } from '../../../../test/simulatedPlayback';
+import { SimulatedPlayback } from '../../../../test/support/simulatedPlayback';
 
 const timeline = buildTimeline({ segmentDurationsMs: [60_000, 60_000] });
 

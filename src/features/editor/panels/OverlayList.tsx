@@ -14,8 +14,8 @@ import {
 } from '../../../domain/edit/overlayItem';
 import { isOverlayDrawn, needsTelemetry } from '../../../domain/overlay/widgets/createWidgetParts';
 import { useServices } from '../../../services/services';
+import { settingsAtom } from '../../../storage/preferences/settings';
 import { isProAtom } from '../../../storage/pro/entitlement';
-import { settingsAtom } from '../../../storage/settings';
 import { Badge } from '../../../ui/Badge';
 import { ListRow } from '../../../ui/ListRow';
 import { ListSection } from '../../../ui/ListSection';

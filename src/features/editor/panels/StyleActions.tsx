@@ -1,7 +1,7 @@
 import { useSetAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { MAX_TEMPLATE_NAME_LENGTH } from '../../../domain/edit/template';
-import { createTemplateAtom } from '../../../storage/templates';
+import { createTemplateAtom } from '../../../storage/edit/templates';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { toastAtom } from '../../../ui/toast';

@@ -9,7 +9,7 @@ import { applyTemplate } from '../../../domain/edit/editStyle';
 import { getLayoutName, resolveSlotCameras } from '../../../domain/edit/layout';
 import type { ProjectStyle } from '../../../domain/edit/projectStyle';
 import { MAX_TEMPLATE_NAME_LENGTH, type Template } from '../../../domain/edit/template';
-import { deleteTemplateAtom, renameTemplateAtom, savedTemplatesAtom } from '../../../storage/templates';
+import { deleteTemplateAtom, renameTemplateAtom, savedTemplatesAtom } from '../../../storage/edit/templates';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';

@@ -10,7 +10,7 @@ import { formatSpeedValue, getSpeedUnitLabel } from '../../../domain/format/form
 import { formatTimecode } from '../../../domain/format/formatTime';
 import { colors } from '../../../domain/overlay/colors';
 import { isTimeInRange } from '../../../domain/time/timeRange';
-import { displayFormatAtom } from '../../../storage/settings';
+import { displayFormatAtom } from '../../../storage/preferences/settings';
 import { AppPressable } from '../../../ui/AppPressable';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';

@@ -9,7 +9,7 @@ import {
   getSpeedUnitLabel,
 } from '../../../domain/format/formatMeasurement';
 import { formatTimecode } from '../../../domain/format/formatTime';
-import { displayFormatAtom } from '../../../storage/settings';
+import { displayFormatAtom } from '../../../storage/preferences/settings';
 import { AppPressable } from '../../../ui/AppPressable';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';

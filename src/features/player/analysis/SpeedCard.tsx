@@ -13,7 +13,7 @@ import { formatSpeedValue, getSpeedUnitLabel } from '../../../domain/format/form
 import { colors } from '../../../domain/overlay/colors';
 import { ASSIST_STATE_LABELS } from '../../../domain/overlay/widgets/telemetryWidgets';
 import { findSampleAt, type TelemetryTrack } from '../../../domain/telemetry/telemetrySample';
-import { displayFormatAtom } from '../../../storage/settings';
+import { displayFormatAtom } from '../../../storage/preferences/settings';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
 import { useLayoutSize } from '../../../ui/useLayoutSize';

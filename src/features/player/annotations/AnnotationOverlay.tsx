@@ -8,7 +8,7 @@ import { createAnnotationDrawing } from '../../../domain/overlay/widgets/createW
 import { ANNOTATION_ROW_HEIGHT, MAX_ANNOTATION_ROW_COUNT } from '../../../domain/overlay/widgets/drawLabels';
 import type { EventTimeline } from '../../../domain/recording/eventTimeline';
 import { isTimeInRange } from '../../../domain/time/timeRange';
-import { getAnnotationsAtom } from '../../../storage/annotations';
+import { getAnnotationsAtom } from '../../../storage/edit/annotations';
 import { spacing } from '../../../ui/tokens';
 import { useLayoutSize } from '../../../ui/useLayoutSize';
 

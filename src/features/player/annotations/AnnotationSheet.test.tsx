@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderStudyPanel } from '../../../../test/support/renderStudyPanel';
-import { getAnnotationsAtom, saveAnnotationAtom } from '../../../storage/annotations';
+import { getAnnotationsAtom, saveAnnotationAtom } from '../../../storage/edit/annotations';
 import { Button } from '../../../ui/Button';
 import { AnnotationSheet, type AnnotationSelection } from './AnnotationSheet';
 

@@ -17,7 +17,7 @@ import {
   getAnnotationsAtom,
   saveAnnotationAtom,
   setAnnotationDeletedAtom,
-} from '../../../storage/annotations';
+} from '../../../storage/edit/annotations';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';

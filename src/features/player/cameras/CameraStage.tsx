@@ -5,7 +5,7 @@ import type { Playback } from '../../../components/playback/playback';
 import type { Rect } from '../../../domain/math/geometry';
 import { isCameraMirrored } from '../../../domain/playback/mirroring';
 import type { Camera } from '../../../domain/recording/camera';
-import { settingsAtom } from '../../../storage/settings';
+import { settingsAtom } from '../../../storage/preferences/settings';
 import { getRectStyle } from '../../../ui/getRectStyle';
 import { radius } from '../../../ui/tokens';
 import { getAdjacentCamera } from '../layout/cameraSlots';

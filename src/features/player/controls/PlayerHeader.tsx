@@ -17,7 +17,7 @@ import { useLibrarySidebar } from '../../../navigation/librarySidebar';
 import { useAppNavigation } from '../../../navigation/routes';
 import { currentLocalMsAtom } from '../../../storage/currentTime';
 import type { OpenedEvent } from '../../../storage/library/openedEvent';
-import { displayFormatAtom } from '../../../storage/settings';
+import { displayFormatAtom } from '../../../storage/preferences/settings';
 import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/IconButton';
 import { NavigationBar } from '../../../ui/NavigationBar';

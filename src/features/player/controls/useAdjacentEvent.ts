@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ScreenProps } from '../../../navigation/routes';
-import { getAdjacentEventsAtom } from '../../../storage/libraryView';
+import { getAdjacentEventsAtom } from '../../../storage/library/libraryView';
 import type { Icon } from '../../../ui/icon';
 
 export type EventDirection = 'previous' | 'next';

@@ -7,7 +7,7 @@ import { formatDistance } from '../../../domain/format/formatMeasurement';
 import { applyOpacity, colors } from '../../../domain/overlay/colors';
 import type { EventSummary } from '../../../domain/recording/eventSummary';
 import { formatCompassPoint, formatCoordinate } from '../../../domain/route/formatPosition';
-import { displayFormatAtom } from '../../../storage/settings';
+import { displayFormatAtom } from '../../../storage/preferences/settings';
 import { AppText } from '../../../ui/AppText';
 import { radius } from '../../../ui/tokens';
 import { getCarPosition, type MapContent } from './mapContent';

@@ -10,7 +10,7 @@ import { colors } from '../../../domain/overlay/colors';
 import { findNearestRouteSample } from '../../../domain/route/findNearestRouteSample';
 import { fitProjection, type Projection } from '../../../domain/route/projection';
 import { computeScaleBar } from '../../../domain/route/scaleBar';
-import { displayFormatAtom } from '../../../storage/settings';
+import { displayFormatAtom } from '../../../storage/preferences/settings';
 import { AppText } from '../../../ui/AppText';
 import { sizes, spacing } from '../../../ui/tokens';
 import { useLayoutSize } from '../../../ui/useLayoutSize';

@@ -9,10 +9,10 @@ import { useKeyboardShortcuts } from '../../../components/playback/useKeyboardSh
 import { formatInteger } from '../../../domain/format/formatMeasurement';
 import type { Camera } from '../../../domain/recording/camera';
 import { useAppNavigation } from '../../../navigation/routes';
+import { getAdjacentEventsAtom } from '../../../storage/library/libraryView';
 import type { OpenedEvent } from '../../../storage/library/openedEvent';
-import { getAdjacentEventsAtom } from '../../../storage/libraryView';
-import { getReviewStateAtom, setReviewStateAtom } from '../../../storage/reviewState';
-import { settingsAtom } from '../../../storage/settings';
+import { getReviewStateAtom, setReviewStateAtom } from '../../../storage/library/reviewState';
+import { settingsAtom } from '../../../storage/preferences/settings';
 import { MenuSheet, type MenuItem } from '../../../ui/MenuSheet';
 import { toastAtom, useRunAction } from '../../../ui/toast';
 import { useAdjacentEvent } from '../controls/useAdjacentEvent';

@@ -13,7 +13,7 @@ import { colors } from '../../../domain/overlay/colors';
 import { measureText } from '../../../domain/overlay/measureText';
 import { convertTimeToX, type TimeScale } from '../../../domain/playback/timeScale';
 import { describeReason } from '../../../domain/recording/reason';
-import { getAnnotationsAtom } from '../../../storage/annotations';
+import { getAnnotationsAtom } from '../../../storage/edit/annotations';
 import type { OpenedEvent } from '../../../storage/library/openedEvent';
 import { AppPressable } from '../../../ui/AppPressable';
 import { AppText } from '../../../ui/AppText';

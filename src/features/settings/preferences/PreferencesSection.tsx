@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatQuality } from '../../../domain/export/exportQuality';
 import { formatCount } from '../../../domain/format/formatMeasurement';
-import { displayFormatAtom } from '../../../storage/settings';
+import { displayFormatAtom } from '../../../storage/preferences/settings';
 import { ListRow } from '../../../ui/ListRow';
 import { ListSection } from '../../../ui/ListSection';
 import { SegmentedControl } from '../../../ui/SegmentedControl';

@@ -1,5 +1,5 @@
 import { useAtom } from 'jotai';
-import { settingsAtom, type Settings } from '../../../storage/settings';
+import { settingsAtom, type Settings } from '../../../storage/preferences/settings';
 import { useRunAction } from '../../../ui/toast';
 
 export type PreferenceSheetProps = { isVisible: boolean; onClose: () => void };

@@ -1,8 +1,8 @@
-import { PlaybackController } from '../src/components/playback/engine/playbackController';
-import type { PlaybackSnapshot } from '../src/components/playback/engine/playbackEnvironment';
-import type { PlaybackProgram } from '../src/domain/playback/playbackProgram';
-import type { Camera } from '../src/domain/recording/camera';
-import type { EventTimeline } from '../src/domain/recording/eventTimeline';
+import { PlaybackController } from '../../src/components/playback/engine/playbackController';
+import type { PlaybackSnapshot } from '../../src/components/playback/engine/playbackEnvironment';
+import type { PlaybackProgram } from '../../src/domain/playback/playbackProgram';
+import type { Camera } from '../../src/domain/recording/camera';
+import type { EventTimeline } from '../../src/domain/recording/eventTimeline';
 import { createRandom, PHONE_PROFILE, SimulatedPlayer, type PlayerProfile } from './simulatedPlayers';
 
 type SimulationOptions = {

@@ -1,10 +1,10 @@
-import type { ImportMode } from '../src/domain/import/reimportRules';
-import { getServices } from '../src/services/services';
-import type { AppStore } from '../src/storage/appStore';
-import { getScanAtom, runScan } from '../src/storage/import/scan';
-import { importScannedEventsAtom } from '../src/storage/import/startImport';
-import { eventSummariesAtom } from '../src/storage/library/eventSummaries';
-import { saveDirectoryRoot, type DirectoryKind } from '../src/storage/sources/directoryRoots';
+import type { ImportMode } from '../../src/domain/import/reimportRules';
+import { getServices } from '../../src/services/services';
+import type { AppStore } from '../../src/storage/appStore';
+import { getScanAtom, runScan } from '../../src/storage/import/scan';
+import { importScannedEventsAtom } from '../../src/storage/import/startImport';
+import { eventSummariesAtom } from '../../src/storage/library/eventSummaries';
+import { saveDirectoryRoot, type DirectoryKind } from '../../src/storage/sources/directoryRoots';
 
 /** Scans `directory` as if the user had picked it. */
 export async function scanDirectory(store: AppStore, directory: string, kind: DirectoryKind = 'drive') {

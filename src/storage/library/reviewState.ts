@@ -6,9 +6,9 @@ import {
   isEventStarred,
   type ReviewIndex,
   type ReviewState,
-} from '../domain/library/review';
-import { getEventSummaryAtom } from './library/eventSummaries';
-import { createRecordCollection } from './records/recordCollection';
+} from '../../domain/library/review';
+import { createRecordCollection } from '../records/recordCollection';
+import { getEventSummaryAtom } from './eventSummaries';
 
 // One record per source event. It outlives the footage, so an event that is imported again stays reviewed.
 const reviewRecords = createRecordCollection({

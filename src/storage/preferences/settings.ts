@@ -1,8 +1,8 @@
 import { atom } from 'jotai';
 import { z } from 'zod';
-import type { DisplayFormat } from '../domain/format/displayFormat';
-import { getServices } from '../services/services';
-import { createRecordAtom } from './records/singleRecord';
+import type { DisplayFormat } from '../../domain/format/displayFormat';
+import { getServices } from '../../services/services';
+import { createRecordAtom } from '../records/singleRecord';
 
 const settingsSchema = z.object({
   /** Null follows the phone's region, as do `temperatureUnit` and `hourCycle`. */

@@ -1,16 +1,16 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { createLoopbackHubNetwork } from '../dev/hub/loopbackHubNetwork';
-import { listContainerPaths } from '../src/domain/recording/manifest';
-import { getServices, type Services } from '../src/services/services';
-import { createAppStore, type AppStore } from '../src/storage/appStore';
-import { deleteAbandonedDownloads } from '../src/storage/hub/startDownloadQueue';
-import { allSummariesAtom, eventSummariesAtom } from '../src/storage/library/eventSummaries';
-import { readEventManifests } from '../src/storage/library/manifests';
-import { recoverLibrary } from '../src/storage/library/startLibraryMaintenance';
-import { writeDrive, type EventOptions } from './builders/writeDrive';
+import { createLoopbackHubNetwork } from '../../dev/hub/loopbackHubNetwork';
+import { listContainerPaths } from '../../src/domain/recording/manifest';
+import { getServices, type Services } from '../../src/services/services';
+import { createAppStore, type AppStore } from '../../src/storage/appStore';
+import { deleteAbandonedDownloads } from '../../src/storage/hub/startDownloadQueue';
+import { allSummariesAtom, eventSummariesAtom } from '../../src/storage/library/eventSummaries';
+import { readEventManifests } from '../../src/storage/library/manifests';
+import { recoverLibrary } from '../../src/storage/library/startLibraryMaintenance';
+import { writeDrive, type EventOptions } from '../builders/writeDrive';
 import { listFiles } from './directoryContent';
-import { createTemporaryDirectory } from './support/temporaryDirectory';
+import { createTemporaryDirectory } from './temporaryDirectory';
 import { createTestServices } from './testServices';
 
 export const TWO_CAMERAS = ['front', 'back'] as const;

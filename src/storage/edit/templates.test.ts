@@ -1,8 +1,8 @@
-import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
-import { buildTimeline } from '../../test/builders/buildTimeline';
-import storedTexts from '../../test/fixtures/storedFormats/template.v1.json';
-import { createTestStore } from '../../test/testServices';
-import { createDefaultProject } from '../domain/edit/createProject';
+import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import { buildTimeline } from '../../../test/builders/buildTimeline';
+import storedTexts from '../../../test/fixtures/storedFormats/template.v1.json';
+import { createTestStore } from '../../../test/support/testServices';
+import { createDefaultProject } from '../../domain/edit/createProject';
 import {
   createTemplateAtom,
   deleteTemplateAtom,

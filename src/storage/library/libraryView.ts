@@ -1,12 +1,16 @@
 import { atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
-import { createEntryIndexer, type LibraryEntry } from '../domain/library/libraryEntry';
-import { createEntryPredicate, DEFAULT_LIBRARY_FILTER, sortEntries } from '../domain/library/libraryFilter';
-import { buildLibraryRows } from '../domain/library/libraryRows';
-import type { ReviewIndex } from '../domain/library/review';
-import type { EventKind } from '../domain/recording/eventSummary';
-import { currentLocalMsAtom } from './currentTime';
-import { eventSummariesAtom, getEventSummaryAtom } from './library/eventSummaries';
+import { createEntryIndexer, type LibraryEntry } from '../../domain/library/libraryEntry';
+import {
+  createEntryPredicate,
+  DEFAULT_LIBRARY_FILTER,
+  sortEntries,
+} from '../../domain/library/libraryFilter';
+import { buildLibraryRows } from '../../domain/library/libraryRows';
+import type { ReviewIndex } from '../../domain/library/review';
+import type { EventKind } from '../../domain/recording/eventSummary';
+import { currentLocalMsAtom } from '../currentTime';
+import { eventSummariesAtom, getEventSummaryAtom } from './eventSummaries';
 import { reviewIndexAtom } from './reviewState';
 
 type EntriesByKind = Record<EventKind, LibraryEntry[]>;

@@ -1,9 +1,9 @@
-import { buildEventSummary } from '../../test/builders/buildEventSummary';
-import { createTestStore } from '../../test/testServices';
-import { getDayIndex } from '../domain/library/dateFilter';
-import { DEFAULT_LIBRARY_FILTER } from '../domain/library/libraryFilter';
-import { convertLocalToEpochMs, toLocalMs } from '../domain/time/localTimestamp';
-import { summaryRecords } from './library/eventSummaries';
+import { buildEventSummary } from '../../../test/builders/buildEventSummary';
+import { createTestStore } from '../../../test/support/testServices';
+import { getDayIndex } from '../../domain/library/dateFilter';
+import { DEFAULT_LIBRARY_FILTER } from '../../domain/library/libraryFilter';
+import { convertLocalToEpochMs, toLocalMs } from '../../domain/time/localTimestamp';
+import { summaryRecords } from './eventSummaries';
 import {
   getAdjacentEventsAtom,
   libraryFilterAtom,

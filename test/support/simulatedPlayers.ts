@@ -1,5 +1,5 @@
-import type { MediaReference } from '../src/domain/files/fileLocation';
-import type { VideoPlayer, VideoPlayerListener } from '../src/services/videoPlayers';
+import type { MediaReference } from '../../src/domain/files/fileLocation';
+import type { VideoPlayer, VideoPlayerListener } from '../../src/services/videoPlayers';
 
 /** Each range is sampled uniformly for every operation, or for every player in the case of `clockError`. */
 export type PlayerProfile = {

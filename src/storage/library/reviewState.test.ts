@@ -1,11 +1,11 @@
-import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
-import { writeDrive } from '../../test/builders/writeDrive';
-import storedTexts from '../../test/fixtures/storedFormats/reviewState.v1.json';
-import { importDrive } from '../../test/importDrive';
-import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
-import { createTestStore } from '../../test/testServices';
-import { createAppStore } from './appStore';
-import { mergeEventsAtom, splitEventAtom } from './library/editLibrary';
+import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import { writeDrive } from '../../../test/builders/writeDrive';
+import storedTexts from '../../../test/fixtures/storedFormats/reviewState.v1.json';
+import { importDrive } from '../../../test/support/importDrive';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
+import { createTestStore } from '../../../test/support/testServices';
+import { createAppStore } from '../appStore';
+import { mergeEventsAtom, splitEventAtom } from './editLibrary';
 import { getReviewStateAtom, reviewIndexAtom, setReviewStateAtom } from './reviewState';
 
 async function importAdjacentEvents() {

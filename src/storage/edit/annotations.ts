@@ -6,12 +6,12 @@ import {
   resolveAnnotations,
   type AnnotationInput,
   type TimelineAnnotation,
-} from '../domain/edit/annotation';
-import { findSegmentAt, type EventTimeline } from '../domain/recording/eventTimeline';
-import { toStoredRange } from '../domain/recording/storedTime';
-import { getServices } from '../services/services';
-import { createRecordCollection } from './records/recordCollection';
-import { getNextUpdatedAt } from './sync/editClock';
+} from '../../domain/edit/annotation';
+import { findSegmentAt, type EventTimeline } from '../../domain/recording/eventTimeline';
+import { toStoredRange } from '../../domain/recording/storedTime';
+import { getServices } from '../../services/services';
+import { createRecordCollection } from '../records/recordCollection';
+import { getNextUpdatedAt } from '../sync/editClock';
 
 export const annotationRecords = createRecordCollection({ name: 'annotations', schema: annotationSchema });
 

@@ -1,7 +1,7 @@
-import { createNodeServices } from '../dev/node/nodeServices';
-import type { Services } from '../src/services/services';
-import { createAppStore } from '../src/storage/appStore';
-import { createTemporaryDirectory } from './support/temporaryDirectory';
+import { createNodeServices } from '../../dev/node/nodeServices';
+import type { Services } from '../../src/services/services';
+import { createAppStore } from '../../src/storage/appStore';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 export function createTestServices(overrides: Partial<Services> = {}) {
   return createNodeServices(createTemporaryDirectory(), overrides);

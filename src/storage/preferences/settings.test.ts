@@ -1,7 +1,7 @@
-import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
-import storedSettings from '../../test/fixtures/storedFormats/settings.v1.json';
-import { createTestStore } from '../../test/testServices';
-import { createAppStore } from './appStore';
+import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import storedSettings from '../../../test/fixtures/storedFormats/settings.v1.json';
+import { createTestStore } from '../../../test/support/testServices';
+import { createAppStore } from '../appStore';
 import { displayFormatAtom, settingsAtom } from './settings';
 
 test('opens settings stored in version 1', () => {

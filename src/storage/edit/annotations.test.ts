@@ -1,14 +1,14 @@
-import { createMemoryKeyValueStore } from '../../dev/node/memoryKeyValueStore';
-import { buildTimeline } from '../../test/builders/buildTimeline';
-import storedAnnotations from '../../test/fixtures/storedFormats/annotations.v1.json';
-import { createTestStore } from '../../test/testServices';
+import { createMemoryKeyValueStore } from '../../../dev/node/memoryKeyValueStore';
+import { buildTimeline } from '../../../test/builders/buildTimeline';
+import storedAnnotations from '../../../test/fixtures/storedFormats/annotations.v1.json';
+import { createTestStore } from '../../../test/support/testServices';
+import { createAppStore } from '../appStore';
 import {
   annotationRecords,
   getAnnotationsAtom,
   saveAnnotationAtom,
   setAnnotationDeletedAtom,
 } from './annotations';
-import { createAppStore } from './appStore';
 
 const TIMELINE = buildTimeline({ segmentDurationsMs: [60_000, 20_000] });
 const INPUT = { name: 'Near miss', color: '#FFD84D', startMs: 65_000, endMs: 68_000 };

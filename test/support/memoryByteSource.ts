@@ -1,4 +1,4 @@
-import type { ByteRange } from '../src/domain/files/byteSource';
+import type { ByteRange } from '../../src/domain/files/byteSource';
 
 /** A `ByteSource` over `bytes`. `readByteCount` is the total that it has returned. */
 export function createMemoryByteSource(bytes: Uint8Array) {

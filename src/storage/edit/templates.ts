@@ -1,9 +1,9 @@
 import { atom } from 'jotai';
-import { extractStyle, type ProjectStyle } from '../domain/edit/projectStyle';
-import { templateSchema, type Template } from '../domain/edit/template';
-import { getServices } from '../services/services';
-import { createRecordCollection } from './records/recordCollection';
-import { getNextUpdatedAt, readEditClock } from './sync/editClock';
+import { extractStyle, type ProjectStyle } from '../../domain/edit/projectStyle';
+import { templateSchema, type Template } from '../../domain/edit/template';
+import { getServices } from '../../services/services';
+import { createRecordCollection } from '../records/recordCollection';
+import { getNextUpdatedAt, readEditClock } from '../sync/editClock';
 
 /** Includes tombstones, for sync. */
 export const templateCollection = createRecordCollection({ name: 'template', schema: templateSchema });
