@@ -83,6 +83,11 @@
         background: none;
         text-align: left;
       }
+      /* A covered screen keeps its layout, as on a phone. In one without a size, a list mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
