@@ -32,18 +32,21 @@ function isPositionJump(earlier: Coordinate, later: Coordinate): boolean {
   return Math.hypot(latStepDeg, lonStepDeg * Math.cos((later.lat * Math.PI) / 180)) > MAX_STEP_DEG;
 }
 
+function isContinuousStep(sample: TelemetrySample, nextSample: TelemetrySample | undefined): boolean {
+  if (!hasPosition(sample) || !hasPosition(nextSample)) return false;
+  return !isGapBetween(sample, nextSample) && !isPositionJump(sample, nextSample);
+}
+
 function splitAtPositionGaps(track: TelemetryTrack): PositionedSample[][] {
   const runs: PositionedSample[][] = [];
-  let previous: PositionedSample | null = null;
-  track.forEach((sample) => {
-    const current = hasPosition(sample) ? sample : null;
-    if (current && (!previous || isGapBetween(previous, current) || isPositionJump(previous, current)))
-      runs.push([]);
-    if (current) runs[runs.length - 1]?.push(current);
-    previous = current;
+  let startIndex = 0;
+  track.forEach((sample, index) => {
+    if (isContinuousStep(sample, track[index + 1])) return;
+    // A single sample has no position, or lies between two jumps and is a receiver fault.
+    if (index > startIndex) runs.push(track.slice(startIndex, index + 1) as PositionedSample[]);
+    startIndex = index + 1;
   });
-  // A single position between two jumps is a receiver fault.
-  return runs.filter((run) => run.length > 1);
+  return runs;
 }
 
 function keepLongestRuns(runs: PositionedSample[][]): PositionedSample[][] {
