@@ -1,4 +1,5 @@
-// The project targets Node 24. Expo's dev server and our tests use two built-ins that Node 20 lacks.
+// The project targets Node 24. These two built-ins let the dev server, and every test that does not use
+// fast-check, load on Node 20.
 
 Promise.withResolvers ??= () => {
   const resolvers = {};
